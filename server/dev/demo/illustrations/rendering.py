@@ -1,0 +1,71 @@
+"""Composes the SVG templates and rasterizes them.
+
+A scene is 1600 x 1200 units. A vehicle faces right, spans x=0..1000 and touches the ground at y=600.
+Templates reference the gradients and parts in `shared/` by id.
+"""
+
+from io import BytesIO
+from pathlib import Path
+from string import Template
+
+import resvg_py
+from PIL import Image
+
+from .colors import build_palette
+from .enums import BodyStyle, Scene, View
+
+TEMPLATE_DIRECTORY = Path(__file__).parent
+PHOTO_WIDTH = 1600
+PHOTO_HEIGHT = 1200
+JPEG_QUALITY = 88
+
+# Centers the vehicle at 75% of the photo width, inside both a 5:3 and a 5:4 center crop.
+VEHICLE_TRANSFORM = "translate(200 260) scale(1.2)"
+
+VIEW_TRANSFORMS = {
+    View.SIDE: "scale(1)",
+    View.OPPOSITE_SIDE: "translate(1600 0) scale(-1 1)",
+    View.FRONT_DETAIL: "scale(1.5) translate(-530 -290)",
+    View.ENGINE_DETAIL: "scale(2.4) translate(-480 -450)",
+    View.REAR_DETAIL: "scale(1.7) translate(-70 -370)",
+}
+
+
+def render_vehicle_photo(
+    body_style: BodyStyle, scene: Scene, paint_color: str, accent_color: str, view: View = View.SIDE
+) -> bytes:
+    """Return a 1600 x 1200 JPEG of the vehicle in `scene`. Both colors have the format `#RRGGBB`."""
+    vehicle_template = Template(_read_templates("shared/materials", "shared/parts", f"vehicles/{body_style}"))
+    vehicle_markup = vehicle_template.substitute(build_palette(paint_color, accent_color))
+    return _rasterize_markup(
+        f'<g transform="{VIEW_TRANSFORMS[view]}">'
+        f"{_read_scene(scene)}"
+        f'<g transform="{VEHICLE_TRANSFORM}">{vehicle_markup}</g>'
+        "</g>"
+    )
+
+
+def render_scene_photo(scene: Scene) -> bytes:
+    """Return a 1600 x 1200 JPEG of `scene` without a vehicle."""
+    return _rasterize_markup(_read_scene(scene))
+
+
+def _read_scene(scene: Scene) -> str:
+    return _read_templates("shared/scenery", f"scenes/{scene}")
+
+
+def _read_templates(*template_names: str) -> str:
+    return "".join((TEMPLATE_DIRECTORY / f"{name}.svg").read_text(encoding="utf-8") for name in template_names)
+
+
+def _rasterize_markup(markup: str) -> bytes:
+    document = (
+        f'<svg xmlns="http://www.w3.org/2000/svg" width="{PHOTO_WIDTH}" height="{PHOTO_HEIGHT}" '
+        f'fill="none" stroke-linecap="round" stroke-linejoin="round">{markup}</svg>'
+    )
+    png_bytes = resvg_py.svg_to_bytes(svg_string=document, skip_system_fonts=True)
+    jpeg_buffer = BytesIO()
+    with Image.open(BytesIO(png_bytes)) as image:
+        # Chroma subsampling would blur the edges between saturated flat colors.
+        image.convert("RGB").save(jpeg_buffer, format="JPEG", quality=JPEG_QUALITY, subsampling=0)
+    return jpeg_buffer.getvalue()
