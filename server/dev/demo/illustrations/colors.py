@@ -1,7 +1,7 @@
 from PIL import ImageColor
 
 HIGHLIGHT_COLOR = "#FFFFFF"
-SHADE_COLOR = "#0B0E1C"
+SHADE_COLOR = "#1C0814"
 
 
 def mix_colors(base_color: str, overlay_color: str, overlay_ratio: float) -> str:

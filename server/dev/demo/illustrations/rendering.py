@@ -25,7 +25,7 @@ VEHICLE_TRANSFORM = "translate(200 260) scale(1.2)"
 VIEW_TRANSFORMS = {
     View.SIDE: "scale(1)",
     View.OPPOSITE_SIDE: "translate(1600 0) scale(-1 1)",
-    View.FRONT_DETAIL: "scale(1.5) translate(-530 -290)",
+    View.FRONT_DETAIL: "scale(1.5) translate(-530 -240)",
     View.ENGINE_DETAIL: "scale(2.4) translate(-480 -450)",
     View.REAR_DETAIL: "scale(1.7) translate(-70 -370)",
 }
