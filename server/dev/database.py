@@ -1,0 +1,36 @@
+"""Creates, migrates and drops development and test databases."""
+
+import shutil
+
+from alembic import command
+from alembic.config import Config
+from sqlalchemy import Connection, NullPool, create_engine, text
+
+from dev.settings import SERVER_DIRECTORY, get_data_directory
+from kickstand.core.database import parse_database_url
+
+
+def build_alembic_config(database_url: str) -> Config:
+    return Config(toml_file=SERVER_DIRECTORY / "pyproject.toml", attributes={"database_url": database_url})
+
+
+def prepare_database(database_url: str) -> None:
+    """Create the database if it is absent, and apply the migrations."""
+    name = str(parse_database_url(database_url).database)
+    with _connect_to_maintenance_database(database_url) as connection:
+        if not connection.scalar(text("SELECT true FROM pg_database WHERE datname = :name"), {"name": name}):
+            connection.exec_driver_sql(f"CREATE DATABASE {connection.dialect.identifier_preparer.quote(name)}")
+    command.upgrade(build_alembic_config(database_url), "heads")
+
+
+def drop_database(database_url: str) -> None:
+    name = str(parse_database_url(database_url).database)
+    with _connect_to_maintenance_database(database_url) as connection:
+        quoted_name = connection.dialect.identifier_preparer.quote(name)
+        connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {quoted_name} WITH (FORCE)")
+    shutil.rmtree(get_data_directory(database_url))
+
+
+def _connect_to_maintenance_database(database_url: str) -> Connection:
+    url = parse_database_url(database_url).set(database="postgres")
+    return create_engine(url, poolclass=NullPool, isolation_level="AUTOCOMMIT").connect()

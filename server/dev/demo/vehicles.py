@@ -1,0 +1,53 @@
+import asyncio
+from concurrent.futures import ProcessPoolExecutor
+from dataclasses import asdict
+from pathlib import Path
+
+from dev.demo.client import DemoEnvironment
+from dev.demo.illustrations import View, render_vehicle_photo
+from dev.demo.vehicle_catalog import DEMO_VEHICLES, DemoVehicle
+from dev.settings import STAFF_EMAIL
+from kickstand.auth.models import Role
+from kickstand.media.models import MediaPurpose
+
+PHOTO_SUFFIXES = {".jpg", ".jpeg", ".heic"}
+PHOTO_VIEWS = [View.SIDE, View.FRONT_DETAIL, View.ENGINE_DETAIL, View.OPPOSITE_SIDE]
+
+
+def render_photos(vehicle: DemoVehicle) -> list[bytes]:
+    return [
+        render_vehicle_photo(vehicle.body_style, vehicle.scene, vehicle.paint_color, vehicle.accent_color, view)
+        for view in PHOTO_VIEWS
+    ]
+
+
+def render_photo_sets() -> list[list[bytes]]:
+    with ProcessPoolExecutor() as executor:
+        return list(executor.map(render_photos, DEMO_VEHICLES))
+
+
+def read_photo_sets(photo_directory: Path) -> list[list[bytes]]:
+    photos = [path.read_bytes() for path in sorted(photo_directory.iterdir()) if path.suffix.lower() in PHOTO_SUFFIXES]
+    if not photos:
+        raise SystemExit(f"photo_directory={photo_directory} has no JPEG or HEIC file")
+    return [
+        [photos[(vehicle_index + view_index) % len(photos)] for view_index in range(len(PHOTO_VIEWS))]
+        for vehicle_index in range(len(DEMO_VEHICLES))
+    ]
+
+
+async def is_inventory_seeded(environment: DemoEnvironment) -> bool:
+    staff = await environment.sign_in(STAFF_EMAIL, Role.STAFF)
+    page = await staff.send_request("GET", "/staff/vehicles", params={"search_query": DEMO_VEHICLES[-1].vin})
+    return bool(page["items"])
+
+
+async def seed_vehicles(environment: DemoEnvironment, photo_directory: Path | None) -> None:
+    staff = await environment.sign_in(STAFF_EMAIL, Role.STAFF)
+    photo_sets = read_photo_sets(photo_directory) if photo_directory else render_photo_sets()
+    # The Shop shows the newest listing first, so the catalog's first vehicle is listed last.
+    for vehicle, photos in reversed(list(zip(DEMO_VEHICLES, photo_sets, strict=True))):
+        photo_keys = await asyncio.gather(*(staff.upload_media(photo, MediaPurpose.VEHICLE_PHOTO) for photo in photos))
+        body = {**asdict(vehicle), "photo_keys": photo_keys, "status": "listed"}
+        await staff.send_request("POST", "/staff/vehicles", json=body)
+    print(f"Listed {len(DEMO_VEHICLES)} vehicles.")

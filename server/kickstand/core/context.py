@@ -1,0 +1,54 @@
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager
+from dataclasses import dataclass
+from datetime import timedelta
+
+from obstore.store import LocalStore, ObjectStore, from_url
+from sqlalchemy.ext.asyncio import AsyncEngine
+
+from kickstand.core.database import SYSTEM_IDENTITY, DatabaseSession, create_database_engine
+from kickstand.core.providers import Providers
+from kickstand.core.settings import Settings
+
+
+@dataclass(frozen=True)
+class AppContext:
+    """The configuration and connections that a request or a job works with."""
+
+    settings: Settings
+    providers: Providers
+    engine: AsyncEngine
+    autocommit_engine: AsyncEngine
+    media_store: ObjectStore
+
+    @asynccontextmanager
+    async def open_system_session(self) -> AsyncIterator[DatabaseSession]:
+        """Open a session for a job, which commits unless the block raises."""
+        async with DatabaseSession(self.engine, SYSTEM_IDENTITY) as session:
+            yield session
+            await session.commit()
+
+
+@dataclass(frozen=True)
+class PeriodicJob:
+    """An idempotent function that the scheduler runs at `interval`."""
+
+    run: Callable[[AppContext], Awaitable[None]]
+    interval: timedelta
+
+    @property
+    def name(self) -> str:
+        return self.run.__name__
+
+
+@asynccontextmanager
+async def open_context(settings: Settings, providers: Providers) -> AsyncIterator[AppContext]:
+    engine = create_database_engine(settings)
+    is_local = settings.media_url.startswith("file:")
+    media_store = LocalStore.from_url(settings.media_url, mkdir=True) if is_local else from_url(settings.media_url)
+    try:
+        yield AppContext(
+            settings, providers, engine, engine.execution_options(isolation_level="AUTOCOMMIT"), media_store
+        )
+    finally:
+        await engine.dispose()

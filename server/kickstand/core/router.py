@@ -1,0 +1,37 @@
+from datetime import time
+from typing import Literal
+
+from fastapi import APIRouter
+
+from kickstand.core.dependencies import Context
+from kickstand.core.schemas import ResponseModel
+
+router = APIRouter(tags=["service"])
+
+
+class Health(ResponseModel):
+    status: Literal["ok"] = "ok"
+
+
+class StorePolicy(ResponseModel):
+    """The operator's settings that the app shows."""
+
+    public_url: str
+    deposit_cents: int
+    reservation_minutes: int
+    guarantee_days: int
+    guarantee_miles: int
+    guarantee_engine_hours: int
+    offer_validity_days: int
+    trade_credit_validity_days: int
+    payout_cutoff: time
+
+
+@router.get("/health")
+async def get_health() -> Health:
+    return Health()
+
+
+@router.get("/store-policy")
+async def get_store_policy(context: Context) -> StorePolicy:
+    return StorePolicy.model_validate(context.settings)

@@ -1,0 +1,32 @@
+"""Base classes and field types of request and response bodies."""
+
+from typing import Annotated
+
+from pydantic import AfterValidator, BaseModel, ConfigDict, Field, StringConstraints
+from pydantic_core import PydanticCustomError
+
+MAX_AMOUNT_CENTS = 100_000_000
+
+
+def reject_nul_character(value: str) -> str:
+    if "\x00" in value:
+        raise PydanticCustomError("nul_character", "value contains a NUL character, which PostgreSQL cannot store")
+    return value
+
+
+def collapse_whitespace(value: str) -> str:
+    return " ".join(reject_nul_character(value).split())
+
+
+ShortText = Annotated[str, StringConstraints(min_length=1, max_length=100), AfterValidator(collapse_whitespace)]
+LongText = Annotated[str, StringConstraints(max_length=5_000), AfterValidator(reject_nul_character)]
+Cents = Annotated[int, Field(ge=0, le=MAX_AMOUNT_CENTS)]
+PositiveCents = Annotated[int, Field(ge=1, le=MAX_AMOUNT_CENTS)]
+
+
+class RequestModel(BaseModel):
+    model_config = ConfigDict(str_strip_whitespace=True)
+
+
+class ResponseModel(BaseModel):
+    model_config = ConfigDict(from_attributes=True, json_schema_serialization_defaults_required=True)

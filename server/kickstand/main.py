@@ -1,0 +1,70 @@
+"""The API. Production runs `uvicorn --factory kickstand.main:create_production_app`."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+
+from kickstand.account_management.router import router as account_management_router
+from kickstand.auth.router import router as auth_router
+from kickstand.content.router import router as content_router
+from kickstand.core.body_limit import BodyLimitMiddleware
+from kickstand.core.context import open_context
+from kickstand.core.error_handlers import ErrorBody, add_error_handlers
+from kickstand.core.providers import Providers, load_providers
+from kickstand.core.router import router as service_router
+from kickstand.core.settings import Settings
+from kickstand.financing.router import router as financing_router
+from kickstand.media.router import router as media_router
+from kickstand.media.service import MAX_FILE_BYTES
+from kickstand.messages.router import router as messages_router
+from kickstand.notifications.router import router as notifications_router
+from kickstand.offers.router import router as offers_router
+from kickstand.orders.router import router as orders_router
+from kickstand.ride_guides.router import router as ride_guides_router
+from kickstand.sharing.router import router as sharing_router
+from kickstand.vehicles.router import router as vehicles_router
+
+MULTIPART_OVERHEAD_BYTES = 64 * 1024
+
+ROUTERS = [
+    service_router,
+    vehicles_router,
+    media_router,
+    auth_router,
+    orders_router,
+    offers_router,
+    financing_router,
+    notifications_router,
+    messages_router,
+    content_router,
+    ride_guides_router,
+    account_management_router,
+    sharing_router,
+]
+
+
+def create_app(settings: Settings, providers: Providers) -> FastAPI:
+    @asynccontextmanager
+    async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+        async with open_context(settings, providers) as context:
+            app.state.context = context
+            yield
+
+    app = FastAPI(
+        title="Kickstand",
+        lifespan=lifespan,
+        # The function name becomes the name of the app's generated endpoint.
+        generate_unique_id_function=lambda route: route.name,
+        responses={"4XX": {"model": ErrorBody}, "5XX": {"model": ErrorBody}},
+    )
+    add_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware, max_body_size=MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_production_app() -> FastAPI:
+    settings = Settings()
+    return create_app(settings, load_providers(settings))

@@ -1,0 +1,47 @@
+"""Converts an uploaded photo to upright JPEG renditions without metadata."""
+
+from io import BytesIO
+
+from PIL import Image, ImageOps, UnidentifiedImageError
+from pillow_heif import register_heif_opener
+
+from kickstand.core.errors import InvalidInputError, TooLargeError
+from kickstand.media.models import Rendition
+
+MAX_PIXEL_COUNT = 210_000_000
+JPEG_QUALITY = 80
+MAX_EDGE_PIXELS = {Rendition.FULL: 2_560, Rendition.SMALL: 960}
+
+register_heif_opener()
+# Pillow's own limit is below a 200-megapixel phone photo; encode_renditions checks MAX_PIXEL_COUNT instead.
+Image.MAX_IMAGE_PIXELS = None
+
+
+def encode_renditions(content: bytes) -> dict[Rendition, bytes]:
+    try:
+        image = _decode_upright_image(content)
+    except UnidentifiedImageError:
+        raise InvalidInputError("unsupported_file_type", "file signature is not JPEG or HEIC") from None
+    except (OSError, EOFError, SyntaxError, ValueError) as error:
+        raise InvalidInputError("damaged_image", f"image cannot be decoded: {error}") from None
+    return {rendition: _encode_jpeg(image, max_edge) for rendition, max_edge in MAX_EDGE_PIXELS.items()}
+
+
+def _decode_upright_image(content: bytes) -> Image.Image:
+    with Image.open(BytesIO(content), formats=["JPEG", "HEIF"]) as image:
+        if image.width * image.height > MAX_PIXEL_COUNT:
+            raise TooLargeError("image_too_large", f"size={image.size} exceeds {MAX_PIXEL_COUNT} pixels")
+        # thumbnail() decodes a JPEG at a reduced scale, which bounds memory for very large photos.
+        image.thumbnail((MAX_EDGE_PIXELS[Rendition.FULL],) * 2)
+        return ImageOps.exif_transpose(image)
+
+
+def _encode_jpeg(image: Image.Image, max_edge_pixels: int) -> bytes:
+    rendition = image.convert("RGB")
+    rendition.thumbnail((max_edge_pixels, max_edge_pixels))
+    rendition.info.clear()
+    # The colour profile is kept: a Display P3 photo looks washed out without it.
+    icc_profile = image.info.get("icc_profile") if image.mode == "RGB" else None
+    output = BytesIO()
+    rendition.save(output, "JPEG", quality=JPEG_QUALITY, optimize=True, icc_profile=icc_profile)
+    return output.getvalue()

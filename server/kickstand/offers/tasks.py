@@ -1,0 +1,3 @@
+from kickstand.core.context import PeriodicJob
+
+PERIODIC_JOBS: list[PeriodicJob] = []

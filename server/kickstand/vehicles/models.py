@@ -1,0 +1,100 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import Computed, Index, String, column, table, text
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlmodel import Field, SQLModel
+
+from kickstand.core.models import Record, build_enum_type, get_current_time
+
+
+class VehicleType(StrEnum):
+    MOTORCYCLE = "motorcycle"
+    ATV = "atv"
+    UTV = "utv"
+    SNOWMOBILE = "snowmobile"
+    WATERCRAFT = "watercraft"
+    OTHER = "other"
+
+
+class VehicleStatus(StrEnum):
+    DRAFT = "draft"
+    LISTED = "listed"
+    RESERVED = "reserved"
+    SOLD = "sold"
+    ARCHIVED = "archived"
+
+
+class VinFormat(StrEnum):
+    STANDARD = "standard"
+    OLDER = "older"
+    OFF_ROAD_OR_IMPORTED = "off_road_or_imported"
+
+
+IN_STOCK_VIN_INDEX = "uq_vehicles_in_stock_vin"
+IS_LISTED = text("status = 'listed'")
+
+
+class VehicleDescription(SQLModel):
+    """The columns that identify and describe a vehicle, in the inventory or in an offer request."""
+
+    vin: str = Field(max_length=17)
+    vin_format: VinFormat = Field(sa_type=build_enum_type(VinFormat))
+    type: VehicleType = Field(sa_type=build_enum_type(VehicleType))
+    year: int
+    make: str
+    model: str
+    mileage: int | None
+    engine_hours: int | None
+    condition: int
+    photo_keys: list[str] = Field(sa_type=ARRAY(String))
+
+
+class Vehicle(VehicleDescription, Record, table=True):
+    __tablename__ = "vehicles"
+    __table_args__ = (
+        Index(
+            IN_STOCK_VIN_INDEX, "vin", unique=True, postgresql_where=text("status IN ('draft', 'listed', 'reserved')")
+        ),
+        Index(None, "created_at", "id"),
+        Index(None, "status", "created_at", "id"),
+        Index(None, "listed_at", "id", postgresql_where=IS_LISTED),
+        Index(None, "price_cents", "id", postgresql_where=IS_LISTED),
+        Index(None, "type", "listed_at", "id", postgresql_where=IS_LISTED),
+        Index(None, "make_key", "type", postgresql_where=IS_LISTED),
+        Index(None, "search_text", postgresql_using="gin", postgresql_ops={"search_text": "gin_trgm_ops"}),
+    )
+
+    price_cents: int
+    description: str
+    status: VehicleStatus = Field(default=VehicleStatus.DRAFT, sa_type=build_enum_type(VehicleStatus))
+    listed_at: datetime | None = None
+    # Both columns drop case and punctuation, so that "harley davidson" and "gsxr" match.
+    make_key: str = Field(
+        default=None, sa_column_args=[Computed("regexp_replace(lower(make), '[^a-z0-9]', '', 'g')", persisted=True)]
+    )
+    search_text: str = Field(
+        default=None,
+        sa_column_args=[
+            Computed(
+                "year::text || ' ' || regexp_replace(lower(make || model), '[^a-z0-9]', '', 'g') || ' ' || type",
+                persisted=True,
+            )
+        ],
+    )
+
+
+class SavedVehicle(SQLModel, table=True):
+    __tablename__ = "saved_vehicles"
+    __table_args__ = (Index(None, "user_id", "created_at", "vehicle_id"),)
+
+    user_id: UUID = Field(foreign_key="profiles.id", ondelete="CASCADE", primary_key=True)
+    vehicle_id: UUID = Field(foreign_key="vehicles.id", primary_key=True, index=True)
+    created_at: datetime = Field(default_factory=get_current_time)
+
+
+vehicles_table = SQLModel.metadata.tables["vehicles"]
+
+# A view of the rows with status 'listed'. Row-level security on the table would stop LIKE from using its index.
+listed_vehicles_view = table("listed_vehicles", *(column(each.name, each.type) for each in vehicles_table.columns))

@@ -1,0 +1,51 @@
+from http import HTTPStatus
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from kickstand.auth.dependencies import CurrentUser
+from kickstand.core.dependencies import PublicSession, Session
+from kickstand.core.pagination import Page, PageQuery
+from kickstand.vehicles import saved, search, service, staff_router
+from kickstand.vehicles.schemas import VehicleDetail, VehiclePage, VehicleQuery, VehicleSummary
+
+router = APIRouter()
+router.include_router(staff_router.router)
+
+
+@router.get("/vehicles", tags=["vehicles"])
+async def list_vehicles(query: Annotated[VehicleQuery, Query()], session: PublicSession) -> VehiclePage:
+    return await search.search_vehicles(session, query)
+
+
+@router.get("/vehicles/makes", tags=["vehicles"])
+async def list_vehicle_makes(session: PublicSession) -> list[str]:
+    return await search.list_makes(session)
+
+
+@router.get("/vehicles/{vehicle_id}", tags=["vehicles"])
+async def get_vehicle(vehicle_id: UUID, session: PublicSession) -> VehicleDetail:
+    return VehicleDetail.model_validate(await service.get_vehicle(session, vehicle_id))
+
+
+@router.get("/saved-vehicles", tags=["saved_vehicles"])
+async def list_saved_vehicles(
+    query: Annotated[PageQuery, Query()], user: CurrentUser, session: Session
+) -> Page[VehicleSummary]:
+    return await saved.list_saved_vehicles(session, user.id, query)
+
+
+@router.get("/saved-vehicles/ids", tags=["saved_vehicles"])
+async def list_saved_vehicle_ids(user: CurrentUser, session: Session) -> list[UUID]:
+    return await saved.list_saved_vehicle_ids(session, user.id)
+
+
+@router.put("/saved-vehicles/{vehicle_id}", status_code=HTTPStatus.NO_CONTENT, tags=["saved_vehicles"])
+async def save_vehicle(vehicle_id: UUID, user: CurrentUser, session: Session) -> None:
+    await saved.save_vehicle(session, user.id, vehicle_id)
+
+
+@router.delete("/saved-vehicles/{vehicle_id}", status_code=HTTPStatus.NO_CONTENT, tags=["saved_vehicles"])
+async def unsave_vehicle(vehicle_id: UUID, user: CurrentUser, session: Session) -> None:
+    await saved.unsave_vehicle(session, user.id, vehicle_id)

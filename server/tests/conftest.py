@@ -1,0 +1,109 @@
+from uuid import uuid4
+
+import pytest
+from httpx2 import ASGITransport, AsyncClient
+from hypothesis import settings as hypothesis_settings
+from sqlalchemy import NullPool, create_engine
+from sqlmodel import SQLModel
+
+from dev.accounts import create_test_login
+from dev.database import drop_database, prepare_database
+from dev.mail_sink import MailSink
+from dev.providers import create_fake_providers
+from dev.settings import build_dev_settings, get_database_url
+from kickstand.auth.models import Role
+from kickstand.core.database import parse_database_url
+from kickstand.main import create_app
+
+hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+hypothesis_settings.load_profile("seeded")
+
+
+@pytest.fixture(scope="session")
+def anyio_backend():
+    return "asyncio"
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    url = parse_database_url(get_database_url()).set(database=f"kickstand_test_{uuid4().hex}")
+    database_url = url.render_as_string(hide_password=False)
+    try:
+        prepare_database(database_url)
+        yield database_url
+    finally:
+        drop_database(database_url)
+
+
+@pytest.fixture
+def database(database_url):
+    """An emptied database, through an autocommit connection of its owner, who bypasses the row rules."""
+    with create_engine(database_url, poolclass=NullPool, isolation_level="AUTOCOMMIT").connect() as connection:
+        for table in reversed(SQLModel.metadata.sorted_tables):
+            connection.execute(table.delete())
+        yield connection
+
+
+@pytest.fixture
+def settings(database_url, tmp_path):
+    overrides = {"media_url": (tmp_path / "media").as_uri(), "database_pool_size": 5}
+    return build_dev_settings(database_url).model_copy(update=overrides)
+
+
+@pytest.fixture
+def providers(tmp_path):
+    return create_fake_providers(tmp_path)
+
+
+@pytest.fixture
+async def mail_sink(settings):
+    sink = MailSink()
+    async with sink.listen(0) as port:
+        settings.smtp_port = port
+        yield sink
+
+
+@pytest.fixture
+async def app(database, settings, providers, mail_sink):
+    app = create_app(settings, providers)
+    async with app.router.lifespan_context(app):
+        yield app
+
+
+@pytest.fixture
+def context(app):
+    return app.state.context
+
+
+@pytest.fixture
+def guest(app):
+    return AsyncClient(transport=ASGITransport(app), base_url="http://test")
+
+
+@pytest.fixture
+def sign_in(app, context):
+    """Return a function that creates a signed-in client, with `user_id`, `email` and `token` attributes."""
+
+    async def create_client(email, role=Role.USER):
+        login = await create_test_login(context, email, role)
+        headers = {"Authorization": f"Bearer {login.token}"}
+        client = AsyncClient(transport=ASGITransport(app), base_url="http://test", headers=headers)
+        client.user_id, client.email, client.token = login.profile.id, email, login.token
+        return client
+
+    return create_client
+
+
+@pytest.fixture
+async def rider(sign_in):
+    return await sign_in("rider@example.com")
+
+
+@pytest.fixture
+async def other_rider(sign_in):
+    return await sign_in("other.rider@example.com")
+
+
+@pytest.fixture
+async def staff(sign_in):
+    return await sign_in("staff@example.com", Role.STAFF)

@@ -1,0 +1,107 @@
+from base64 import urlsafe_b64encode
+from uuid import UUID
+
+import pytest
+
+from kickstand.vehicles import search
+from tests.helpers import read_error, read_field_errors, read_json
+from tests.vehicles.factories import create_draft_vehicle, create_listed_vehicle
+
+
+@pytest.fixture
+async def inventory(staff):
+    await create_listed_vehicle(staff, make="Harley-Davidson", model="Iron 883", year=2015, price_cents=700_000)
+    await create_listed_vehicle(staff, make="Suzuki", model="GSX-R750", year=2019, price_cents=900_000, mileage=3_000)
+    await create_listed_vehicle(
+        staff, make="Polaris", model="Sportsman", type="atv", year=2022, price_cents=500_000, mileage=None
+    )
+
+
+async def list_models(client, **params):
+    return [vehicle["model"] for vehicle in read_json(await client.get("/vehicles", params=params))["items"]]
+
+
+async def test_fresh_database_has_no_vehicles(guest):
+    assert read_json(await guest.get("/vehicles")) == {"items": [], "next_cursor": None, "total_count": 0}
+
+
+async def test_draft_is_not_listed(guest, staff):
+    await create_draft_vehicle(staff)
+
+    assert await list_models(guest) == []
+
+
+async def test_draft_has_no_public_detail(guest, staff):
+    vehicle = await create_draft_vehicle(staff)
+
+    assert read_error(await guest.get(f"/vehicles/{vehicle['id']}")) == (404, "vehicle_not_found")
+
+
+@pytest.mark.parametrize(
+    ("params", "expected_models"),
+    [
+        ({"type": "atv"}, ["Sportsman"]),
+        ({"make": ["harley davidson", "SUZUKI"]}, ["GSX-R750", "Iron 883"]),
+        ({"year_min": 2019, "year_max": 2019}, ["GSX-R750"]),
+        ({"price_min_cents": 700_000, "price_max_cents": 700_000}, ["Iron 883"]),
+        ({"mileage_max": 3_000}, ["GSX-R750"]),
+        ({"search_query": "harley davidson"}, ["Iron 883"]),
+        ({"search_query": "2019 gsxr"}, ["GSX-R750"]),
+        ({"search_query": "ATV"}, ["Sportsman"]),
+        ({"search_query": "ducati"}, []),
+    ],
+)
+async def test_filter_selects_matching_vehicles(guest, inventory, params, expected_models):
+    assert await list_models(guest, **params) == expected_models
+
+
+@pytest.mark.parametrize(
+    ("sort", "expected_models"),
+    [
+        ("newest", ["Sportsman", "GSX-R750", "Iron 883"]),
+        ("price_asc", ["Sportsman", "Iron 883", "GSX-R750"]),
+        ("price_desc", ["GSX-R750", "Iron 883", "Sportsman"]),
+    ],
+)
+async def test_cursor_continues_the_sort_order(guest, inventory, sort, expected_models):
+    first_page = read_json(await guest.get("/vehicles", params={"sort": sort, "limit": 1}))
+
+    remaining_models = await list_models(guest, sort=sort, cursor=first_page["next_cursor"])
+
+    assert [first_page["items"][0]["model"], *remaining_models] == expected_models
+
+
+async def test_pages_neither_repeat_nor_skip_equal_prices(guest, staff):
+    for model in "ABC":
+        await create_listed_vehicle(staff, model=model, price_cents=500_000)
+    first_page = read_json(await guest.get("/vehicles", params={"sort": "price_asc", "limit": 1}))
+
+    remaining_models = await list_models(guest, sort="price_asc", cursor=first_page["next_cursor"])
+
+    assert sorted([first_page["items"][0]["model"], *remaining_models]) == ["A", "B", "C"]
+
+
+async def test_total_count_covers_every_page(guest, inventory):
+    assert read_json(await guest.get("/vehicles", params={"limit": 1}))["total_count"] == 3
+
+
+async def test_total_count_is_capped(guest, inventory, monkeypatch):
+    monkeypatch.setattr(search, "MAX_TOTAL_COUNT", 2)
+
+    assert read_json(await guest.get("/vehicles", params={"limit": 1}))["total_count"] == 2
+
+
+@pytest.mark.parametrize(
+    "cursor", ["not base64", "é", urlsafe_b64encode(f'[{2**40},"{UUID(int=1)}"]'.encode()).decode()]
+)
+async def test_malformed_cursor_is_refused(guest, cursor):
+    response = await guest.get("/vehicles", params={"sort": "price_asc", "cursor": cursor})
+
+    assert read_field_errors(response) == {"cursor": "invalid_cursor"}
+
+
+async def test_makes_merge_different_spellings(guest, staff):
+    for make in ("Harley-Davidson", "Harley-Davidson", "harley davidson", "BMW"):
+        await create_listed_vehicle(staff, make=make)
+
+    assert read_json(await guest.get("/vehicles/makes")) == ["BMW", "Harley-Davidson"]
