@@ -1,4 +1,4 @@
-"""Routes that end-to-end tests use to read mail, sign in, run jobs and move time."""
+"""Routes that end-to-end tests use to read mail, sign in, run jobs, move time and steer the fake providers."""
 
 from datetime import timedelta
 from http import HTTPStatus
@@ -10,6 +10,8 @@ from sqlalchemy import update
 from sqlmodel import SQLModel, UTCDateTime
 
 from dev.accounts import create_test_login
+from dev.fake_payment_provider import FakePaymentProvider, PaymentBehavior
+from dev.settings import get_data_directory
 from kickstand.auth.models import Role
 from kickstand.auth.schemas import Email, SignInResult
 from kickstand.core.dependencies import Context
@@ -38,6 +40,10 @@ class BackdateRequest(RequestModel):
     seconds: int
 
 
+class PaymentBehaviorRequest(RequestModel):
+    behavior: PaymentBehavior
+
+
 @router.get("/sign-in-code")
 async def get_sign_in_code(email: Email, request: Request) -> dict[str, str]:
     code = request.app.state.mail_sink.find_sign_in_code(email)
@@ -64,3 +70,8 @@ async def backdate_row(body: BackdateRequest, context: Context) -> None:
     values = {column: column - elapsed for column in table.columns if isinstance(column.type, UTCDateTime)}
     async with context.open_system_session() as session:
         await session.exec(update(table).where(table.c.id == body.id).values(values))
+
+
+@router.put("/payment-behavior", status_code=HTTPStatus.NO_CONTENT)
+async def set_payment_behavior(body: PaymentBehaviorRequest, context: Context) -> None:
+    FakePaymentProvider(get_data_directory(context.settings.database_url)).set_behavior(body.behavior)
