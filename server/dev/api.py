@@ -3,8 +3,10 @@ from contextlib import asynccontextmanager
 
 from fastapi import APIRouter, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
+from fastapi.staticfiles import StaticFiles
 
 from dev.accounts import create_test_login
+from dev.demo.content import VIDEO_DIRECTORY
 from dev.mail_sink import MailSink
 from dev.providers import create_fake_providers
 from dev.router import router as dev_router
@@ -28,6 +30,7 @@ def create_dev_app() -> FastAPI:
 
     app = create_app(settings, create_fake_providers())
     app.include_router(dev_router)
+    app.mount("/dev/videos", StaticFiles(directory=VIDEO_DIRECTORY))
     app.include_router(APIRouter(lifespan=lifespan))
     app.add_middleware(
         CORSMiddleware, allow_origin_regex=PREVIEW_ORIGIN_PATTERN, allow_methods=["*"], allow_headers=["*"]
