@@ -2,10 +2,11 @@
 
 from sqlmodel import col, select
 
-from kickstand.core.business_days import calculate_payout_date
+from kickstand.core.business_days import calculate_payout_date, get_operator_date
 from kickstand.core.database import DatabaseSession, use_system_role
 from kickstand.core.models import get_current_time
 from kickstand.core.settings import Settings
+from kickstand.offers import notices
 from kickstand.offers.lifecycle import change_status, update_offer
 from kickstand.offers.models import (
     DEPOSIT_KINDS,
@@ -28,9 +29,14 @@ async def schedule_payout(
 ) -> None:
     if amount_cents == 0:
         return
-    send_on = calculate_payout_date(get_current_time(), settings)
+    now = get_current_time()
+    payout = Payout(
+        offer_id=offer.id, kind=kind, amount_cents=amount_cents, send_on=calculate_payout_date(now, settings)
+    )
     async with use_system_role(session):
-        session.add(Payout(offer_id=offer.id, kind=kind, amount_cents=amount_cents, send_on=send_on))
+        session.add(payout)
+    if kind in DEPOSIT_KINDS and payout.send_on > get_operator_date(now, settings):
+        await notices.notify_deposit_scheduled(session, offer, payout)
 
 
 async def collect_vehicle(

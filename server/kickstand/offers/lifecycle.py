@@ -9,6 +9,7 @@ from sqlmodel import and_, col, or_, select
 from kickstand.core.database import DatabaseSession, use_system_role
 from kickstand.core.errors import ConflictError, NotFoundError
 from kickstand.core.models import get_current_time
+from kickstand.notifications.events import EventTopic, publish_event
 from kickstand.offers.models import OfferEvent, OfferRequest, OfferStatus
 
 TRANSITIONS: dict[OfferStatus, set[OfferStatus]] = {
@@ -63,10 +64,15 @@ def has_paperwork(offer: OfferRequest) -> bool:
     return bool(offer.doc_keys and offer.identity_doc_keys and offer.payout_ref)
 
 
+async def publish_offer_change(session: DatabaseSession, offer: OfferRequest) -> None:
+    await publish_event(session, EventTopic.OFFERS, offer.id, user_id=offer.user_id, to_staff=True)
+
+
 async def update_offer(session: DatabaseSession, offer: OfferRequest, **changes: object) -> None:
     """Write columns that a seller's own role cannot. The caller has locked `offer` under its own row rules."""
     async with use_system_role(session):
         offer.sqlmodel_update(changes)
+    await publish_offer_change(session, offer)
 
 
 async def change_status(session: DatabaseSession, offer: OfferRequest, status: OfferStatus, **changes: object) -> None:
