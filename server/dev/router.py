@@ -9,6 +9,7 @@ from fastapi import APIRouter, Depends, Request
 from sqlalchemy import update
 from sqlmodel import SQLModel, UTCDateTime
 
+from dev import fake_lender_provider
 from dev.accounts import create_test_login
 from dev.fake_payment_provider import FakePaymentProvider, PaymentBehavior
 from dev.settings import get_data_directory
@@ -27,6 +28,7 @@ async def require_loopback_client(request: Request) -> None:
 
 
 router = APIRouter(prefix="/dev", dependencies=[Depends(require_loopback_client)], include_in_schema=False)
+router.include_router(fake_lender_provider.router)
 
 
 class LoginRequest(RequestModel):

@@ -35,7 +35,7 @@ RECONCILIATION_BATCH_SIZE = 100
 
 
 async def create_attempt(session: DatabaseSession, attempt: PaymentAttempt) -> PaymentAttempt:
-    """Raise a conflict if the subject has a pending attempt of this kind, or one with this idempotency key."""
+    """Raise a conflict if the subject has a pending attempt of this kind, or a successful one with this key."""
     statement = insert(PaymentAttempt).values(attempt.model_dump()).on_conflict_do_nothing().returning(PaymentAttempt)
     async with use_system_role(session):
         created_attempt = await session.scalar(statement)

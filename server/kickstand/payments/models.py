@@ -57,9 +57,22 @@ class PaymentAttempt(Payment, table=True):
 
     __tablename__ = "payment_attempts"
     __table_args__ = (
-        UniqueConstraint("subject_id", "kind", "idempotency_key"),
+        Index(None, "subject_id"),
+        Index(
+            "uq_payment_attempts_idempotency_key",
+            "subject_id",
+            "kind",
+            "idempotency_key",
+            unique=True,
+            postgresql_where=text("status IN ('pending', 'succeeded')"),
+        ),
         Index("uq_payment_attempts_pending", "subject_id", "kind", unique=True, postgresql_where=IS_PENDING),
     )
 
     status: PaymentStatus = Field(default=PaymentStatus.PENDING, sa_type=build_enum_type(PaymentStatus))
     resolved_at: datetime | None = None
+
+    @property
+    def has_failed(self) -> bool:
+        """A failed attempt moved no money, so a retry may reuse its idempotency key."""
+        return self.status in {PaymentStatus.DECLINED, PaymentStatus.NOT_RECEIVED}

@@ -25,7 +25,9 @@ PAYMENT_KINDS = [
 
 
 def upgrade() -> None:
-    op.create_table("ledger_entries", *build_payment_schema())
+    op.create_table(
+        "ledger_entries", *build_payment_schema(), sa.UniqueConstraint("subject_id", "kind", "idempotency_key")
+    )
     enable_row_security("ledger_entries", system_privileges="SELECT, INSERT")
 
     op.create_table(
@@ -33,6 +35,15 @@ def upgrade() -> None:
         *build_payment_schema(),
         build_enum_column("status", ["succeeded", "declined", "not_received", "pending"]),
         sa.Column("resolved_at", sa.DateTime(timezone=True)),
+        sa.Index(None, "subject_id"),
+        sa.Index(
+            "uq_payment_attempts_idempotency_key",
+            "subject_id",
+            "kind",
+            "idempotency_key",
+            unique=True,
+            postgresql_where=sa.text("status IN ('pending', 'succeeded')"),
+        ),
         sa.Index(
             "uq_payment_attempts_pending",
             "subject_id",
@@ -58,5 +69,4 @@ def build_payment_schema() -> list[Any]:
         sa.Column("idempotency_key", sa.String, nullable=False),
         sa.Column("payment_ref", sa.String),
         sa.CheckConstraint("amount_cents > 0", name="amount_cents"),
-        sa.UniqueConstraint("subject_id", "kind", "idempotency_key"),
     ]

@@ -1,0 +1,103 @@
+"""The generated bill of sale, and the files that staff attach."""
+
+from uuid import UUID
+
+from anyio import to_thread
+
+from kickstand.core.address import Address
+from kickstand.core.business_days import get_operator_date
+from kickstand.core.database import DatabaseSession
+from kickstand.core.errors import InvalidFieldError, NotFoundError
+from kickstand.core.pdf import BillOfSale, Party, render_bill_of_sale
+from kickstand.core.settings import Settings
+from kickstand.media.models import MediaPurpose
+from kickstand.media.service import assign_media_owner, check_media_keys, get_media_file
+from kickstand.offers.trades import TradeIn, get_trade
+from kickstand.orders.actions import lock_for_staff_action
+from kickstand.orders.guarantee import get_reading_unit
+from kickstand.orders.lifecycle import record_event
+from kickstand.orders.models import Order, OrderEventKind, OrderStatus
+from kickstand.orders.schemas import OrderDocumentRequest, ReadingUnit, StaffOrderAction, StaffOrderRequest
+from kickstand.orders.service import format_order_number, format_vehicle_title
+
+MAX_DOCUMENT_COUNT = 30
+STATUSES_WITHOUT_BILL_OF_SALE = {OrderStatus.PENDING_PAYMENT, OrderStatus.PAID, OrderStatus.CANCELLED}
+
+
+def has_bill_of_sale(order: Order) -> bool:
+    return order.status not in STATUSES_WITHOUT_BILL_OF_SALE and order.address is not None
+
+
+async def create_bill_of_sale(session: DatabaseSession, settings: Settings, order: Order) -> bytes:
+    if not has_bill_of_sale(order):
+        raise NotFoundError("document_not_found", f"order_id={order.id} in status '{order.status}' has no bill of sale")
+    trade = await get_trade(session, order.trade_offer_id) if order.trade_offer_id else None
+    return await to_thread.run_sync(render_bill_of_sale, build_bill_of_sale(settings, order, trade))
+
+
+def build_bill_of_sale(settings: Settings, order: Order, trade: TradeIn | None) -> BillOfSale:
+    if get_reading_unit(order) == ReadingUnit.MILES:
+        reading_label, listed_reading = "Odometer (miles)", order.vehicle["mileage"]
+        allowance = f"{settings.guarantee_miles} miles"
+    else:
+        reading_label, listed_reading = "Engine hours", order.vehicle["engine_hours"]
+        allowance = f"{settings.guarantee_engine_hours} engine hours"
+    reading = listed_reading if order.delivery_reading is None else order.delivery_reading
+
+    vehicle_rows = [
+        ("Vehicle", format_vehicle_title(order)),
+        ("VIN or hull number", order.vehicle["vin"]),
+        (reading_label, "Recorded at delivery" if reading is None else f"{reading:,}"),
+    ]
+    if trade:
+        vehicle_rows += [("Trade-in", f"{trade.year} {trade.make} {trade.model}"), ("Trade-in VIN", trade.vin)]
+    trade_lines = [("Trade credit", -order.trade_credit_cents), ("Negative equity", order.negative_equity_cents)]
+
+    return BillOfSale(
+        reference=format_order_number(order),
+        sale_date=get_operator_date(order.created_at, settings),
+        seller=Party(settings.operator_name),
+        buyer=Party.from_address(Address.model_validate(order.address)),
+        vehicle_rows=vehicle_rows,
+        price_lines=[
+            ("Price", order.price_cents),
+            *((label, amount_cents) for label, amount_cents in trade_lines if amount_cents),
+            ("Fees", order.fees_cents),
+            ("Delivery", order.delivery_cents),
+            ("Amount due", order.due_cents),
+        ],
+        terms=[
+            "The seller transfers the vehicle to the buyer on delivery, once the amount due is paid in full.",
+            f"The buyer may return it within {settings.guarantee_days} days and {allowance} of delivery for a refund.",
+            "Sales tax, title and registration are paid to the buyer's state and are not included.",
+        ],
+    )
+
+
+async def attach_document(session: DatabaseSession, order_id: UUID, request: OrderDocumentRequest) -> Order:
+    await check_media_keys(session, [request.key], MediaPurpose.DOCUMENT, field="key")
+    media_file = await get_media_file(session, request.key)
+    async with lock_for_staff_action(session, order_id, StaffOrderAction.EDIT_DOCUMENTS, request) as order:
+        if any(document["key"] == request.key for document in order.documents):
+            return order
+        if media_file.owner_id not in {order.buyer_id, session.identity.user_id}:
+            raise InvalidFieldError("key", "unknown_media", f"key={request.key} belongs to another user")
+        if len(order.documents) >= MAX_DOCUMENT_COUNT:
+            raise InvalidFieldError("key", "too_many_documents", f"an order holds {MAX_DOCUMENT_COUNT} documents")
+        await assign_media_owner(session, [request.key], order.buyer_id)
+        document = {"key": request.key, "title": request.title, "content_type": media_file.content_type}
+        order.documents = [*order.documents, document]
+        await record_event(session, order, OrderEventKind.DOCUMENT_ATTACHED, note=request.title)
+    return order
+
+
+async def remove_document(session: DatabaseSession, order_id: UUID, key: str, staff_id: UUID) -> Order:
+    """Take a file off the order and away from the buyer, who may have been sent it by mistake."""
+    async with lock_for_staff_action(session, order_id, StaffOrderAction.EDIT_DOCUMENTS, StaffOrderRequest()) as order:
+        document = next((document for document in order.documents if document["key"] == key), None)
+        if document is None:
+            raise NotFoundError("document_not_found", f"order_id={order_id} has no document with key={key}")
+        order.documents = [other for other in order.documents if other is not document]
+        (await get_media_file(session, key)).owner_id = staff_id
+        await record_event(session, order, OrderEventKind.DOCUMENT_REMOVED, note=document["title"])
+    return order

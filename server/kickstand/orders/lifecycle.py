@@ -1,0 +1,54 @@
+"""The status table of an order, and the one function that changes a status."""
+
+from kickstand.core.database import DatabaseSession
+from kickstand.core.errors import ConflictError
+from kickstand.core.models import get_current_time
+from kickstand.notifications.events import EventTopic, publish_event
+from kickstand.orders.models import Order, OrderEvent, OrderEventKind, OrderStatus
+from kickstand.orders.notices import notify_buyer
+
+AWAITING_BALANCE_STATUSES = {OrderStatus.PAID, OrderStatus.PAPERWORK}
+UNDELIVERED_STATUSES = {OrderStatus.PENDING_PAYMENT, *AWAITING_BALANCE_STATUSES, OrderStatus.SCHEDULED}
+
+# Each value is the statuses in which the event can happen and the status that follows. Other events keep the status.
+TRANSITIONS: dict[OrderEventKind, tuple[set[OrderStatus], OrderStatus]] = {
+    OrderEventKind.DEPOSIT_PAID: ({OrderStatus.PENDING_PAYMENT}, OrderStatus.PAID),
+    OrderEventKind.COVERED_BY_TRADE: ({OrderStatus.PENDING_PAYMENT}, OrderStatus.PAID),
+    OrderEventKind.FINANCING_SELECTED: ({OrderStatus.PENDING_PAYMENT}, OrderStatus.PAID),
+    OrderEventKind.EXPIRED: ({OrderStatus.PENDING_PAYMENT}, OrderStatus.CANCELLED),
+    OrderEventKind.FINANCING_DECLINED: (AWAITING_BALANCE_STATUSES, OrderStatus.PENDING_PAYMENT),
+    OrderEventKind.PAPERWORK_STARTED: ({OrderStatus.PAID}, OrderStatus.PAPERWORK),
+    OrderEventKind.DELIVERY_SCHEDULED: ({OrderStatus.PAPERWORK, OrderStatus.SCHEDULED}, OrderStatus.SCHEDULED),
+    OrderEventKind.DELIVERED: ({OrderStatus.SCHEDULED}, OrderStatus.DELIVERED),
+    OrderEventKind.TRADE_FAILED_INSPECTION: ({OrderStatus.SCHEDULED}, OrderStatus.CANCELLED),
+    OrderEventKind.CANCELLED: (UNDELIVERED_STATUSES, OrderStatus.CANCELLED),
+    OrderEventKind.REFUND_REQUESTED: ({OrderStatus.DELIVERED}, OrderStatus.REFUND_REQUESTED),
+    OrderEventKind.REFUND_WITHDRAWN: ({OrderStatus.REFUND_REQUESTED}, OrderStatus.DELIVERED),
+    OrderEventKind.REFUND_REJECTED: ({OrderStatus.REFUND_REQUESTED}, OrderStatus.DELIVERED),
+    OrderEventKind.REFUNDED: ({OrderStatus.REFUND_REQUESTED}, OrderStatus.REFUNDED),
+}
+
+
+async def record_event(
+    session: DatabaseSession, order: Order, kind: OrderEventKind, *, amount_cents: int | None = None, note: str = ""
+) -> OrderEvent:
+    """Apply the event's transition to a locked order, store who caused it, and tell the buyer and staff."""
+    if kind in TRANSITIONS:
+        source_statuses, next_status = TRANSITIONS[kind]
+        if order.status not in source_statuses:
+            raise ConflictError("action_not_allowed", f"event '{kind}' cannot happen in status '{order.status}'")
+        order.status = next_status
+        order.status_changed_at = get_current_time()
+    order.version += 1
+
+    # Whichever request notices an overdue reservation, the deadline is what ends it.
+    actor_id = None if kind == OrderEventKind.EXPIRED else session.identity.user_id
+    event = OrderEvent(order_id=order.id, actor_id=actor_id, kind=kind, amount_cents=amount_cents, note=note)
+    session.add(event)
+    await notify_buyer(session, order, event)
+    await publish_order_change(session, order)
+    return event
+
+
+async def publish_order_change(session: DatabaseSession, order: Order) -> None:
+    await publish_event(session, EventTopic.ORDERS, order.id, user_id=order.buyer_id, to_staff=True)
