@@ -24,13 +24,14 @@ logger = logging.getLogger(__name__)
 ROUTING_TIMEOUT_SECONDS = 12
 MAX_APPLICATIONS_PER_DAY = 10
 ALLOWED_TERM_MONTHS = range(24, 85)
+STORED_APPLICANT_FIELDS = set(Applicant.model_fields) - {"ssn"}
 
 
 async def submit_application(
     session: DatabaseSession, lenders: LenderProvider, user_id: UUID, applicant: Applicant, amount_cents: int, vin: str
 ) -> ApplicationDetail:
     application = FinanceApplication(
-        user_id=user_id, amount_cents=amount_cents, **applicant.model_dump(exclude={"ssn"})
+        user_id=user_id, amount_cents=amount_cents, **applicant.model_dump(include=STORED_APPLICANT_FIELDS)
     )
     async with use_system_role(session):
         await _check_daily_limit(session, user_id)

@@ -46,7 +46,7 @@ class FinanceApplication(Record, table=True):
 
     user_id: UUID | None = Field(foreign_key="profiles.id", ondelete="SET NULL")
     # Not a foreign key, because orders reference lender_quotes and the tables would form a cycle.
-    order_id: UUID | None = Field(default=None, index=True)
+    order_id: UUID | None = None
     status: ApplicationStatus = Field(default=ApplicationStatus.SUBMITTED, sa_type=build_enum_type(ApplicationStatus))
     amount_cents: int
     legal_name: str | None
@@ -75,6 +75,8 @@ class LenderQuote(Record, table=True):
     finance_charge_cents: int
     total_of_payments_cents: int
     expires_at: datetime
+    # Unlike the application's order_id, this one outlasts a decline.
+    order_id: UUID | None = None
     selected_at: datetime | None = None
     decided_at: datetime | None = None
     decided_by: UUID | None = Field(default=None, foreign_key="profiles.id", ondelete="SET NULL")

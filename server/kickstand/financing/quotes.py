@@ -54,7 +54,7 @@ async def claim_quote(
         )
 
     _set_status(application, quote, QuoteStatus.SELECTED)
-    application.order_id = order_id
+    application.order_id = quote.order_id = order_id
     quote.selected_at = get_current_time()
     try:
         await session.flush()
@@ -71,7 +71,7 @@ async def release_quote(session: DatabaseSession, quote_id: UUID) -> None:
     application, quote = await _lock_quote(session, quote_id)
     if quote.status == QuoteStatus.SELECTED:
         _set_status(application, quote, QuoteStatus.OFFERED)
-        application.order_id = None
+        application.order_id = quote.order_id = None
         quote.selected_at = None
 
 

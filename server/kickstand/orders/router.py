@@ -8,6 +8,7 @@ from kickstand.auth.dependencies import CurrentUser, require_user, require_user_
 from kickstand.core.dependencies import Context, IdempotencyKey, Session
 from kickstand.core.pagination import Page, PageQuery
 from kickstand.orders import cancellation, checkout, deposits, documents, fulfilment, refunds, service, views
+from kickstand.orders.financing_router import router as financing_router
 from kickstand.orders.repayments import send_card_refund
 from kickstand.orders.schemas import (
     OrderCreate,
@@ -94,3 +95,4 @@ async def withdraw_refund(order_id: UUID, session: Session, context: Context) ->
 
 router.include_router(buyer_router)
 router.include_router(staff_router)
+router.include_router(financing_router)
