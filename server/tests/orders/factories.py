@@ -91,3 +91,15 @@ async def create_delivered_order(rider, staff, **options):
 
 async def post_refund_request(rider, order, reading=DELIVERY_READING + 40):
     return await rider.post(f"/orders/{order['id']}/request-refund", json={"reading": reading})
+
+
+async def post_cancellation(rider, order):
+    return await rider.post(f"/orders/{order['id']}/cancel")
+
+
+async def refund_order(rider, staff, order):
+    """Take a delivered order to 'refunded'. The transfers that staff send stay outstanding."""
+    shortfall_cents = read_json(await post_refund_request(rider, order))["refund"]["shortfall_cents"]
+    if shortfall_cents:
+        read_json(await post_staff_action(staff, order, "payments", kind="shortfall", amount_cents=shortfall_cents))
+    return read_json(await post_staff_action(staff, order, "complete-refund", reading=DELIVERY_READING + 40))
