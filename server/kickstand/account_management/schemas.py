@@ -1,10 +1,14 @@
+from datetime import datetime
+from enum import StrEnum
 from typing import Annotated
+from uuid import UUID
 
 from pydantic import AfterValidator, Field, StringConstraints
 
 from kickstand.auth.models import Topic
 from kickstand.core.address import ZipCode
-from kickstand.core.schemas import RequestModel, collapse_whitespace
+from kickstand.core.schemas import RequestModel, ResponseModel, collapse_whitespace
+from kickstand.messages.models import SubjectType
 
 
 def normalize_topics(topics: list[Topic]) -> list[Topic]:
@@ -26,3 +30,30 @@ class ProfileChanges(RequestModel):
 class GuestPreferences(RequestModel):
     topics: TopicList
     home_zip: ZipCode | None
+
+
+class OutstandingReason(StrEnum):
+    PAYMENT = "payment"
+    DELIVERY = "delivery"
+    TITLE = "title"
+    GUARANTEE = "guarantee"
+    REFUND = "refund"
+    PICKUP = "pickup"
+    TRADE_CREDIT = "trade_credit"
+    PAYOUT = "payout"
+
+
+class OutstandingItem(ResponseModel):
+    subject_type: SubjectType
+    subject_id: UUID
+    subject_title: str
+    reason: OutstandingReason
+
+
+class AccountDeletionStatus(ResponseModel):
+    requested_at: datetime | None
+    outstanding_items: list[OutstandingItem] = Field(description="What the deletion waits for.")
+
+
+class AccountDeletionResult(ResponseModel):
+    is_completed: bool

@@ -19,7 +19,7 @@ async def delete_private_media(session: DatabaseSession, context: AppContext, ow
         .where(col(MediaFile.owner_id) == owner_id, col(MediaFile.purpose).not_in(PUBLIC_PURPOSES))
         .returning(MediaFile)
     )
-    media_files = await session.scalars(statement)
+    media_files = (await session.exec(statement)).scalars()
     for path in {get_storage_path(media_file, rendition) for media_file in media_files for rendition in Rendition}:
         with suppress(FileNotFoundError):
             await context.media_store.delete_async(path)

@@ -20,7 +20,9 @@ router = APIRouter(tags=["messages"])
 
 
 @router.get("/threads")
-async def list_threads(query: Annotated[PageQuery, Query()], user: CurrentUser, session: Session) -> Page[ThreadSummary]:
+async def list_threads(
+    query: Annotated[PageQuery, Query()], user: CurrentUser, session: Session
+) -> Page[ThreadSummary]:
     return await threads.list_customer_threads(session, user.id, query)
 
 
@@ -30,12 +32,16 @@ async def get_thread(thread_ref: UUID, user: CurrentUserOrStaff, session: Sessio
 
 
 @router.get("/threads/{thread_ref}/messages", dependencies=[Depends(require_user_or_staff)])
-async def list_messages(thread_ref: UUID, query: Annotated[PageQuery, Query()], session: Session) -> Page[MessageDetail]:
+async def list_messages(
+    thread_ref: UUID, query: Annotated[PageQuery, Query()], session: Session
+) -> Page[MessageDetail]:
     return await service.list_messages(session, thread_ref, query)
 
 
 @router.post("/threads/{thread_ref}/messages", status_code=HTTPStatus.CREATED)
-async def send_message(thread_ref: UUID, body: MessageInput, user: CurrentUserOrStaff, session: Session) -> MessageDetail:
+async def send_message(
+    thread_ref: UUID, body: MessageInput, user: CurrentUserOrStaff, session: Session
+) -> MessageDetail:
     return MessageDetail.model_validate(await service.send_message(session, thread_ref, user.id, body))
 
 

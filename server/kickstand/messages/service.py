@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, func, select, update
 
+from kickstand.auth.erasure import is_profile_erased
 from kickstand.auth.models import Profile
 from kickstand.core.database import DatabaseSession, use_system_role
 from kickstand.core.errors import ConflictError, RateLimitError
@@ -37,7 +38,7 @@ async def send_message(session: DatabaseSession, thread_ref: UUID, sender_id: UU
     party = get_party(thread, sender_id)
     if party == Party.CUSTOMER:
         await _check_rate_limit(session, sender_id)
-    if (await session.get_one(Profile, thread.customer_id)).deleted_at:
+    if is_profile_erased(await session.get_one(Profile, thread.customer_id)):
         raise ConflictError("customer_deleted", f"the customer of thread_ref={thread_ref} deleted their account")
 
     message = Message(id=draft.id, thread_ref=thread_ref, sender_id=sender_id, sender_party=party, body=draft.body)
@@ -66,7 +67,9 @@ async def mark_thread_read(session: DatabaseSession, thread_ref: UUID, reader_id
     async with use_system_role(session):
         if get_party(thread, reader_id) == Party.CUSTOMER:
             await _update_thread(session, thread, customer_unread_count=0)
-            await mark_notifications_read(session, reader_id, col(Notification.target_id) == thread_ref, IS_THREAD_NOTIFICATION)
+            await mark_notifications_read(
+                session, reader_id, col(Notification.target_id) == thread_ref, IS_THREAD_NOTIFICATION
+            )
         else:
             await _update_thread(session, thread, staff_unread_count=0)
 

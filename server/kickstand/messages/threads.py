@@ -5,17 +5,19 @@ from uuid import UUID
 
 from sqlalchemy import Row
 from sqlalchemy.sql import ColumnExpressionArgument
-from sqlmodel import col, select
+from sqlmodel import col
+from sqlmodel.sql.expression import Select
 
+from kickstand.auth.erasure import is_profile_erased
 from kickstand.auth.models import Profile
-from kickstand.core.database import DatabaseSession, use_system_role
+from kickstand.core.database import DatabaseSession
 from kickstand.core.errors import NotFoundError
 from kickstand.core.pagination import Keyset, Page, PageQuery, fetch_page
 from kickstand.messages.models import Message, MessageThread, Party, SubjectType
 from kickstand.messages.schemas import MessageDetail, StaffThreadQuery, ThreadDetail, ThreadSummary
+from kickstand.messages.subjects import format_subject_title, get_subject_photo_key
 from kickstand.offers.models import OfferRequest
 from kickstand.orders.models import Order
-from kickstand.vehicles.models import Vehicle, VehicleDescription
 
 LATEST_FIRST = Keyset(col(MessageThread.last_message_at), col(MessageThread.id), is_descending=True)
 LONGEST_WAIT_FIRST = Keyset(col(MessageThread.awaiting_reply_since), col(MessageThread.id))
@@ -26,12 +28,9 @@ async def get_thread(session: DatabaseSession, thread_ref: UUID) -> MessageThrea
     if thread := await session.get(MessageThread, thread_ref):
         return thread
     if offer := await session.get(OfferRequest, thread_ref):
-        return _build_thread(thread_ref, offer.user_id, SubjectType.OFFER, offer)
+        return _build_thread(offer.user_id, SubjectType.OFFER, offer)
     if order := await session.get(Order, thread_ref):
-        # A refunded vehicle is a draft again, which the row rules hide from its buyer.
-        async with use_system_role(session):
-            vehicle = await session.get_one(Vehicle, order.vehicle_id)
-        return _build_thread(thread_ref, order.buyer_id, SubjectType.ORDER, vehicle)
+        return _build_thread(order.buyer_id, SubjectType.ORDER, order)
     raise NotFoundError("thread_not_found", f"thread_ref={thread_ref} is not an order or offer of the caller")
 
 
@@ -67,9 +66,9 @@ async def _list_threads(
         detail = _build_detail(row.MessageThread, row.Profile, viewer_id)
         return ThreadSummary(**dict(detail), last_message=MessageDetail.model_validate(row.Message))
 
-    statement = (
-        select(MessageThread, Profile, Message)
-        .add_columns(col(MessageThread.id), col(MessageThread.last_message_at), col(MessageThread.awaiting_reply_since))
+    cursor_columns = col(MessageThread.id), col(MessageThread.last_message_at), col(MessageThread.awaiting_reply_since)
+    statement: Select[*tuple[Any, ...]] = (
+        Select(MessageThread, Profile, Message, *cursor_columns)
         .join(Profile, col(Profile.id) == MessageThread.customer_id)
         .join(Message, col(Message.id) == MessageThread.last_message_id)
         .where(*conditions)
@@ -77,15 +76,13 @@ async def _list_threads(
     return await fetch_page(session, statement, keyset, query, build_summary)
 
 
-def _build_thread(
-    thread_ref: UUID, customer_id: UUID, subject_type: SubjectType, vehicle: VehicleDescription
-) -> MessageThread:
+def _build_thread(customer_id: UUID, subject_type: SubjectType, subject: Order | OfferRequest) -> MessageThread:
     return MessageThread(
-        id=thread_ref,
+        id=subject.id,
         customer_id=customer_id,
         subject_type=subject_type,
-        subject_title=f"{vehicle.year} {vehicle.make} {vehicle.model}",
-        photo_key=next(iter(vehicle.photo_keys), None),
+        subject_title=format_subject_title(subject),
+        photo_key=get_subject_photo_key(subject),
     )
 
 
@@ -96,7 +93,7 @@ def _build_detail(thread: MessageThread, customer: Profile, viewer_id: UUID) -> 
         subject_type=thread.subject_type,
         subject_title=thread.subject_title,
         photo_key=thread.photo_key,
-        customer_label=None if customer.deleted_at else customer.name or customer.email,
+        customer_label=None if is_profile_erased(customer) else customer.name or customer.email,
         viewer_party=viewer_party,
         unread_count=thread.customer_unread_count if viewer_party == Party.CUSTOMER else thread.staff_unread_count,
         awaiting_reply_since=thread.awaiting_reply_since,

@@ -1,8 +1,10 @@
 from uuid import UUID
 
 from sqlalchemy.sql import ColumnExpressionArgument
-from sqlmodel import col, func, select, update
+from sqlmodel import col, delete, func, select, update
 
+from kickstand.auth.erasure import is_profile_erased
+from kickstand.auth.models import Profile
 from kickstand.core.database import DatabaseSession, use_system_role
 from kickstand.core.models import get_current_time
 from kickstand.core.pagination import Keyset, Page, PageQuery, fetch_page
@@ -29,6 +31,8 @@ async def notify_user(
     title = collapse_whitespace(title)
     notification = Notification(user_id=user_id, title=title, body=body, target_type=target_type, target_id=target_id)
     async with use_system_role(session):
+        if is_profile_erased(await session.get_one(Profile, user_id)):
+            return
         session.add_all([notification, OutboxEmail(user_id=user_id, subject=title, body=body)])
         await publish_event(session, EventTopic.NOTIFICATIONS, notification.id, user_id=user_id)
 
@@ -50,3 +54,9 @@ async def mark_notifications_read(
         .where(col(Notification.user_id) == user_id, IS_UNREAD, *conditions)
         .values(read_at=get_current_time())
     )
+
+
+async def delete_notifications(session: DatabaseSession, user_id: UUID) -> None:
+    """Delete the inbox and the undelivered email of `user_id`. Needs the system role."""
+    await session.exec(delete(Notification).where(col(Notification.user_id) == user_id))
+    await session.exec(delete(OutboxEmail).where(col(OutboxEmail.user_id) == user_id))

@@ -53,6 +53,8 @@ def create_messages() -> None:
     )
     enable_row_security("messages")
     grant_rows("messages", [USER], ["SELECT"], where=IS_THREAD_VISIBLE)
-    grant_rows("messages", [USER], ["INSERT"], where=f"{IS_THREAD_VISIBLE} AND {IS_SENDER} AND sender_party = 'customer'")
+    grant_rows(
+        "messages", [USER], ["INSERT"], where=f"{IS_THREAD_VISIBLE} AND {IS_SENDER} AND sender_party = 'customer'"
+    )
     grant_rows("messages", [STAFF], ["SELECT"])
     grant_rows("messages", [STAFF], ["INSERT"], where=IS_SENDER)

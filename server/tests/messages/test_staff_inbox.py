@@ -2,12 +2,12 @@ import pytest
 
 from tests.helpers import read_error, read_json
 from tests.messages.factories import send_message
-from tests.offers.factories import create_offer
+from tests.offers.factories import create_submitted_offer
 
 
 @pytest.fixture
 async def other_thread_ref(other_rider):
-    return (await create_offer(other_rider))["id"]
+    return (await create_submitted_offer(other_rider))["id"]
 
 
 async def list_thread_refs(staff, **params):

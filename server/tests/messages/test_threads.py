@@ -11,9 +11,8 @@ from kickstand.messages import service
 from kickstand.messages.models import Message, Party
 from tests.helpers import read_error, read_field_errors, read_json, use_database_role
 from tests.messages.factories import list_messages, post_message, send_message
-from tests.offers.factories import create_offer
-from tests.orders.factories import create_order
-from tests.vehicles.factories import create_listed_vehicle
+from tests.offers.factories import create_submitted_offer
+from tests.orders.factories import create_unpaid_order
 
 
 async def get_thread(client, thread_ref):
@@ -31,8 +30,7 @@ async def test_offer_has_an_empty_thread(rider, thread_ref):
 
 
 async def test_order_thread_is_titled_after_its_vehicle(rider, staff):
-    vehicle = await create_listed_vehicle(staff, year=2020, make="Honda", model="Rebel 500")
-    order = await create_order(rider, vehicle)
+    order = await create_unpaid_order(rider, staff, year=2020, make="Honda", model="Rebel 500")
     await send_message(rider, order["id"])
 
     thread = await get_thread(staff, order["id"])
@@ -63,7 +61,7 @@ async def test_concurrent_retries_post_one_message(rider, thread_ref):
 
 async def test_id_of_another_users_message_is_refused(rider, other_rider, thread_ref):
     message = await send_message(rider, thread_ref)
-    other_offer = await create_offer(other_rider)
+    other_offer = await create_submitted_offer(other_rider)
 
     response = await post_message(other_rider, other_offer["id"], message_id=message["id"])
 
@@ -125,14 +123,14 @@ async def test_reading_a_thread_marks_its_notification_read(rider, staff, thread
 
 
 async def test_staff_member_is_the_customer_on_their_own_offer(staff):
-    offer = await create_offer(staff)
+    offer = await create_submitted_offer(staff)
 
     assert (await send_message(staff, offer["id"]))["sender_party"] == "customer"
 
 
 async def test_customer_lists_only_their_own_threads(rider, other_rider, thread_ref):
     await send_message(rider, thread_ref, "When is pickup?")
-    await send_message(other_rider, (await create_offer(other_rider))["id"])
+    await send_message(other_rider, (await create_submitted_offer(other_rider))["id"])
 
     [thread] = read_json(await rider.get("/threads"))["items"]
 
