@@ -9,7 +9,7 @@ import typer
 import uvicorn
 from sqlalchemy.exc import OperationalError
 
-from dev import database
+from dev import database, ephemeral_api
 from dev.api import create_dev_app
 from dev.demo.seed import seed_demo_data
 from dev.providers import create_fake_providers
@@ -45,6 +45,12 @@ def run_api(host: str = "127.0.0.1", port: int = 8000, reload: bool = False) -> 
 
 
 @app.command()
+def run_ephemeral_api() -> None:
+    """Serve the API on a temporary database until standard input closes. The first line printed is its URL."""
+    ephemeral_api.run_ephemeral_api()
+
+
+@app.command()
 def run_worker() -> None:
     """Run the worker and the scheduler with the fake providers."""
     celery_app = create_celery_app(build_dev_settings(get_database_url()), create_fake_providers())
@@ -66,4 +72,5 @@ def write_openapi() -> None:
     (SERVER_DIRECTORY / "openapi.json").write_text(json.dumps(schema, indent=2) + "\n")
 
 
-app()
+if __name__ == "__main__":
+    app()

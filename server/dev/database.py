@@ -1,12 +1,16 @@
 """Creates, migrates and drops development and test databases."""
 
 import shutil
+from collections.abc import Iterator
+from contextlib import contextmanager
+from uuid import uuid4
 
 from alembic import command
 from alembic.config import Config
 from sqlalchemy import Connection, NullPool, create_engine, text
+from sqlmodel import SQLModel
 
-from dev.settings import SERVER_DIRECTORY, get_data_directory
+from dev.settings import SERVER_DIRECTORY, get_data_directory, get_database_url
 from kickstand.core.database import parse_database_url
 
 
@@ -29,6 +33,23 @@ def drop_database(database_url: str) -> None:
         quoted_name = connection.dialect.identifier_preparer.quote(name)
         connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {quoted_name} WITH (FORCE)")
     shutil.rmtree(get_data_directory(database_url))
+
+
+@contextmanager
+def create_temporary_database() -> Iterator[str]:
+    """Yield the URL of a new, migrated database on the server at DATABASE_URL, and drop it afterwards."""
+    url = parse_database_url(get_database_url()).set(database=f"kickstand_test_{uuid4().hex}")
+    database_url = url.render_as_string(hide_password=False)
+    try:
+        prepare_database(database_url)
+        yield database_url
+    finally:
+        drop_database(database_url)
+
+
+def delete_all_rows(connection: Connection) -> None:
+    for table in reversed(SQLModel.metadata.sorted_tables):
+        connection.execute(table.delete())
 
 
 def _connect_to_maintenance_database(database_url: str) -> Connection:

@@ -1,18 +1,14 @@
-from uuid import uuid4
-
 import pytest
 from httpx2 import ASGITransport, AsyncClient
 from hypothesis import settings as hypothesis_settings
 from sqlalchemy import NullPool, create_engine
-from sqlmodel import SQLModel
 
 from dev.accounts import create_test_login
-from dev.database import drop_database, prepare_database
+from dev.database import create_temporary_database, delete_all_rows
 from dev.mail_sink import MailSink
 from dev.providers import create_fake_providers
-from dev.settings import build_dev_settings, get_database_url
+from dev.settings import build_dev_settings
 from kickstand.auth.models import Role
-from kickstand.core.database import parse_database_url
 from kickstand.main import create_app
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
@@ -26,21 +22,15 @@ def anyio_backend():
 
 @pytest.fixture(scope="session")
 def database_url():
-    url = parse_database_url(get_database_url()).set(database=f"kickstand_test_{uuid4().hex}")
-    database_url = url.render_as_string(hide_password=False)
-    try:
-        prepare_database(database_url)
+    with create_temporary_database() as database_url:
         yield database_url
-    finally:
-        drop_database(database_url)
 
 
 @pytest.fixture
 def database(database_url):
     """An emptied database, through an autocommit connection of its owner, who bypasses the row rules."""
     with create_engine(database_url, poolclass=NullPool, isolation_level="AUTOCOMMIT").connect() as connection:
-        for table in reversed(SQLModel.metadata.sorted_tables):
-            connection.execute(table.delete())
+        delete_all_rows(connection)
         yield connection
 
 

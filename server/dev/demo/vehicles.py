@@ -1,7 +1,9 @@
 import asyncio
 from concurrent.futures import ProcessPoolExecutor
 from dataclasses import asdict
+from multiprocessing import get_context
 from pathlib import Path
+from typing import Any
 
 from dev.demo.client import DemoEnvironment
 from dev.demo.illustrations import View, render_vehicle_photo
@@ -21,18 +23,18 @@ def render_photos(vehicle: DemoVehicle) -> list[bytes]:
     ]
 
 
-def render_photo_sets() -> list[list[bytes]]:
-    with ProcessPoolExecutor() as executor:
-        return list(executor.map(render_photos, DEMO_VEHICLES))
+def render_photo_sets(vehicles: list[DemoVehicle]) -> list[list[bytes]]:
+    with ProcessPoolExecutor(mp_context=get_context("spawn")) as executor:
+        return list(executor.map(render_photos, vehicles))
 
 
-def read_photo_sets(photo_directory: Path) -> list[list[bytes]]:
+def read_photo_sets(photo_directory: Path, vehicle_count: int) -> list[list[bytes]]:
     photos = [path.read_bytes() for path in sorted(photo_directory.iterdir()) if path.suffix.lower() in PHOTO_SUFFIXES]
     if not photos:
         raise SystemExit(f"photo_directory={photo_directory} has no JPEG or HEIC file")
     return [
         [photos[(vehicle_index + view_index) % len(photos)] for view_index in range(len(PHOTO_VIEWS))]
-        for vehicle_index in range(len(DEMO_VEHICLES))
+        for vehicle_index in range(vehicle_count)
     ]
 
 
@@ -42,12 +44,17 @@ async def is_inventory_seeded(environment: DemoEnvironment) -> bool:
     return bool(page["items"])
 
 
-async def seed_vehicles(environment: DemoEnvironment, photo_directory: Path | None) -> None:
+async def seed_vehicles(
+    environment: DemoEnvironment, photo_directory: Path | None = None, vehicles: list[DemoVehicle] = DEMO_VEHICLES
+) -> list[dict[str, Any]]:
+    """List `vehicles`, and return the listings in the same order."""
     staff = await environment.sign_in(STAFF_EMAIL, Role.STAFF)
-    photo_sets = read_photo_sets(photo_directory) if photo_directory else render_photo_sets()
-    # The Shop shows the newest listing first, so the catalog's first vehicle is listed last.
-    for vehicle, photos in reversed(list(zip(DEMO_VEHICLES, photo_sets, strict=True))):
+    photo_sets = read_photo_sets(photo_directory, len(vehicles)) if photo_directory else render_photo_sets(vehicles)
+    listings = []
+    # The Shop shows the newest listing first, so the first vehicle is listed last.
+    for vehicle, photos in reversed(list(zip(vehicles, photo_sets, strict=True))):
         photo_keys = await asyncio.gather(*(staff.upload_media(photo, MediaPurpose.VEHICLE_PHOTO) for photo in photos))
         body = {**asdict(vehicle), "photo_keys": photo_keys, "status": "listed"}
-        await staff.send_request("POST", "/staff/vehicles", json=body)
-    print(f"Listed {len(DEMO_VEHICLES)} vehicles.")
+        listings.append(await staff.send_request("POST", "/staff/vehicles", json=body))
+    print(f"Listed {len(vehicles)} vehicles.")
+    return listings[::-1]

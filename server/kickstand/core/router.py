@@ -16,7 +16,6 @@ class Health(ResponseModel):
 class StorePolicy(ResponseModel):
     """The operator's settings that the app shows."""
 
-    public_url: str
     deposit_cents: int
     reservation_minutes: int
     guarantee_days: int

@@ -34,6 +34,12 @@ class Settings(DatabaseSettings):
     smtp_start_tls: bool = True
     mail_sender: str
 
+    ios_app_id: str | None = Field(default=None, description="TEAM_ID.BUNDLE_ID, for universal links.")
+    android_package_name: str | None = None
+    android_certificate_fingerprints: list[str] = []
+    app_store_url: str | None = None
+    play_store_url: str | None = None
+
     session_lifetime_days: PositiveInt = 90
     sign_in_codes_per_address_per_hour: PositiveInt = 30
 

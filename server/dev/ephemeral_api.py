@@ -1,0 +1,46 @@
+"""An API on a temporary database and a free port, for the app's tests."""
+
+import os
+import socket
+import sys
+from http import HTTPStatus
+from threading import Thread
+from typing import Any
+
+import uvicorn
+from httpx2 import ASGITransport, AsyncClient
+from sqlalchemy import NullPool, create_engine
+
+from dev.api import create_dev_app
+from dev.database import create_temporary_database, delete_all_rows
+from dev.demo.client import DemoEnvironment
+from dev.demo.vehicle_catalog import DEMO_VEHICLES
+from dev.demo.vehicles import seed_vehicles
+from kickstand.core.database import parse_database_url
+from kickstand.core.dependencies import Context
+
+
+def run_ephemeral_api() -> None:
+    """Print the API's URL, then serve until standard input closes."""
+    with create_temporary_database() as database_url, socket.create_server(("127.0.0.1", 0)) as listener:
+        api_url = f"http://127.0.0.1:{listener.getsockname()[1]}"
+        os.environ.update(DATABASE_URL=database_url, DATABASE_POOL_SIZE="4", PUBLIC_URL=api_url, SMTP_PORT="0")
+        app = create_dev_app()
+
+        @app.delete("/dev/rows", status_code=HTTPStatus.NO_CONTENT)
+        def delete_rows() -> None:
+            with create_engine(parse_database_url(database_url), poolclass=NullPool).begin() as connection:
+                delete_all_rows(connection)
+
+        @app.post("/dev/demo-vehicles")
+        async def list_demo_vehicles(vehicle_count: int, context: Context) -> list[dict[str, Any]]:
+            async with AsyncClient(transport=ASGITransport(app), base_url=api_url) as client:
+                return await seed_vehicles(DemoEnvironment(context, client), vehicles=DEMO_VEHICLES[:vehicle_count])
+
+        server = uvicorn.Server(uvicorn.Config(app, log_level="warning", timeout_graceful_shutdown=2))
+        server_thread = Thread(target=server.run, args=([listener],))
+        server_thread.start()
+        print(api_url, flush=True)
+        sys.stdin.read()
+        server.should_exit = True
+        server_thread.join()
