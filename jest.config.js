@@ -1,0 +1,40 @@
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@sentry',
+  '@shopify/flash-list',
+  '@reduxjs/toolkit',
+  'immer',
+  'react-redux',
+];
+
+function createProject(platform) {
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    testMatch: ['**/*.test.ts?(x)'],
+    modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/dev/package.json'],
+    resolver: 'react-native-reanimated/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/e2e/support/setupJest.ts'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/$1',
+      // The Node build sends real HTTP requests to the test server.
+      '^axios$': require.resolve('axios'),
+    },
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  testTimeout: 90_000,
+  workerIdleMemoryLimit: '1.5GB',
+};

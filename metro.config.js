@@ -1,0 +1,6 @@
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
+
+const config = getSentryExpoConfig(__dirname);
+config.resolver.blockList = [config.resolver.blockList, /[\\/]server[\\/]\.(venv|data)[\\/]/].flat();
+
+module.exports = config;
