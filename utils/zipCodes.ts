@@ -8,7 +8,6 @@ import type { Coordinates } from './geo';
 type ZipTable = Partial<Record<string, string>>;
 
 function loadZipTable(): ZipTable {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- evaluated on the first look-up, not at launch
   return require('@/assets/data/zip-centroids.json');
 }
 

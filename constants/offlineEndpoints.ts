@@ -1,0 +1,10 @@
+/** The endpoints whose replies are stored for offline reading. Staff and financial data are never listed here. */
+export const OFFLINE_ENDPOINTS = [
+  'getProfile',
+  'getStorePolicy',
+  'getVehicle',
+  'listSavedVehicleIds',
+  'listVehicleMakes',
+  'savedVehiclePages',
+  'vehiclePages',
+];

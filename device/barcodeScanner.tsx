@@ -1,0 +1,3 @@
+export type BarcodeScannerAdapter = object;
+
+export const barcodeScanner: BarcodeScannerAdapter = {};

@@ -1,0 +1,58 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { combineSlices, configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
+import type { AxiosInstance } from 'axios';
+import { PERSIST, persistReducer } from 'redux-persist';
+
+import { api } from '@/api/generated/endpoints';
+import { createHttpClient } from '@/api/httpClient';
+import type { DeviceAdapters } from '@/device';
+
+import { apiUrlConfigured, connectionSlice } from './connectionSlice';
+import { updateConnectivity } from './connectivity';
+import { preferencesSlice } from './preferencesSlice';
+import { sellDraftSlice } from './sellDraftSlice';
+import { clearSession } from './session';
+import { selectToken, sessionSlice } from './sessionSlice';
+import { shopSlice } from './shopSlice';
+
+const rootReducer = combineSlices(api, connectionSlice, preferencesSlice, sellDraftSlice, sessionSlice, shopSlice);
+
+// A change to the shape of a persisted slice needs a new version and a `migrate` step.
+const persistConfig = {
+  key: 'kickstand',
+  version: 1,
+  storage: AsyncStorage,
+  whitelist: [preferencesSlice.name, sellDraftSlice.name],
+  // The default timeout would replace a draft with the initial state when storage is slow.
+  timeout: 0,
+};
+
+type ThunkExtra = { httpClient: AxiosInstance; device: DeviceAdapters };
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkExtra, UnknownAction>;
+export type AppStore = ReturnType<typeof createAppStore>;
+
+export function createAppStore(apiUrl: string, device: DeviceAdapters) {
+  const httpClient: AxiosInstance = createHttpClient({
+    apiUrl,
+    getToken: () => selectToken(store.getState()),
+    onUnauthorized: () => void store.dispatch(clearSession()),
+    onSuccess: () => store.dispatch(updateConnectivity(false)),
+  });
+
+  const store = configureStore({
+    reducer: persistReducer(persistConfig, rootReducer),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: { httpClient, device } },
+        // RTK Query's state is large, and immer already freezes all state.
+        immutableCheck: false,
+        serializableCheck: { ignoredActions: [PERSIST], ignoreState: true, warnAfter: Infinity },
+      }).concat(api.middleware),
+    // Actions carry request bodies, which can hold a card number or an SSN.
+    devTools: false,
+  });
+  store.dispatch(apiUrlConfigured(apiUrl));
+  return store;
+}

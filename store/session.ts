@@ -1,0 +1,39 @@
+import { api, type SignInResult } from '@/api/generated/endpoints';
+
+import type { AppThunk } from '.';
+import { deleteOfflineCache } from './offlineCache';
+import { sessionRestored, signedIn, signedOut } from './sessionSlice';
+
+const REVOCATION_TIMEOUT_MS = 3_000;
+
+export function restoreSession(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { device }) => {
+    dispatch(sessionRestored(await device.tokenStorage.read()));
+  };
+}
+
+export function startSession({ token, profile }: SignInResult): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { device }) => {
+    await device.tokenStorage.write(token);
+    dispatch(api.util.upsertQueryEntries([{ endpointName: 'getProfile', arg: undefined, value: profile }]));
+    dispatch(signedIn(token));
+  };
+}
+
+/** Removes the token and everything that the device holds about its user. */
+export function clearSession(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { device }) => {
+    dispatch(signedOut());
+    dispatch(api.util.resetApiState());
+    device.files.deleteDraftFiles();
+    await Promise.all([device.tokenStorage.clear(), deleteOfflineCache()]);
+  };
+}
+
+export function signOut(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { httpClient }) => {
+    // Signing out must work offline, so a failed revocation is ignored; that session ends when it expires.
+    await httpClient.delete('/auth/session', { timeout: REVOCATION_TIMEOUT_MS }).catch(() => undefined);
+    await dispatch(clearSession());
+  };
+}

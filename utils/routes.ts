@@ -1,0 +1,20 @@
+import type { NativeStackNavigationOptions, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+
+/** Each area's `routes.ts` adds its screens to `ReactNavigation.RootParamList`, so no area imports another. */
+export type RootParamList = { [Name in keyof ReactNavigation.RootParamList]: ReactNavigation.RootParamList[Name] };
+
+export type ScreenProps<Name extends keyof RootParamList> = NativeStackScreenProps<RootParamList, Name>;
+
+export type RouteAccess = 'user' | 'staff';
+
+export type RouteDefinitions = {
+  [Name in keyof RootParamList]?: {
+    component: ComponentType<ScreenProps<Name>>;
+    /** The deep link pattern, such as `vehicles/:vehicleId`. */
+    path?: string;
+    /** Who may see the screen. Anyone else gets a sign-in prompt or a refusal. */
+    access?: RouteAccess;
+    options?: NativeStackNavigationOptions;
+  };
+};
