@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { IconName } from '@/constants/icons';
+import { spacing, type Tone } from '@/constants/theme';
+
+import { IconCircle } from './IconCircle';
+import { Stack } from './Stack';
+import { Text } from './Text';
+
+type Props = {
+  icon: IconName;
+  title: string;
+  message: string;
+  tone?: Tone;
+  /** The buttons under the message. */
+  children?: ReactNode;
+};
+
+export function EmptyState({ icon, title, message, tone, children }: Props) {
+  return (
+    <Stack style={styles.container}>
+      <IconCircle icon={icon} size={120} tone={tone} />
+      <Text variant="sectionTitle" align="center" role="heading">
+        {title}
+      </Text>
+      <Text color="textSecondary" align="center">
+        {message}
+      </Text>
+      <Stack style={styles.actions}>{children}</Stack>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.xxl,
+  },
+  actions: { minWidth: 232, marginTop: spacing.xs },
+});

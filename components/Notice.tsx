@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { IconName } from '@/constants/icons';
+import { colors, radii, spacing, type Tone, tones } from '@/constants/theme';
+import { getErrorMessage } from '@/hooks/errorMessages';
+
+import { Icon } from './Icon';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+const TONE_ICONS: Record<Tone, IconName> = {
+  primary: 'alert-outline',
+  success: 'check-circle-outline',
+  error: 'alert-circle-outline',
+  info: 'information-outline',
+  neutral: 'information-outline',
+};
+
+type Props = { message: string; tone?: Tone; icon?: IconName; action?: ReactNode };
+
+export function Notice({ message, tone = 'info', icon = TONE_ICONS[tone], action }: Props) {
+  const { foreground, background } = tones[tone];
+  return (
+    <Row style={[styles.notice, { backgroundColor: colors[background] }]}>
+      <Icon name={icon} size={20} color={foreground} />
+      <Text
+        variant="secondary"
+        color={foreground}
+        role={tone === 'error' ? 'alert' : undefined}
+        aria-live="polite"
+        style={styles.message}
+      >
+        {message}
+      </Text>
+      {action}
+    </Row>
+  );
+}
+
+/** Explains a failed request in the user's words. Renders nothing when there is no error. */
+export function ErrorNotice({ error }: { error: unknown }) {
+  return error ? <Notice tone="error" message={getErrorMessage(error)} /> : null;
+}
+
+const styles = StyleSheet.create({
+  notice: { padding: spacing.md, borderRadius: radii.tile },
+  message: { flex: 1 },
+});

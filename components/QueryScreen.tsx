@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+
+import { isApiError } from '@/api/errors';
+
+import { ErrorState } from './ErrorState';
+import { Screen } from './Screen';
+import { RowsSkeleton } from './Skeleton';
+
+type Props<Data> = {
+  query: { currentData?: Data; error?: unknown; isFetching: boolean; refetch: () => unknown };
+  /** The title until the data has loaded. */
+  title: string;
+  skeleton?: ReactNode;
+  /** Renders the loaded screen, with its own `Screen`. */
+  children: (data: Data) => ReactNode;
+};
+
+/** Shows the loading and error states of a screen about one record. Cached data outlives a failed refresh. */
+export function QueryScreen<Data>({ query, title, skeleton = <RowsSkeleton rowCount={3} />, children }: Props<Data>) {
+  const isGone = isApiError(query.error) && query.error.status === 404;
+  if (query.currentData !== undefined && !isGone) return children(query.currentData);
+  return (
+    <Screen title={title}>
+      {query.error && !query.isFetching ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton}
+    </Screen>
+  );
+}

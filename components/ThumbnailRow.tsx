@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { IconName } from '@/constants/icons';
+import { radii, spacing } from '@/constants/theme';
+
+import { Card } from './Card';
+import { Icon } from './Icon';
+import { MediaImage } from './MediaImage';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+type Props = {
+  photoKey: string | null | undefined;
+  isPhotoPrivate?: boolean;
+  fallbackIcon?: IconName;
+  title: string;
+  description?: string | null;
+  /** Status chips, shown under the description. */
+  status?: ReactNode;
+  onPress?: () => void;
+};
+
+/** A card with a thumbnail: the row of most lists, and the summary of a vehicle on an order or offer. */
+export function ThumbnailRow({
+  photoKey,
+  isPhotoPrivate,
+  fallbackIcon = 'motorbike',
+  title,
+  description,
+  status,
+  onPress,
+}: Props) {
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <Row gap="md">
+        <MediaImage
+          mediaKey={photoKey}
+          isPrivate={isPhotoPrivate}
+          fallbackIcon={fallbackIcon}
+          style={styles.thumbnail}
+        />
+        <View style={styles.text}>
+          <Text variant="cardTitle">{title}</Text>
+          {description ? (
+            <Text variant="secondary" color="textSecondary">
+              {description}
+            </Text>
+          ) : null}
+          {status && (
+            <Row gap="xs" isWrapping style={styles.status}>
+              {status}
+            </Row>
+          )}
+        </View>
+        {onPress && <Icon name="chevron-right" color="textSecondary" />}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.md },
+  thumbnail: { width: 84, height: 64, borderRadius: radii.tile },
+  text: { flex: 1 },
+  status: { marginTop: spacing.xs },
+});
