@@ -1,0 +1,3 @@
+import type { RouteDefinitions } from '@/utils/routes';
+
+export const financingRoutes: RouteDefinitions = {};

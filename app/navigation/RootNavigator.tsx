@@ -1,0 +1,58 @@
+import { type LinkingOptions, NavigationContainer, type NavigatorScreenParams } from '@react-navigation/native';
+import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+
+import { navigationTheme } from '@/constants/theme';
+import { useLiveUpdates } from '@/hooks/useLiveUpdates';
+import type { RouteAccess } from '@/utils/routes';
+
+import { AccessGate } from './AccessGate';
+import { HomeScreen, TAB_PATHS, type TabParamList } from './HomeScreen';
+import { routes } from './routes';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      Home: NavigatorScreenParams<TabParamList> | undefined;
+    }
+  }
+}
+
+type RegisteredRoute = {
+  component: ComponentType;
+  path?: string;
+  access?: RouteAccess;
+  options?: NativeStackNavigationOptions;
+};
+
+const Stack = createNativeStackNavigator();
+const routeEntries = Object.entries(routes) as [string, RegisteredRoute][];
+
+const linkingConfig: LinkingOptions<ReactNavigation.RootParamList>['config'] = {
+  // A screen opened by a link has Home beneath it, so Back stays in the app.
+  initialRouteName: 'Home',
+  screens: {
+    Home: { screens: TAB_PATHS },
+    ...Object.fromEntries(routeEntries.flatMap(([name, { path }]) => (path ? [[name, path]] : []))),
+  },
+};
+
+export function RootNavigator({ linkPrefixes }: { linkPrefixes: string[] }) {
+  useLiveUpdates();
+  return (
+    <NavigationContainer theme={navigationTheme} linking={{ prefixes: linkPrefixes, config: linkingConfig }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Home" component={HomeScreen} />
+        {routeEntries.map(([name, { component, access, options }]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={options}
+            layout={access && (({ children }) => <AccessGate access={access}>{children}</AccessGate>)}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { VehicleSort } from '@/api/generated/endpoints';
+import { Button } from '@/components/Button';
+import { Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { spacing } from '@/constants/theme';
+import { useFeedback } from '@/hooks/useFeedback';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { sortChanged } from '@/store/shopSlice';
+import { joinDetails } from '@/utils/text';
+
+import { formatVehicleCount } from './vehicleCount';
+
+const SORTS: VehicleSort[] = ['newest', 'price_asc', 'price_desc'];
+
+export function ResultsHeader({ totalCount }: { totalCount: number }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { choose } = useFeedback();
+  const currentSort = useAppSelector((state) => state.shop.sort);
+
+  async function chooseSort() {
+    const chosenSort = await choose({
+      title: t('shop.sortBy'),
+      choices: SORTS.map((sort) => ({
+        label: t(`shop.sort.${sort}`),
+        value: sort,
+        ...(sort === currentSort && { variant: 'primary', icon: 'check' }),
+      })),
+    });
+    if (chosenSort) dispatch(sortChanged(chosenSort));
+  }
+
+  return (
+    <Row style={styles.header}>
+      <Text variant="secondary" color="textSecondary" aria-live="polite" style={styles.count}>
+        {joinDetails(formatVehicleCount(totalCount), t('shop.freeDelivery'))}
+      </Text>
+      <Button variant="text" icon="sort" label={t(`shop.sort.${currentSort}`)} onPress={chooseSort} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: spacing.xs },
+  count: { flex: 1 },
+});

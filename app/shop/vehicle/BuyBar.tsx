@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { VehicleSummary } from '@/api/generated/endpoints';
+import { BottomBar } from '@/components/BottomBar';
+import { Button } from '@/components/Button';
+import { Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { useRequireSignIn } from '@/hooks/useSession';
+import { formatCents } from '@/utils/money';
+
+export function BuyBar({ vehicle: { id, status, price_cents } }: { vehicle: VehicleSummary }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const requireSignIn = useRequireSignIn();
+  return (
+    <BottomBar>
+      <Row gap="lg" isWrapping>
+        <View accessible>
+          <Text variant="screenTitle">{formatCents(price_cents)}</Text>
+          <Text variant="captionStrong" color="success">
+            {t('shop.vehicle.noFeesFreeDelivery')}
+          </Text>
+        </View>
+        <Button
+          label={status === 'listed' ? t('shop.vehicle.buy') : t(`shop.unavailable.${status}.label`)}
+          isDisabled={status !== 'listed'}
+          onPress={() => requireSignIn(() => navigation.navigate('Checkout', { vehicleId: id }))}
+          style={styles.button}
+        />
+      </Row>
+    </BottomBar>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

@@ -1,0 +1,138 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useGetStorePolicyQuery, type VehicleDetail, type VehicleSummary } from '@/api/generated/endpoints';
+import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { InfoRow } from '@/components/InfoRow';
+import { Notice } from '@/components/Notice';
+import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
+import { Row, Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { getIdentifierKind } from '@/components/vehicle/vehicleSchemas';
+import { VEHICLE_TYPE_ICONS } from '@/components/vehicle/vehicleTypes';
+import type { IconName } from '@/constants/icons';
+import { colors, radii, spacing } from '@/constants/theme';
+import { getErrorMessage } from '@/hooks/errorMessages';
+import { describeCondition, formatCondition, formatVehicleTitle, formatVehicleUsage } from '@/utils/vehicles';
+
+type Props = { vehicle: VehicleSummary; detail: VehicleDetail | undefined; error: unknown; onRetry: () => void };
+
+export function VehicleOverview({ vehicle, detail, error, onRetry }: Props) {
+  const { t } = useTranslation();
+  const { data: policy } = useGetStorePolicyQuery();
+  const usage = formatVehicleUsage(vehicle);
+  const isMeteredInHours = vehicle.mileage === null && vehicle.engine_hours !== null;
+
+  const notesPlaceholder = error ? (
+    <Notice
+      tone="error"
+      message={getErrorMessage(error)}
+      action={<Button variant="text" label={t('common.retry')} onPress={onRetry} />}
+    />
+  ) : (
+    <Skeleton>
+      <SkeletonBlock />
+      <SkeletonBlock width="60%" />
+    </Skeleton>
+  );
+
+  return (
+    <Stack gap="lg" style={styles.sheet}>
+      <Stack gap="xs">
+        <Text variant="screenTitle" role="heading">
+          {formatVehicleTitle(vehicle)}
+        </Text>
+        <Text variant="secondary" color="textSecondary" selectable>
+          {detail
+            ? `${t(`vehicle.identifier.${getIdentifierKind(detail.type, detail.vin_format)}`)} ${detail.vin}`
+            : ' '}
+        </Text>
+      </Stack>
+      {vehicle.status !== 'listed' && (
+        <Notice tone="primary" message={t(`shop.unavailable.${vehicle.status}.message`)} />
+      )}
+      <Row style={styles.specs}>
+        {usage && (
+          <SpecTile
+            icon="speedometer"
+            value={usage}
+            label={t(isMeteredInHours ? 'vehicle.fields.engineHours' : 'vehicle.fields.mileage')}
+          />
+        )}
+        <SpecTile
+          icon="star-outline"
+          value={formatCondition(vehicle.condition)}
+          label={t('vehicle.fields.condition')}
+        />
+        <SpecTile
+          icon={VEHICLE_TYPE_ICONS[vehicle.type]}
+          value={t(`vehicle.type.${vehicle.type}.singular`)}
+          label={t('vehicle.fields.type')}
+        />
+      </Row>
+      <Stack>
+        <InfoRow
+          icon="truck-outline"
+          title={t('shop.vehicle.delivery')}
+          description={t('shop.vehicle.deliveryDescription')}
+        />
+        {policy && (
+          <InfoRow
+            icon="shield-check-outline"
+            title={t('shop.vehicle.guarantee', { days: policy.guarantee_days })}
+            description={
+              isMeteredInHours
+                ? t('shop.vehicle.guaranteeHours', { hours: policy.guarantee_engine_hours })
+                : t('shop.vehicle.guaranteeMiles', { miles: policy.guarantee_miles })
+            }
+          />
+        )}
+      </Stack>
+      <Stack gap="xs">
+        <Text variant="sectionTitle" role="heading">
+          {t('vehicle.fields.description')}
+        </Text>
+        {detail ? (
+          <Text color="textSecondary">{detail.description || describeCondition(detail.condition)}</Text>
+        ) : (
+          notesPlaceholder
+        )}
+      </Stack>
+    </Stack>
+  );
+}
+
+function SpecTile({ icon, value, label }: { icon: IconName; value: string; label: string }) {
+  return (
+    <View accessible style={styles.specTile}>
+      <Icon name={icon} color="primaryText" />
+      <Text variant="bodyStrong" align="center">
+        {value}
+      </Text>
+      <Text variant="caption" color="textSecondary" align="center">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    marginTop: -radii.header,
+    padding: spacing.lg,
+    paddingVertical: spacing.xl,
+    borderTopLeftRadius: radii.header,
+    borderTopRightRadius: radii.header,
+    backgroundColor: colors.surface,
+  },
+  specs: { alignItems: 'stretch' },
+  specTile: {
+    flex: 1,
+    alignItems: 'center',
+    paddingVertical: spacing.md,
+    paddingHorizontal: 2,
+    borderRadius: radii.tile,
+    backgroundColor: colors.background,
+  },
+});

@@ -1,0 +1,135 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import {
+  type InventoryVehicle,
+  useApplyVehicleActionMutation,
+  useCreateVehicleMutation,
+  useUpdateVehicleMutation,
+  type VehicleAction,
+  type VehicleUpdate,
+} from '@/api/generated/endpoints';
+import { Button } from '@/components/Button';
+import { SubmitError } from '@/components/form/SubmitError';
+import { Screen } from '@/components/Screen';
+import { Row } from '@/components/Stack';
+import { showSubmitError } from '@/hooks/errorMessages';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useFeedback } from '@/hooks/useFeedback';
+
+import { InventoryStatusChip } from './InventoryStatusChip';
+import { ListingFields } from './ListingFields';
+import { buildListingValues, listingSchema } from './listingSchema';
+
+export function VehicleEditor({ vehicle }: { vehicle?: InventoryVehicle }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { confirm, showToast } = useFeedback();
+  const [createVehicle] = useCreateVehicleMutation();
+  const [updateVehicle] = useUpdateVehicleMutation();
+  const [applyAction] = useApplyVehicleActionMutation();
+  const form = useForm({
+    resolver: zodResolver(listingSchema),
+    mode: 'onTouched',
+    // A refetch updates only the fields that have not been edited here.
+    values: useMemo(() => buildListingValues(vehicle), [vehicle]),
+    resetOptions: { keepDirtyValues: true, keepErrors: true },
+  });
+  const { isDirty, isSubmitting } = form.formState;
+  const allowLeaving = useDiscardGuard(isDirty);
+  const allowedActions = vehicle?.allowed_actions ?? ['list'];
+
+  async function saveVehicle(vehicleUpdate: VehicleUpdate, action?: VehicleAction) {
+    if (!vehicle) {
+      await createVehicle({ vehicleCreate: { ...vehicleUpdate, status: action ? 'listed' : 'draft' } }).unwrap();
+      return;
+    }
+    if (isDirty) await updateVehicle({ vehicleId: vehicle.id, vehicleUpdate }).unwrap();
+    if (action) await applyAction({ vehicleId: vehicle.id, action }).unwrap();
+  }
+
+  function submit(action?: VehicleAction) {
+    return form.handleSubmit(async (values) => {
+      try {
+        await saveVehicle(values, action);
+        showToast(t(`staff.inventory.done.${action ?? 'save'}`));
+        allowLeaving();
+        navigation.goBack();
+      } catch (error) {
+        showSubmitError(form, error);
+      }
+    })();
+  }
+
+  async function confirmArchive() {
+    const isConfirmed = await confirm({
+      title: t('staff.inventory.archiveTitle'),
+      message: t('staff.inventory.archiveMessage'),
+      confirmLabel: t('staff.inventory.action.archive'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await submit('archive');
+  }
+
+  const canList = allowedActions.includes('list');
+  const actionProps = { isDisabled: isSubmitting, requiresNetwork: true };
+  return (
+    <Screen
+      title={t(vehicle ? 'staff.inventory.edit' : 'staff.inventory.add')}
+      background="surface"
+      headerAction={vehicle && <InventoryStatusChip status={vehicle.status} />}
+      footer={
+        <>
+          <SubmitError control={form.control} mentionsFieldErrors />
+          <Row>
+            {canList && (
+              <Button
+                {...actionProps}
+                variant="outline"
+                label={t(vehicle ? 'common.save' : 'staff.inventory.saveDraft')}
+                onPress={() => submit()}
+              />
+            )}
+            <Button
+              label={t(canList ? 'staff.inventory.action.list' : 'common.saveChanges')}
+              onPress={() => submit(canList ? 'list' : undefined)}
+              isLoading={isSubmitting}
+              requiresNetwork
+              style={styles.primaryAction}
+            />
+          </Row>
+        </>
+      }
+    >
+      <FormProvider {...form}>
+        <ListingFields orderedVehicle={vehicle?.has_active_order ? vehicle : undefined} />
+      </FormProvider>
+      {allowedActions.includes('unlist') && (
+        <Button
+          {...actionProps}
+          variant="text"
+          icon="eye-off-outline"
+          label={t('staff.inventory.action.unlist')}
+          onPress={() => submit('unlist')}
+        />
+      )}
+      {allowedActions.includes('archive') && (
+        <Button
+          {...actionProps}
+          variant="dangerText"
+          icon="archive-outline"
+          label={t('staff.inventory.action.archive')}
+          onPress={confirmArchive}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  primaryAction: { flex: 1 },
+});
