@@ -1,0 +1,3 @@
+import type { BarcodeScannerAdapter } from '@/device/barcodeScanner';
+
+export const barcodeScanner: BarcodeScannerAdapter = {};

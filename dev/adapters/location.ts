@@ -1,0 +1,3 @@
+import type { LocationAdapter } from '@/device/location';
+
+export const location: LocationAdapter = {};

@@ -1,0 +1,3 @@
+import type { MapAdapter } from '@/device/map';
+
+export const map: MapAdapter = {};

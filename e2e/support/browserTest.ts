@@ -1,0 +1,95 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { test as baseTest, expect, type Page } from '@playwright/test';
+
+import { buildOnboardedStorage } from './onboardedStorage';
+import { startTestApi, TEST_PHOTO_PATH, type TestApi, type TestUser } from './testApi';
+
+const SETTLE_DELAY_MS = 600;
+
+type OpenOptions = { user?: TestUser; isOnboarded?: boolean };
+
+type Fixtures = {
+  /** The real API, emptied before each test. */
+  testApi: TestApi;
+  /** Launches the preview at a deep link path, on a device with empty storage. */
+  openApp: (path: string, options?: OpenOptions) => Promise<void>;
+  /** Writes `screenshots/<width>/<name>.png`. */
+  capture: (name: string) => Promise<void>;
+};
+
+export const test = baseTest.extend<Fixtures, { workerApi: TestApi }>({
+  workerApi: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
+    async ({}, provide) => {
+      const api = await startTestApi();
+      await provide(api);
+      await api.stop();
+    },
+    { scope: 'worker' },
+  ],
+  async testApi({ workerApi }, provide) {
+    await workerApi.deleteAllRows();
+    await provide(workerApi);
+  },
+  async openApp({ page, testApi }, provide) {
+    const uncaughtErrors: Error[] = [];
+    page.on('pageerror', (error) => uncaughtErrors.push(error));
+    await provide(async (path, { user, isOnboarded = true } = {}) => {
+      const storageEntries = [['api-url', testApi.url]];
+      if (user) storageEntries.push(['session-token', user.token]);
+      if (isOnboarded) storageEntries.push(buildOnboardedStorage());
+      // Storage is written from a page of the same origin that does not start the app.
+      await page.goto(`${process.env.PREVIEW_URL}/metadata.json`);
+      await page.evaluate((entries) => {
+        localStorage.clear();
+        for (const [key, value] of entries) localStorage.setItem(key, value);
+      }, storageEntries);
+      await page.goto(`${process.env.PREVIEW_URL}/${path}`);
+    });
+    expect(uncaughtErrors).toEqual([]);
+  },
+  async capture({ page }, provide) {
+    await provide(async (name) => {
+      await page.waitForTimeout(SETTLE_DELAY_MS);
+      await page.waitForFunction(() =>
+        [...document.images].every((image) => image.complete || !image.checkVisibility() || image.loading === 'lazy'),
+      );
+      await page.screenshot({ path: `screenshots/${page.viewportSize()?.width}/${name}.png`, animations: 'disabled' });
+    });
+  },
+});
+
+export { expect };
+
+export function press(page: Page, name: string | RegExp, role: Parameters<Page['getByRole']>[0] = 'button') {
+  return page.getByRole(role, { name, exact: true }).click();
+}
+
+export async function fillFields(page: Page, textByLabel: Record<string, string>) {
+  for (const [label, text] of Object.entries(textByLabel)) {
+    await page.getByRole('textbox', { name: label, exact: true }).fill(text);
+  }
+}
+
+/** Answers the photo source dialog with files from the library. */
+export async function choosePhotos(page: Page, paths = [TEST_PHOTO_PATH]) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await press(page, 'Choose from library');
+  await (await fileChooser).setFiles(paths);
+}
+
+export async function signInThroughScreens(page: Page, testApi: TestApi, email: string) {
+  await fillFields(page, { Email: email });
+  await press(page, 'Email me a code');
+  await expect(page.getByText('Check your email')).toBeVisible();
+  await fillFields(page, { 'Six-digit code': await testApi.readSignInCode(email) });
+}
+
+export async function expectNoAccessibilityViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(['wcag2a', 'wcag2aa'])
+    // Keyboard scrolling belongs to the browser preview, not to a phone.
+    .disableRules(['scrollable-region-focusable'])
+    .analyze();
+  expect(violations.map(({ id, nodes }) => ({ id, elements: nodes.map((node) => node.html) }))).toEqual([]);
+}

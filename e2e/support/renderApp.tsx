@@ -1,0 +1,63 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import axios, { AxiosError } from 'axios';
+import { Linking } from 'react-native';
+
+import { App } from '@/App';
+
+import { buildOnboardedStorage } from './onboardedStorage';
+import { startTestApi, type TestApi, type TestUser } from './testApi';
+import { createTestDevice, type TestDevice } from './testDevice';
+
+const LINK_PREFIX = 'kickstand://';
+
+/** The real API. Importing this module starts one for the test file, and empties it before each test. */
+export const testApi = {} as TestApi;
+
+beforeAll(async () => Object.assign(testApi, await startTestApi()));
+afterAll(() => testApi.stop());
+beforeEach(async () => {
+  await testApi.deleteAllRows();
+  await AsyncStorage.clear();
+  await AsyncStorage.setItem(...buildOnboardedStorage());
+});
+
+type Options = {
+  /** The deep link path to open, such as `vehicles/123`. */
+  path?: string;
+  user?: TestUser;
+  /** Pass the device of an earlier launch to simulate a restart. */
+  device?: TestDevice;
+};
+
+/** Launches the whole app against `testApi`. While the device is offline, its requests fail. */
+export async function renderApp({ path, user, device = createTestDevice() }: Options = {}) {
+  if (user) await device.tokenStorage.write(user.token);
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? `${LINK_PREFIX}${path}` : null);
+  axios.defaults.adapter = (request) =>
+    device.isOffline()
+      ? Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, request))
+      : axios.getAdapter('http')(request);
+  await render(<App apiUrl={testApi.url} device={device} linkPrefix={LINK_PREFIX} />);
+  return device;
+}
+
+/** Waits for an enabled control, then presses it. */
+export async function press(name: string | RegExp, role = 'button') {
+  await waitFor(() => expect(screen.getByRole(role, { name })).toBeEnabled());
+  await userEvent.press(screen.getByRole(role, { name }));
+}
+
+/** Replaces the text of the field labelled `label`, and leaves the field. */
+export async function fillField(label: string, text: string) {
+  const field = await screen.findByLabelText(label);
+  await fireEvent.changeText(field, text);
+  await fireEvent(field, 'blur');
+}
+
+export async function signInThroughScreens(email: string) {
+  await fillField('Email', email);
+  await press('Email me a code');
+  await screen.findByText('Check your email');
+  await fireEvent.changeText(screen.getByLabelText('Six-digit code'), await testApi.readSignInCode(email));
+}
