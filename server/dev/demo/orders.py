@@ -107,6 +107,12 @@ async def seed_orders(environment: DemoEnvironment) -> None:
 
     await other_sale.create_refund_request(16)
     await other_sale.create_paperwork_order(17)
-    await other_sale.place_order(18, is_financed=True)
-    await other_sale.place_order(19)
+    approved = await other_sale.place_order(18, is_financed=True)
+    await staff.send_request("POST", f"/staff/loans/{approved['finance_quote_id']}/approve")
+    await other_sale.place_order(19, is_financed=True)
+    declined = await DemoSale(await environment.sign_in("applicant@example.com"), staff).place_order(
+        20, is_financed=True
+    )
+    decline = {"reasons": ["Limited credit history"]}
+    await staff.send_request("POST", f"/staff/loans/{declined['finance_quote_id']}/decline", json=decline)
     print("Created an order in each status.")

@@ -30,7 +30,7 @@ from tests.orders.factories import (
 )
 from tests.vehicles.factories import create_listed_vehicle
 
-VEHICLE_PRICES_CENTS = [1_000_000, 400_000]
+VEHICLE_PRICES_CENTS = [1_000_000, 1_400_000]
 
 
 @dataclass
