@@ -35,4 +35,4 @@ async def anonymize_offers(session: DatabaseSession, user_id: UUID) -> None:
         offer.zip = offer.damage_notes = offer.cancellation_note = ""
         offer.lienholder_name = offer.payout_ref = offer.payout_account_last_four = offer.pickup_address = None
         offer.photo_keys, offer.doc_keys, offer.identity_doc_keys = [], [], []
-        offer.deductions = [{**deduction, "photo_keys": []} for deduction in offer.deductions]
+        offer.deductions = [{**deduction, "description": "", "photo_keys": []} for deduction in offer.deductions]

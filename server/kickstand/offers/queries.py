@@ -31,6 +31,7 @@ from kickstand.offers.schemas import (
     OfferQueueItem,
     OfferQueueQuery,
     OfferSummary,
+    SellerOfferAction,
     StaffOfferDetail,
 )
 from kickstand.pricing import calculate_sale_proceeds
@@ -98,6 +99,7 @@ async def load_staff_offer_detail(
         **_dump_record(state, settings),
         allowed_actions=list_staff_actions(state),
         recordable_payout_ids=[payout.id for payout in state.payouts if is_recordable(payout)],
+        has_bill_of_sale=SellerOfferAction.GET_BILL_OF_SALE in list_seller_actions(state),
         seller_name=seller.name,
         seller_email=seller.email,
         history=[OfferHistoryEntry(**event.model_dump(), actor_email=email) for event, email in events],

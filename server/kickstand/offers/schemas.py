@@ -251,6 +251,7 @@ class OfferHistoryEntry(ResponseModel):
 class StaffOfferDetail(OfferRecord):
     allowed_actions: list[StaffOfferAction]
     recordable_payout_ids: list[UUID] = Field(description="The payouts that staff have yet to send and record.")
+    has_bill_of_sale: bool
     response_due_at: datetime
     seller_name: str
     seller_email: str
