@@ -4,6 +4,7 @@ declare global {
   namespace ReactNavigation {
     interface RootParamList {
       StaffFinance: undefined;
+      StaffLoan: { quoteId: string };
     }
   }
 }
