@@ -1,7 +1,36 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { Topic } from '@/api/generated/endpoints';
+
+export type Preferences = { topics: Topic[]; homeZip: string | null };
+
+type PreferencesState = { hasCompletedOnboarding: boolean; guest: Preferences };
+
+const initialState: PreferencesState = { hasCompletedOnboarding: false, guest: { topics: [], homeZip: null } };
+
+/** `guest` holds the choices that have not been merged into a profile yet. */
 export const preferencesSlice = createSlice({
   name: 'preferences',
-  initialState: { hasCompletedOnboarding: false },
-  reducers: {},
+  initialState,
+  reducers: {
+    onboardingCompleted: (_state, { payload: guest }: PayloadAction<Preferences>) => ({
+      hasCompletedOnboarding: true,
+      guest,
+    }),
+    guestPreferencesChanged(state, { payload: changes }: PayloadAction<Partial<Preferences>>) {
+      Object.assign(state.guest, changes);
+    },
+    guestPreferencesMerged(state) {
+      state.guest = initialState.guest;
+    },
+  },
+  selectors: {
+    selectHasCompletedOnboarding: (state) => state.hasCompletedOnboarding,
+    selectGuestPreferences: (state) => state.guest,
+    selectHasGuestPreferences: ({ guest }) => guest.topics.length > 0 || guest.homeZip !== null,
+  },
 });
+
+export const { onboardingCompleted, guestPreferencesChanged, guestPreferencesMerged } = preferencesSlice.actions;
+export const { selectHasCompletedOnboarding, selectGuestPreferences, selectHasGuestPreferences } =
+  preferencesSlice.selectors;

@@ -2869,7 +2869,8 @@ export type MessageDetail = {
   created_at: string;
 };
 export type ThreadSummary = {
-  thread_ref: string;
+  /** The id of the order or offer. */
+  id: string;
   subject_type: SubjectType;
   subject_title: string;
   photo_key: string | null;
@@ -2885,7 +2886,8 @@ export type PageThreadSummary = {
   next_cursor: string | null;
 };
 export type ThreadDetail = {
-  thread_ref: string;
+  /** The id of the order or offer. */
+  id: string;
   subject_type: SubjectType;
   subject_title: string;
   photo_key: string | null;

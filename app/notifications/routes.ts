@@ -1,3 +1,15 @@
 import type { RouteDefinitions } from '@/utils/routes';
 
-export const notificationsRoutes: RouteDefinitions = {};
+import { NotificationsScreen } from './NotificationsScreen';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      Notifications: undefined;
+    }
+  }
+}
+
+export const notificationsRoutes: RouteDefinitions = {
+  Notifications: { component: NotificationsScreen, path: 'notifications', access: 'user' },
+};

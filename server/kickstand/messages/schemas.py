@@ -32,7 +32,7 @@ class StaffThreadQuery(PageQuery):
 
 
 class ThreadDetail(ResponseModel):
-    thread_ref: UUID
+    id: UUID = Field(description="The id of the order or offer.")
     subject_type: SubjectType
     subject_title: str
     photo_key: str | None

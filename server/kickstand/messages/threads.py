@@ -89,7 +89,7 @@ def _build_thread(customer_id: UUID, subject_type: SubjectType, subject: Order |
 def _build_detail(thread: MessageThread, customer: Profile, viewer_id: UUID) -> ThreadDetail:
     viewer_party = get_party(thread, viewer_id)
     return ThreadDetail(
-        thread_ref=thread.id,
+        id=thread.id,
         subject_type=thread.subject_type,
         subject_title=thread.subject_title,
         photo_key=thread.photo_key,

@@ -11,7 +11,7 @@ async def other_thread_ref(other_rider):
 
 
 async def list_thread_refs(staff, **params):
-    return [thread["thread_ref"] for thread in read_json(await staff.get("/staff/threads", params=params))["items"]]
+    return [thread["id"] for thread in read_json(await staff.get("/staff/threads", params=params))["items"]]
 
 
 async def test_unanswered_threads_are_ordered_by_longest_wait(rider, other_rider, staff, thread_ref, other_thread_ref):
@@ -27,7 +27,7 @@ async def test_all_threads_page_by_latest_message(rider, other_rider, staff, thr
     await send_message(other_rider, other_thread_ref)
     first_page = read_json(await staff.get("/staff/threads", params={"limit": 1}))
 
-    assert first_page["items"][0]["thread_ref"] == other_thread_ref
+    assert first_page["items"][0]["id"] == other_thread_ref
     assert await list_thread_refs(staff, cursor=first_page["next_cursor"]) == [thread_ref]
 
 

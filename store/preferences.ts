@@ -1,0 +1,41 @@
+import { api, type ProfileDetail } from '@/api/generated/endpoints';
+
+import type { AppThunk } from '.';
+import {
+  guestPreferencesChanged,
+  guestPreferencesMerged,
+  type Preferences,
+  selectGuestPreferences,
+} from './preferencesSlice';
+import { selectIsSignedIn } from './sessionSlice';
+
+/** Saves to the profile, or to the device for a guest. Rejects with an `ApiError`. */
+export function savePreferences(changes: Partial<Preferences>): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    if (!selectIsSignedIn(getState())) {
+      dispatch(guestPreferencesChanged(changes));
+      return;
+    }
+    const profileChanges = { topics: changes.topics, home_zip: changes.homeZip };
+    const request = dispatch(api.endpoints.updateProfile.initiate({ profileChanges }, { track: false }));
+    dispatch(cacheProfile(await request.unwrap()));
+  };
+}
+
+/** Moves a guest's choices into the profile. After a failure they stay on the device for the next attempt. */
+export function mergeGuestPreferences(): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const { topics, homeZip } = selectGuestPreferences(getState());
+    const guestPreferences = { topics, home_zip: homeZip };
+    const { data: profile } = await dispatch(
+      api.endpoints.mergeGuestPreferences.initiate({ guestPreferences }, { track: false }),
+    );
+    if (!profile) return;
+    dispatch(cacheProfile(profile));
+    dispatch(guestPreferencesMerged());
+  };
+}
+
+function cacheProfile(profile: ProfileDetail) {
+  return api.util.updateQueryData('getProfile', undefined, () => profile);
+}
