@@ -17,6 +17,8 @@ export const testApi = {} as TestApi;
 beforeAll(async () => Object.assign(testApi, await startTestApi()));
 afterAll(() => testApi.stop());
 beforeEach(async () => {
+  // Replies from a real server arrive outside act(), so React is told that this is an end-to-end test.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   await testApi.deleteAllRows();
   await AsyncStorage.clear();
   await AsyncStorage.setItem(...buildOnboardedStorage());

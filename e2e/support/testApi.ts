@@ -68,6 +68,8 @@ export async function startTestApi() {
 }
 
 export async function uploadTestPhoto(user: TestUser, purpose: string): Promise<string> {
-  const file = new File([readFileSync(TEST_PHOTO_PATH)], 'photo.jpg', { type: 'image/jpeg' });
-  return (await user.client.postForm('/media', { file, purpose })).key;
+  const formData = new FormData();
+  formData.append('file', new File([readFileSync(TEST_PHOTO_PATH)], 'photo.jpg', { type: 'image/jpeg' }));
+  formData.append('purpose', purpose);
+  return (await user.client.post('/media', formData)).key;
 }
