@@ -35,6 +35,7 @@ const config: ExpoConfig = {
         ]
       : [],
   },
+  extra: { hasGoogleMapsKey: Boolean(process.env.GOOGLE_MAPS_ANDROID_API_KEY) },
   plugins: [
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 120, backgroundColor: '#FFFFFF' }],
     ['expo-secure-store', { faceIDPermission: false }],
