@@ -1,7 +1,109 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { DamageType, OfferKind, VehicleType, VinFormat } from '@/api/generated/endpoints';
+import type { LocalFile } from '@/device/files';
+
+import { signedOut } from './sessionSlice';
+
+/** The wizard's fields, as typed. */
+export type SellDraftValues = {
+  kind: OfferKind;
+  type: VehicleType;
+  vin_format: VinFormat;
+  vin: string;
+  year: string;
+  make: string;
+  model: string;
+  mileage: string;
+  engine_hours: string;
+  condition: number | null;
+  known_damage: DamageType[];
+  damage_notes: string;
+  has_lien: boolean | null;
+  lienholder_name: string;
+  lien_payoff_cents: string;
+  zip: string;
+};
+
+/** `slotIndex` is the photo's position in the guided grid. `key` is set once the photo has uploaded. */
+export type DraftPhoto = { id: string; slotIndex: number; file: LocalFile; key?: string };
+
+type VinSuggestions = Pick<SellDraftValues, 'year' | 'make'>;
+
+export type SellDraft = {
+  stepIndex: number;
+  values: SellDraftValues;
+  photos: DraftPhoto[];
+  suggestions: VinSuggestions;
+};
+
+const initialState: SellDraft = {
+  stepIndex: 0,
+  values: {
+    kind: 'sell',
+    type: 'motorcycle',
+    vin_format: 'standard',
+    vin: '',
+    year: '',
+    make: '',
+    model: '',
+    mileage: '',
+    engine_hours: '',
+    condition: null,
+    known_damage: [],
+    damage_notes: '',
+    has_lien: null,
+    lienholder_name: '',
+    lien_payoff_cents: '',
+    zip: '',
+  },
+  photos: [],
+  suggestions: { year: '', make: '' },
+};
 
 export const sellDraftSlice = createSlice({
   name: 'sellDraft',
-  initialState: {},
-  reducers: {},
+  initialState,
+  reducers: {
+    draftValuesChanged(state, { payload: values }: PayloadAction<Partial<SellDraftValues>>) {
+      Object.assign(state.values, values);
+    },
+    draftStepChanged(state, { payload: stepIndex }: PayloadAction<number>) {
+      state.stepIndex = stepIndex;
+    },
+    /** A suggestion replaces an earlier suggestion, but never what the user typed. */
+    draftVinDecoded(state, { payload: suggestions }: PayloadAction<VinSuggestions>) {
+      for (const field of ['year', 'make'] as const) {
+        if (['', state.suggestions[field]].includes(state.values[field])) state.values[field] = suggestions[field];
+      }
+      state.suggestions = suggestions;
+    },
+    draftPhotosAdded(state, { payload: photos }: PayloadAction<DraftPhoto[]>) {
+      state.photos = [...state.photos, ...photos].sort((first, second) => first.slotIndex - second.slotIndex);
+    },
+    draftPhotoUploaded(state, { payload: { id, key } }: PayloadAction<{ id: string; key: string }>) {
+      const photo = state.photos.find((each) => each.id === id);
+      if (photo) photo.key = key;
+    },
+    draftPhotoRemoved(state, { payload: id }: PayloadAction<string>) {
+      state.photos = state.photos.filter((photo) => photo.id !== id);
+    },
+    draftCleared: () => initialState,
+  },
+  extraReducers: (builder) => builder.addCase(signedOut, () => initialState),
+  selectors: {
+    selectSellDraft: (state) => state,
+    selectHasSellDraft: (state) => state.values.vin.trim() !== '' || state.photos.length > 0,
+  },
 });
+
+export const {
+  draftValuesChanged,
+  draftStepChanged,
+  draftVinDecoded,
+  draftPhotosAdded,
+  draftPhotoUploaded,
+  draftPhotoRemoved,
+  draftCleared,
+} = sellDraftSlice.actions;
+export const { selectSellDraft, selectHasSellDraft } = sellDraftSlice.selectors;

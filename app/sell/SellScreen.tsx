@@ -1,3 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { type OfferKind, useListOffersQuery } from '@/api/generated/endpoints';
+import { NotificationButton } from '@/components/NotificationButton';
+import { Row } from '@/components/Stack';
+import { TabScreen } from '@/components/TabScreen';
+import { useIsSignedIn } from '@/hooks/useSession';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { draftValuesChanged, selectHasSellDraft } from '@/store/sellDraftSlice';
+
+import { DraftCard } from './DraftCard';
+import { HowItWorksCard } from './HowItWorksCard';
+import { KindTile } from './KindTile';
+import { RecentOffers } from './RecentOffers';
+import { SellBanner } from './SellBanner';
+
+const RECENT_OFFER_COUNT = 5;
+
 export function SellScreen() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const isSignedIn = useIsSignedIn();
+  const hasDraft = useAppSelector(selectHasSellDraft);
+  const query = useListOffersQuery({ limit: RECENT_OFFER_COUNT }, { skip: !isSignedIn });
+  const showsOffers = isSignedIn && query.currentData?.items.length !== 0;
+
+  function openWizard(kind: OfferKind) {
+    dispatch(draftValuesChanged({ kind }));
+    navigation.navigate('SellWizard');
+  }
+
+  return (
+    <TabScreen
+      title={t('sell.title')}
+      headerAction={<NotificationButton />}
+      onRefresh={isSignedIn ? query.refetch : undefined}
+    >
+      <SellBanner />
+      {hasDraft ? (
+        <DraftCard />
+      ) : (
+        <Row gap="md" style={styles.tiles}>
+          <KindTile kind="sell" onPress={() => openWizard('sell')} />
+          <KindTile kind="trade" onPress={() => openWizard('trade')} />
+        </Row>
+      )}
+      {showsOffers ? <RecentOffers query={query} /> : <HowItWorksCard />}
+    </TabScreen>
+  );
 }
+
+const styles = StyleSheet.create({
+  tiles: { alignItems: 'stretch' },
+});

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { InfoRow } from '@/components/InfoRow';
+import { Stack } from '@/components/Stack';
+import { useFeedback } from '@/hooks/useFeedback';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectSellDraft } from '@/store/sellDraftSlice';
+import { joinDetails } from '@/utils/text';
+
+import { deleteDraft } from './wizard/draftThunks';
+import { WIZARD_STEPS } from './wizard/steps';
+
+export function DraftCard() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { confirm } = useFeedback();
+  const { values, stepIndex } = useAppSelector(selectSellDraft);
+  const vehicleName = values.model ? `${values.year} ${values.make} ${values.model}` : values.vin;
+
+  async function confirmDeletion() {
+    const isConfirmed = await confirm({
+      title: t('sell.draft.deleteTitle'),
+      message: t('sell.draft.deleteMessage'),
+      confirmLabel: t('sell.draft.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) dispatch(deleteDraft());
+  }
+
+  return (
+    <Card>
+      <InfoRow
+        icon="pencil-outline"
+        title={t('sell.draft.title')}
+        description={joinDetails(
+          vehicleName,
+          t('common.step', { step: stepIndex + 1, stepCount: WIZARD_STEPS.length }),
+        )}
+      />
+      <Stack gap="xs">
+        <Button label={t('sell.draft.resume')} onPress={() => navigation.navigate('SellWizard')} />
+        <Button variant="text" label={t('sell.draft.startOver')} onPress={confirmDeletion} />
+      </Stack>
+    </Card>
+  );
+}

@@ -1,0 +1,102 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { OfferDetail } from '@/api/generated/endpoints';
+import { Icon } from '@/components/Icon';
+import { MediaImage } from '@/components/MediaImage';
+import { getOfferStage, isOfferClosed } from '@/components/offer/offerStage';
+import { formatTimeLeft } from '@/components/offer/timeLeft';
+import { Row, Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { VEHICLE_TYPE_ICONS } from '@/components/vehicle/vehicleTypes';
+import { colors, radii, spacing } from '@/constants/theme';
+import { useCountdown } from '@/hooks/useCountdown';
+import { formatDateTime } from '@/utils/dates';
+import { formatCents } from '@/utils/money';
+import { joinDetails } from '@/utils/text';
+import { formatVehicleTitle, formatVehicleUsage } from '@/utils/vehicles';
+
+type Props = { offer: OfferDetail; onDeadline: () => unknown };
+
+export function OfferHero({ offer, onDeadline }: Props) {
+  const { t } = useTranslation();
+  const stage = getOfferStage(offer);
+  const amountCents = isOfferClosed(offer) ? null : offer.offer_cents;
+  const message =
+    stage === 'submitted' && offer.staff_open_at
+      ? t('sell.offer.afterHours', { time: formatDateTime(offer.staff_open_at) })
+      : t(`sell.stage.${stage}.message`);
+
+  return (
+    <View style={styles.card}>
+      <MediaImage
+        mediaKey={offer.photo_keys[0]}
+        size="full"
+        isPrivate
+        fallbackIcon={VEHICLE_TYPE_ICONS[offer.type]}
+        style={styles.photo}
+      />
+      <Stack gap="xs" style={styles.panel}>
+        <Text variant="secondary" color="textInverseSecondary" align="center">
+          {joinDetails(formatVehicleTitle(offer), formatVehicleUsage(offer))}
+        </Text>
+        {amountCents !== null && (
+          <Text variant="display" color="primary" align="center" maxFontSizeMultiplier={1.3}>
+            {formatCents(amountCents)}
+          </Text>
+        )}
+        {stage !== 'offered' && (
+          <Text
+            variant={amountCents === null ? 'price' : 'cardTitle'}
+            color="textInverse"
+            align="center"
+            role="heading"
+            aria-live="polite"
+          >
+            {t(`sell.stage.${stage}.heading`)}
+          </Text>
+        )}
+        {offer.deadline ? (
+          <Countdown
+            deadline={offer.deadline}
+            subject={stage === 'credit' ? 'credit' : 'offer'}
+            onDeadline={onDeadline}
+          />
+        ) : (
+          <Text variant="secondary" color="textInverseSecondary" align="center">
+            {message}
+          </Text>
+        )}
+      </Stack>
+    </View>
+  );
+}
+
+type CountdownProps = { deadline: string; subject: 'offer' | 'credit'; onDeadline: () => unknown };
+
+function Countdown({ deadline, subject, onDeadline }: CountdownProps) {
+  const { t } = useTranslation();
+  const secondsLeft = useCountdown(Date.parse(deadline));
+  const hasEnded = secondsLeft === 0;
+
+  useEffect(() => {
+    if (hasEnded) onDeadline();
+  }, [hasEnded, onDeadline]);
+
+  return (
+    <Row gap="xs">
+      <Icon name="clock-outline" size={18} color="textInverse" />
+      <Text variant="secondaryStrong" color="textInverse" style={styles.countdown}>
+        {t(`sell.offer.countdown.${subject}`, { duration: formatTimeLeft(secondsLeft, 2) })}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.text },
+  photo: { aspectRatio: 2 },
+  panel: { alignItems: 'center', padding: spacing.lg },
+  countdown: { flexShrink: 1 },
+});

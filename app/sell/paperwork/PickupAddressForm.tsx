@@ -1,0 +1,42 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { useSetOfferPickupAddressMutation } from '@/api/generated/endpoints';
+import { AddressFields } from '@/components/form/AddressFields';
+import { addressSchema, EMPTY_ADDRESS } from '@/components/form/addressSchema';
+import { OfferFormScreen } from '@/components/offer/OfferFormScreen';
+import { Text } from '@/components/Text';
+import { useProfile } from '@/hooks/useSession';
+
+import type { PaperworkFormProps } from './steps';
+
+const pickupSchema = z.object({ address: addressSchema });
+
+export function PickupAddressForm({ offer, onSaved }: PaperworkFormProps) {
+  const { t } = useTranslation();
+  const profile = useProfile();
+  const [setPickupAddress] = useSetOfferPickupAddressMutation();
+  const form = useForm({
+    resolver: zodResolver(pickupSchema),
+    mode: 'onTouched',
+    defaultValues: { address: offer.pickup_address ?? { ...EMPTY_ADDRESS, name: profile?.name ?? '', zip: offer.zip } },
+  });
+
+  return (
+    <OfferFormScreen
+      title={t('sell.paperwork.pickup_address.title')}
+      offer={offer}
+      form={form}
+      submitLabel={t('sell.paperwork.pickup_address.save')}
+      save={({ address }) => setPickupAddress({ offerId: offer.id, address }).unwrap()}
+      onSaved={onSaved}
+    >
+      <Text variant="sectionTitle" role="heading">
+        {t('sell.paperwork.pickup_address.heading')}
+      </Text>
+      <AddressFields nameLabel={t('sell.paperwork.pickup_address.name')} />
+    </OfferFormScreen>
+  );
+}

@@ -1,0 +1,47 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/IconButton';
+import { Screen } from '@/components/Screen';
+import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { useAppSelector } from '@/store/hooks';
+import { selectSellDraft } from '@/store/sellDraftSlice';
+
+import { WIZARD_STEPS } from './steps';
+import { useWizardSteps } from './useWizardSteps';
+
+type Props = { heading: string; introduction: string; footer: ReactNode; children: ReactNode };
+
+export function StepScreen({ heading, introduction, footer, children }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { stepIndex } = useWizardSteps();
+  const kind = useAppSelector((state) => selectSellDraft(state).values.kind);
+  const closeWizard = () => navigation.dispatch(StackActions.popTo('Home', { screen: 'Sell' }));
+
+  return (
+    <Screen
+      title={t(`sell.kind.${kind}.wizardTitle`)}
+      background="surface"
+      progress={{ step: stepIndex + 1, stepCount: WIZARD_STEPS.length }}
+      headerAction={
+        stepIndex > 0 && (
+          <IconButton icon="close" fill="transparent" label={t('sell.wizard.saveAndClose')} onPress={closeWizard} />
+        )
+      }
+      footer={footer}
+    >
+      <Stack gap="lg">
+        <Stack gap="xs">
+          <Text variant="screenTitle" role="heading">
+            {heading}
+          </Text>
+          <Text color="textSecondary">{introduction}</Text>
+        </Stack>
+        {children}
+      </Stack>
+    </Screen>
+  );
+}

@@ -1,0 +1,41 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { useCreateOfferMutation } from '@/api/generated/endpoints';
+import { useAppDispatch } from '@/store/hooks';
+import type { DraftPhoto } from '@/store/sellDraftSlice';
+
+import { deleteDraft, uploadDraftPhoto } from './draftThunks';
+import type { OfferRequestFields } from './schemas';
+
+/** `photo` is the one that is uploading or that failed. It is unset while the request itself is sent. */
+export type Submission =
+  | { status: 'idle' }
+  | { status: 'sending'; photo?: DraftPhoto }
+  | { status: 'failed'; photo?: DraftPhoto; error: unknown };
+
+/** Uploads the photos that have no key yet, sends the request, and opens the new offer. A failure keeps the draft. */
+export function useSubmitDraft() {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const [createOffer] = useCreateOfferMutation();
+  const [submission, setSubmission] = useState<Submission>({ status: 'idle' });
+
+  async function submitDraft(fields: OfferRequestFields, photos: DraftPhoto[]) {
+    try {
+      const photoKeys = [];
+      for (const photo of photos) {
+        setSubmission({ status: 'sending', photo });
+        photoKeys.push(await dispatch(uploadDraftPhoto(photo)));
+      }
+      setSubmission({ status: 'sending' });
+      const offer = await createOffer({ offerCreate: { ...fields, photo_keys: photoKeys } }).unwrap();
+      navigation.dispatch(StackActions.replace('Offer', { offerId: offer.id }));
+      dispatch(deleteDraft());
+    } catch (error) {
+      setSubmission((current) => ({ ...current, status: 'failed', error }));
+    }
+  }
+
+  return { submission, submitDraft };
+}

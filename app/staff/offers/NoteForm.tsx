@@ -1,0 +1,57 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import {
+  type StaffOfferDetail,
+  useRefuseOfferMutation,
+  useRejectOfferMutation,
+  useRequestOfferDocumentsMutation,
+} from '@/api/generated/endpoints';
+import { limits } from '@/api/generated/limits';
+import { TextField } from '@/components/form/TextField';
+import { OfferFormScreen } from '@/components/offer/OfferFormScreen';
+import { useFeedback } from '@/hooks/useFeedback';
+import { createTextSchema } from '@/utils/fieldSchemas';
+
+export type NoteAction = 'refuse' | 'reject' | 'request_documents';
+
+const noteSchema = z.object({ note: createTextSchema(limits.OfferNoteInput.note) });
+
+/** An action that only needs a reason for the seller. */
+export function NoteForm({ offer, action }: { offer: StaffOfferDetail; action: NoteAction }) {
+  const { t } = useTranslation();
+  const { confirm } = useFeedback();
+  const [refuse] = useRefuseOfferMutation();
+  const [reject] = useRejectOfferMutation();
+  const [requestDocuments] = useRequestOfferDocumentsMutation();
+  const form = useForm({ resolver: zodResolver(noteSchema), defaultValues: { note: '' } });
+  const sendNote = { refuse, reject, request_documents: requestDocuments }[action];
+
+  return (
+    <OfferFormScreen
+      title={t(`sell.staff.action.${action}`)}
+      offer={offer}
+      form={form}
+      submitLabel={t('sell.staff.note.submit')}
+      confirm={() =>
+        confirm({
+          title: t(`sell.staff.note.${action}.title`),
+          message: t(`sell.staff.note.${action}.message`),
+          confirmLabel: t(`sell.staff.note.${action}.confirm`),
+          isDestructive: true,
+        })
+      }
+      save={(offerNoteInput) => sendNote({ offerId: offer.id, offerNoteInput }).unwrap()}
+    >
+      <TextField
+        control={form.control}
+        name="note"
+        label={t('sell.staff.note.label')}
+        hint={t('sell.staff.note.hint')}
+        multiline
+      />
+    </OfferFormScreen>
+  );
+}

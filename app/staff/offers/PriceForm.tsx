@@ -1,0 +1,110 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { addDays } from 'date-fns/addDays';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { type StaffOfferDetail, useGetStorePolicyQuery, usePriceOfferMutation } from '@/api/generated/endpoints';
+import { limits } from '@/api/generated/limits';
+import { ChipsField } from '@/components/form/ChipsField';
+import { TextField } from '@/components/form/TextField';
+import { HistoryFacts, UsageFacts } from '@/components/offer/OfferFacts';
+import { OfferFormScreen } from '@/components/offer/OfferFormScreen';
+import { Stack } from '@/components/Stack';
+import { typography } from '@/constants/theme';
+import { useFeedback } from '@/hooks/useFeedback';
+import { createCentsSchema, createOptionalSchema } from '@/utils/fieldSchemas';
+import { formatCents } from '@/utils/money';
+import { formatVehicleTitle } from '@/utils/vehicles';
+
+const VALIDITY_DAY_COUNTS = [1, 3, 7, 14];
+
+const priceSchema = z.object({
+  offer_cents: createCentsSchema(limits.OfferPriceInput.offer_cents),
+  lien_payoff_cents: createOptionalSchema(createCentsSchema(limits.OfferPriceInput.lien_payoff_cents)),
+  // Null leaves the expiry to the server's default.
+  validityDays: z.number().nullable(),
+});
+
+type PriceValues = z.output<typeof priceSchema>;
+
+export function PriceForm({ offer }: { offer: StaffOfferDetail }) {
+  const { t } = useTranslation();
+  const { confirm } = useFeedback();
+  const [priceOffer] = usePriceOfferMutation();
+  const defaultDays = useGetStorePolicyQuery().currentData?.offer_validity_days;
+  const form = useForm({
+    resolver: zodResolver(priceSchema),
+    mode: 'onTouched',
+    defaultValues: {
+      offer_cents: '',
+      lien_payoff_cents: offer.has_lien ? formatCents(offer.lien_payoff_cents) : '',
+      validityDays: null,
+    },
+  });
+  const dayCounts = defaultDays
+    ? [...new Set([...VALIDITY_DAY_COUNTS, defaultDays])].sort((first, second) => first - second)
+    : [];
+  const validityOptions = dayCounts.map((count) => ({
+    value: count === defaultDays ? null : count,
+    label: t('sell.staff.price.days', { count }),
+  }));
+
+  function confirmPrice({ offer_cents, lien_payoff_cents }: PriceValues) {
+    const payoffCents = lien_payoff_cents ?? offer.lien_payoff_cents;
+    return confirm({
+      title: t('sell.staff.price.confirmTitle', { amount: formatCents(offer_cents) }),
+      message: t(payoffCents > 0 ? 'sell.staff.price.confirmWithLien' : 'sell.staff.price.confirmMessage', {
+        vehicle: formatVehicleTitle(offer),
+        payoff: formatCents(payoffCents),
+      }),
+      confirmLabel: t('sell.staff.price.confirm'),
+    });
+  }
+
+  function savePrice({ validityDays, ...amounts }: PriceValues) {
+    const expiresAt = validityDays === null ? null : addDays(new Date(), validityDays).toISOString();
+    return priceOffer({ offerId: offer.id, offerPriceInput: { ...amounts, offer_expires_at: expiresAt } }).unwrap();
+  }
+
+  return (
+    <OfferFormScreen
+      title={t('sell.staff.action.price')}
+      offer={offer}
+      form={form}
+      submitLabel={t('sell.staff.price.submit')}
+      confirm={confirmPrice}
+      save={savePrice}
+    >
+      <TextField
+        control={form.control}
+        name="offer_cents"
+        label={t('sell.staff.price.amount')}
+        placeholder="$"
+        inputMode="decimal"
+        style={typography.screenTitle}
+      />
+      {offer.has_lien && (
+        <TextField
+          control={form.control}
+          name="lien_payoff_cents"
+          label={t('sell.staff.price.payoff')}
+          hint={t('sell.staff.price.payoffHint', { lienholder: offer.lienholder_name })}
+          inputMode="decimal"
+        />
+      )}
+      {defaultDays !== undefined && (
+        <ChipsField
+          control={form.control}
+          name="validityDays"
+          label={t('sell.staff.price.validity')}
+          options={validityOptions}
+        />
+      )}
+      <Stack gap="sm">
+        <UsageFacts offer={offer} />
+        <HistoryFacts offer={offer} />
+      </Stack>
+    </OfferFormScreen>
+  );
+}

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { StaffOfferDetail } from '@/api/generated/endpoints';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { formatAddress, formatPhoneNumber } from '@/components/form/addressSchema';
+import { Field } from '@/components/form/Field';
+import { InfoRow } from '@/components/InfoRow';
+import { BillOfSaleRow } from '@/components/offer/BillOfSaleRow';
+import { PhotoStrip } from '@/components/offer/PhotoStrip';
+import { joinDetails } from '@/utils/text';
+
+export function SellerCard({ offer }: { offer: StaffOfferDetail }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const address = offer.pickup_address;
+
+  return (
+    <Card title={t('sell.staff.seller')}>
+      <InfoRow
+        icon="message-text-outline"
+        title={t('sell.staff.message')}
+        description={joinDetails(offer.seller_name, offer.seller_email)}
+        onPress={() => navigation.navigate('Thread', { threadRef: offer.id })}
+      />
+      {address && (
+        <InfoRow
+          icon="map-marker-outline"
+          title={formatAddress(address)}
+          description={joinDetails(address.name, formatPhoneNumber(address.phone))}
+        />
+      )}
+      {offer.payout_account_last_four && (
+        <InfoRow
+          icon="bank-outline"
+          title={t('sell.paperwork.bank_account.summary', { lastFour: offer.payout_account_last_four })}
+        />
+      )}
+      {offer.has_bill_of_sale && <BillOfSaleRow offer={offer} />}
+      {offer.doc_keys.length > 0 && (
+        <>
+          <Field
+            label={t(
+              offer.has_lien ? 'sell.paperwork.documents.payoffLetter' : 'sell.paperwork.documents.vehicleTitle',
+            )}
+          >
+            <PhotoStrip photoKeys={offer.doc_keys} />
+          </Field>
+          <Field label={t('sell.paperwork.documents.identity')}>
+            <PhotoStrip photoKeys={offer.identity_doc_keys} />
+          </Field>
+        </>
+      )}
+      {offer.allowed_actions.includes('request_documents') && (
+        <Button
+          variant="outline"
+          label={t('sell.staff.action.request_documents')}
+          onPress={() => navigation.navigate('StaffOfferAction', { offerId: offer.id, action: 'request_documents' })}
+        />
+      )}
+    </Card>
+  );
+}

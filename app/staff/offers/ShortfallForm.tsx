@@ -1,0 +1,56 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { type StaffOfferDetail, useRecordOfferShortfallMutation } from '@/api/generated/endpoints';
+import { limits } from '@/api/generated/limits';
+import { TextField } from '@/components/form/TextField';
+import { OfferFormScreen } from '@/components/offer/OfferFormScreen';
+import { useFeedback } from '@/hooks/useFeedback';
+import { createCentsSchema } from '@/utils/fieldSchemas';
+import { formatCents } from '@/utils/money';
+
+const shortfallSchema = z.object({ amount_cents: createCentsSchema(limits.ShortfallInput.amount_cents) });
+
+export function ShortfallForm({ offer }: { offer: StaffOfferDetail }) {
+  const { t } = useTranslation();
+  const { confirm } = useFeedback();
+  const [recordShortfall] = useRecordOfferShortfallMutation();
+  const [idempotencyKey] = useState(() => randomUUID());
+  const amountDue = formatCents(offer.shortfall_due_cents);
+  const form = useForm({
+    resolver: zodResolver(shortfallSchema),
+    mode: 'onTouched',
+    defaultValues: { amount_cents: amountDue },
+  });
+
+  return (
+    <OfferFormScreen
+      title={t('sell.staff.action.record_shortfall')}
+      offer={offer}
+      form={form}
+      submitLabel={t('sell.staff.shortfall.submit')}
+      confirm={({ amount_cents }) =>
+        confirm({
+          title: t('sell.staff.shortfall.confirmTitle', { amount: formatCents(amount_cents) }),
+          message: t('sell.staff.ledgerIsFinal'),
+          confirmLabel: t('sell.staff.record'),
+        })
+      }
+      save={(shortfallInput) =>
+        recordShortfall({ offerId: offer.id, 'Idempotency-Key': idempotencyKey, shortfallInput }).unwrap()
+      }
+    >
+      <TextField
+        control={form.control}
+        name="amount_cents"
+        label={t('sell.staff.shortfall.amount')}
+        hint={t('sell.staff.shortfall.hint', { amount: amountDue })}
+        inputMode="decimal"
+      />
+    </OfferFormScreen>
+  );
+}

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { Divider } from 'react-native-paper';
+
+import type { OfferSummary } from '@/api/generated/endpoints';
+import { Card } from '@/components/Card';
+import { ReceiptRow } from '@/components/ReceiptRow';
+import { formatCents } from '@/utils/money';
+
+type Props = { offer: OfferSummary; audience: 'seller' | 'staff' };
+
+/** How the offer splits between the lienholder and the seller. */
+export function ProceedsCard({ offer: { proceeds, kind }, audience }: Props) {
+  const { t } = useTranslation();
+  if (!proceeds) return null;
+  const hasShortfall = proceeds.shortfall_cents > 0;
+  return (
+    <Card>
+      <ReceiptRow label={t('sell.proceeds.offer')} value={formatCents(proceeds.offer_cents)} />
+      {proceeds.lien_payoff_cents > 0 && (
+        <ReceiptRow
+          label={t(`sell.proceeds.${audience}.lienPayoff`)}
+          value={formatCents(-proceeds.lien_payoff_cents)}
+        />
+      )}
+      <Divider />
+      <ReceiptRow
+        isTotal
+        label={t(`sell.proceeds.${audience}.${kind}.${hasShortfall ? 'shortfall' : 'payout'}`)}
+        value={formatCents(hasShortfall ? proceeds.shortfall_cents : proceeds.seller_payout_cents)}
+        valueColor={hasShortfall ? 'error' : 'success'}
+      />
+    </Card>
+  );
+}
