@@ -1,17 +1,16 @@
 """The body of each content format.
 
 No field has a default, so requests and replies share one OpenAPI schema. A draft may leave out its parts,
-picture or video; `find_missing_field` names what publishing still needs.
+picture or video; `required_to_publish` names the fields that a published item must fill.
 """
 
-from abc import ABC, abstractmethod
 from math import ceil
-from typing import Annotated, Literal, Self
+from typing import Annotated, ClassVar, Literal, Self
 
 from pydantic import AfterValidator, Field, StringConstraints, model_validator
 from pydantic_core import PydanticCustomError
 
-from kickstand.content.urls import validate_link_url, validate_video_url
+from kickstand.content.urls import validate_link_url, validate_video_id
 from kickstand.core.schemas import LongText, RequestModel, ShortText, collapse_whitespace
 from kickstand.media.schemas import MediaKey
 
@@ -90,10 +89,8 @@ class DiyStep(RequestModel):
     image_key: MediaKey | None
 
 
-class BaseBody(RequestModel, ABC):
-    @abstractmethod
-    def find_missing_field(self) -> str | None:
-        """Return the first empty field that a published item needs."""
+class BaseBody(RequestModel):
+    required_to_publish: ClassVar[tuple[str, ...]]
 
     def list_image_keys(self) -> list[str]:
         return []
@@ -106,11 +103,10 @@ class BaseBody(RequestModel, ABC):
 
 
 class ArticleBody(BaseBody):
+    required_to_publish = ("blocks",)
+
     format: Literal["article"]
     blocks: list[ArticleBlock] = Field(max_length=100)
-
-    def find_missing_field(self) -> str | None:
-        return None if self.blocks else "blocks"
 
     def list_image_keys(self) -> list[str]:
         return [block.image_key for block in self.blocks if isinstance(block, ImageBlock)]
@@ -122,47 +118,41 @@ class ArticleBody(BaseBody):
 
 
 class VideoBody(BaseBody):
+    required_to_publish = ("video_id",)
+
     format: Literal["video"]
-    video_id: Annotated[Url, AfterValidator(validate_video_url)] | None = Field(
+    video_id: Annotated[Url, AfterValidator(validate_video_id)] | None = Field(
         description="The URL of an MP4 file or HLS playlist. A URL that starts with '/' is relative to this server."
     )
     transcript: LongText
 
-    def find_missing_field(self) -> str | None:
-        return None if self.video_id else "video_id"
-
 
 class InfographicBody(BaseBody):
+    required_to_publish = ("image_key", "description")
+
     format: Literal["infographic"]
     image_key: MediaKey | None
     description: LongText = Field(description="What the image says, for readers who cannot see it.")
-
-    def find_missing_field(self) -> str | None:
-        if self.image_key is None:
-            return "image_key"
-        return None if self.description else "description"
 
     def list_image_keys(self) -> list[str]:
         return [self.image_key] if self.image_key else []
 
 
 class QuizBody(BaseBody):
+    required_to_publish = ("questions",)
+
     format: Literal["quiz"]
     questions: list[QuizQuestion] = Field(max_length=30)
-
-    def find_missing_field(self) -> str | None:
-        return None if self.questions else "questions"
 
     def count_parts(self) -> int:
         return len(self.questions)
 
 
 class SlideshowBody(BaseBody):
+    required_to_publish = ("slides",)
+
     format: Literal["slideshow"]
     slides: list[Slide] = Field(max_length=30)
-
-    def find_missing_field(self) -> str | None:
-        return None if self.slides else "slides"
 
     def list_image_keys(self) -> list[str]:
         return [slide.image_key for slide in self.slides]
@@ -172,17 +162,14 @@ class SlideshowBody(BaseBody):
 
 
 class DiyBody(BaseBody):
+    required_to_publish = ("duration_minutes", "steps")
+
     format: Literal["diy"]
     difficulty: Literal["easy", "moderate", "advanced"]
     duration_minutes: int | None = Field(ge=1, le=2_880)
     tools: list[ShortText] = Field(max_length=30)
     safety_note: LongText
     steps: list[DiyStep] = Field(max_length=50)
-
-    def find_missing_field(self) -> str | None:
-        if self.duration_minutes is None:
-            return "duration_minutes"
-        return None if self.steps else "steps"
 
     def list_image_keys(self) -> list[str]:
         return [step.image_key for step in self.steps if step.image_key]

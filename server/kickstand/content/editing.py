@@ -3,6 +3,7 @@
 from typing import Any
 from uuid import UUID
 
+from pydantic import JsonValue
 from sqlmodel import col
 
 from kickstand.auth.models import Topic
@@ -11,7 +12,7 @@ from kickstand.content.models import ContentFormat, ContentItem
 from kickstand.content.schemas import ContentDetail, ContentInput, ContentSummary, StaffContentQuery
 from kickstand.content.service import get_content_item, select_summaries
 from kickstand.core.database import DatabaseSession
-from kickstand.core.errors import ConflictError, InvalidFieldError
+from kickstand.core.errors import ConflictError, InvalidInputError
 from kickstand.core.pagination import Keyset, Page, fetch_page
 from kickstand.core.publication import PublicationAction, apply_publication_action, build_status_condition
 from kickstand.media.models import MediaPurpose
@@ -65,18 +66,21 @@ def _build_column_values(content: ContentInput) -> dict[str, Any]:
     }
 
 
-def _find_missing_field(item: ContentItem) -> str | None:
-    if item.cover_key is None:
-        return "cover_key"
-    if not item.topics:
-        return "topics"
-    body_field = ContentDetail.model_validate(item).body.find_missing_field()
-    return f"body.{body_field}" if body_field else None
+def _check_ready_to_publish(item: ContentItem) -> None:
+    body = ContentDetail.model_validate(item).body
+    empty_fields = [field for field in ["topics", "cover_key"] if not getattr(item, field)]
+    empty_fields += [f"body.{field}" for field in body.required_to_publish if not getattr(body, field)]
+    if empty_fields:
+        message = f"fields={empty_fields} must not be empty in a published item"
+        failures: JsonValue = [
+            {"field": field, "code": "required_to_publish", "message": message} for field in empty_fields
+        ]
+        raise InvalidInputError("invalid_input", message, fields=failures)
 
 
 async def _write_item(session: DatabaseSession, item: ContentItem) -> ContentItem:
-    if item.published_at is not None and (field := _find_missing_field(item)):
-        raise InvalidFieldError(field, "required_to_publish", f"{field} must not be empty in a published item")
+    if item.published_at is not None:
+        _check_ready_to_publish(item)
     await check_media_keys(session, item.media_keys, MediaPurpose.CONTENT_IMAGE, field="media_keys")
     session.add(item)
     await session.flush()

@@ -6,6 +6,8 @@ from urllib.parse import urlsplit
 from pydantic import HttpUrl, ValidationError
 from pydantic_core import PydanticCustomError
 
+from kickstand.core.errors import InvalidFieldError
+
 STREAM_SUFFIXES = (".mp4", ".m4v", ".m3u8")
 SERVER_PATH_PATTERN = re.compile(r"(/[\w.-]+)+", re.ASCII)
 
@@ -21,7 +23,15 @@ def validate_link_url(value: str) -> str:
     return str(url)
 
 
-def validate_video_url(value: str) -> str:
+def validate_video_id(value: str) -> str:
+    try:
+        return _validate_stream_url(value)
+    except PydanticCustomError as error:
+        # Pydantic's own location would include the union's tag, `body.video.video_id`, which is no form field.
+        raise InvalidFieldError("body.video_id", error.type, error.message()) from None
+
+
+def _validate_stream_url(value: str) -> str:
     url = value if SERVER_PATH_PATTERN.fullmatch(value) else validate_link_url(value)
     url_parts = urlsplit(url)
     if not url_parts.path.lower().endswith(STREAM_SUFFIXES):

@@ -14,7 +14,7 @@ from kickstand.core.dependencies import Context, PublicSession
 from kickstand.core.errors import NotFoundError
 from kickstand.core.settings import Settings
 from kickstand.ride_guides.service import get_event, get_place
-from kickstand.sharing import previews
+from kickstand.sharing import app_links, previews
 from kickstand.sharing.previews import Preview
 from kickstand.vehicles.service import get_vehicle
 
@@ -26,6 +26,7 @@ PAGE_HEADERS = {
 
 templates = Environment(loader=PackageLoader("kickstand.sharing"), autoescape=True, undefined=StrictUndefined)
 router = APIRouter(include_in_schema=False)
+router.include_router(app_links.router)
 
 
 class SharedCollection(StrEnum):
@@ -64,5 +65,7 @@ def _render_page(settings: Settings, preview: Preview, link_path: str, status: H
         link_path=link_path,
         app_url=APP_URL_PREFIX + link_path,
         public_url=settings.public_url.rstrip("/"),
+        app_store_url=settings.app_store_url,
+        play_store_url=settings.play_store_url,
     )
     return HTMLResponse(page, status, PAGE_HEADERS)

@@ -65,6 +65,14 @@ async def test_infographic_needs_a_description_to_be_published(staff):
     assert read_field_errors(response) == {"body.description": "required_to_publish"}
 
 
+async def test_refused_publish_names_every_empty_field(staff):
+    draft = await create_draft_content(staff, topics=[], cover_key=None, body=build_video_body(None))
+
+    response = await staff.post(f"/staff/content/{draft['id']}/publish")
+
+    assert list(read_field_errors(response)) == ["topics", "cover_key", "body.video_id"]
+
+
 async def test_published_item_cannot_be_made_incomplete(staff):
     item = await create_published_content(staff)
 

@@ -46,7 +46,7 @@ async def test_stream_url_is_accepted(staff, video_id):
 async def test_unplayable_video_url_is_refused_with_its_cause(staff, video_id, expected_code):
     response = await post_content(staff, body=build_video_body(video_id))
 
-    assert read_field_errors(response) == {"body.video.video_id": expected_code}
+    assert read_field_errors(response) == {"body.video_id": expected_code}
 
 
 async def test_link_without_a_scheme_becomes_https(staff):

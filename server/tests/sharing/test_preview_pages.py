@@ -83,3 +83,13 @@ async def test_broken_link_gets_an_html_page(guest, path):
     response = await guest.get(path)
 
     assert (response.status_code, response.headers["content-type"]) == (404, "text/html; charset=utf-8")
+
+
+async def test_page_links_only_to_the_configured_store(staff, guest, settings):
+    settings.play_store_url = "https://store.example.com/kickstand"
+    item = await create_published_content(staff)
+
+    page = (await guest.get(f"/share/content/{item['id']}")).text
+
+    assert '<a href="https://store.example.com/kickstand">Get it for Android</a>' in page
+    assert "iPhone" not in page

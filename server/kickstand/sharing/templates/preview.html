@@ -43,6 +43,11 @@
     </main>
     <footer>
       <p>Buy, sell and trade used powersports vehicles, with no fees and free delivery.</p>
+      {% if app_store_url %}
+      <a href="{{ app_store_url }}">Get it for iPhone</a>
+      {% endif %} {% if play_store_url %}
+      <a href="{{ play_store_url }}">Get it for Android</a>
+      {% endif %}
     </footer>
   </body>
 </html>
