@@ -1,14 +1,14 @@
 """Keyset pagination: the cursor is the sort key of the previous page's last row."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 from types import GenericAlias
 from typing import Annotated, Any, Generic, TypeVar
 from uuid import UUID
 
 from pydantic import AwareDatetime, Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import Integer, Uuid, tuple_
+from sqlalchemy import Integer, Uuid, bindparam, tuple_
 from sqlalchemy.sql import ColumnExpressionArgument
 from sqlmodel import UTCDateTime
 from sqlmodel.sql.expression import Select, SelectOfScalar
@@ -18,6 +18,7 @@ from kickstand.core.errors import InvalidFieldError
 from kickstand.core.schemas import RequestModel, ResponseModel
 
 ItemT = TypeVar("ItemT")
+AnySelect = Select[*tuple[Any, ...]] | SelectOfScalar[Any]
 
 CURSOR_VALUE_TYPES = {Integer: Annotated[int, Field(ge=0, lt=2**31)], UTCDateTime: AwareDatetime, Uuid: UUID}
 
@@ -36,36 +37,46 @@ class Keyset:
     """A total order over rows. The columns are integers, timestamps or UUIDs, and the last one is unique."""
 
     def __init__(self, *columns: ColumnExpressionArgument[Any], is_descending: bool = False) -> None:
-        self._row_value = tuple_(*columns)
-        self._columns = list(self._row_value.clauses)
-        self._is_descending = is_descending
-        value_types = [CURSOR_VALUE_TYPES[type(column.type)] for column in self._columns]
-        cursor_type: Any = GenericAlias(tuple, tuple(value_types))
+        row_value = tuple_(*columns)
+        self._columns = list(row_value.clauses)
+        self._order_by = [column.desc() if is_descending else column.asc() for column in self._columns]
+
+        cursor_value = tuple_(*(bindparam(f"cursor_{column.key}", type_=column.type) for column in self._columns))
+        self._is_after_cursor = row_value < cursor_value if is_descending else row_value > cursor_value
+
+        cursor_type: Any = GenericAlias(tuple, tuple(CURSOR_VALUE_TYPES[type(each.type)] for each in self._columns))
         self._cursor_adapter: TypeAdapter[tuple[Any, ...]] = TypeAdapter(cursor_type)
-        self.order_by = [column.desc() if is_descending else column.asc() for column in self._columns]
 
-    def encode_cursor(self, row: object) -> str:
-        return urlsafe_b64encode(to_json([getattr(row, str(column.key)) for column in self._columns])).decode()
+    def build_statement(self, statement: AnySelect, *, has_cursor: bool) -> AnySelect:
+        """Order and limit `statement`. The result holds no values, so it can be reused with `build_parameters`."""
+        if has_cursor:
+            statement = statement.where(self._is_after_cursor)
+        return statement.order_by(*self._order_by).limit(bindparam("row_limit", type_=Integer))
 
-    def build_condition(self, cursor: str) -> ColumnExpressionArgument[bool]:
+    def build_parameters(self, query: PageQuery) -> dict[str, Any]:
+        # The extra row shows whether another page follows.
+        parameters = {"row_limit": query.limit + 1}
+        if not query.cursor:
+            return parameters
         try:
-            values = self._cursor_adapter.validate_json(urlsafe_b64decode(cursor))
+            values = self._cursor_adapter.validate_json(urlsafe_b64decode(query.cursor))
         except ValueError:
             raise InvalidFieldError("cursor", "invalid_cursor", "cursor was not issued for this list") from None
-        return self._row_value < values if self._is_descending else self._row_value > values
+        return parameters | {f"cursor_{column.key}": value for column, value in zip(self._columns, values, strict=True)}
+
+    def build_next_cursor(self, rows: Sequence[object], query: PageQuery) -> str | None:
+        if len(rows) <= query.limit:
+            return None
+        last_row = rows[query.limit - 1]
+        return urlsafe_b64encode(to_json([getattr(last_row, str(column.key)) for column in self._columns])).decode()
 
 
 async def fetch_page(
-    session: DatabaseSession,
-    statement: Select[*tuple[Any, ...]] | SelectOfScalar[Any],
-    keyset: Keyset,
-    query: PageQuery,
-    build_item: Callable[[Any], ItemT],
+    session: DatabaseSession, statement: AnySelect, keyset: Keyset, query: PageQuery, build_item: Callable[[Any], ItemT]
 ) -> Page[ItemT]:
     """Fetch one page of `statement`, whose rows must expose the keyset's columns as attributes."""
-    if query.cursor:
-        statement = statement.where(keyset.build_condition(query.cursor))
-    rows = (await session.exec(statement.order_by(*keyset.order_by).limit(query.limit + 1))).all()
-    page_rows = rows[: query.limit]
-    next_cursor = keyset.encode_cursor(page_rows[-1]) if len(rows) > query.limit else None
-    return Page(items=[build_item(row) for row in page_rows], next_cursor=next_cursor)
+    page_statement = keyset.build_statement(statement, has_cursor=bool(query.cursor))
+    rows = (await session.exec(page_statement, params=keyset.build_parameters(query))).all()
+    return Page(
+        items=[build_item(row) for row in rows[: query.limit]], next_cursor=keyset.build_next_cursor(rows, query)
+    )

@@ -62,7 +62,11 @@ class Vehicle(VehicleDescription, Record, table=True):
         Index(None, "listed_at", "id", postgresql_where=IS_LISTED),
         Index(None, "price_cents", "id", postgresql_where=IS_LISTED),
         Index(None, "type", "listed_at", "id", postgresql_where=IS_LISTED),
-        Index(None, "make_key", "type", postgresql_where=IS_LISTED),
+        Index(None, "type", "price_cents", "id", postgresql_where=IS_LISTED),
+        Index(None, "make_key", "type", "price_cents", "id", postgresql_where=IS_LISTED),
+        Index(None, "make", "model", postgresql_where=IS_LISTED),
+        Index(None, "year", postgresql_where=IS_LISTED),
+        Index(None, "mileage", postgresql_where=IS_LISTED),
         Index(None, "search_text", postgresql_using="gin", postgresql_ops={"search_text": "gin_trgm_ops"}),
     )
 

@@ -7,7 +7,7 @@ from fastapi import APIRouter, Query
 from kickstand.auth.dependencies import CurrentUser
 from kickstand.core.dependencies import PublicSession, Session
 from kickstand.core.pagination import Page, PageQuery
-from kickstand.vehicles import saved, search, service, staff_router
+from kickstand.vehicles import saved, search, service, spelling, staff_router
 from kickstand.vehicles.schemas import VehicleDetail, VehiclePage, VehicleQuery, VehicleSummary
 
 router = APIRouter()
@@ -21,7 +21,7 @@ async def list_vehicles(query: Annotated[VehicleQuery, Query()], session: Public
 
 @router.get("/vehicles/makes", tags=["vehicles"])
 async def list_vehicle_makes(session: PublicSession) -> list[str]:
-    return await search.list_makes(session)
+    return await spelling.list_makes(session)
 
 
 @router.get("/vehicles/{vehicle_id}", tags=["vehicles"])

@@ -96,6 +96,7 @@ class VehicleDetail(VehicleSummary):
 
 class VehiclePage(Page[VehicleSummary]):
     total_count: int | None = Field(description="Set on the first page only, and capped at 1,000.")
+    corrected_query: str | None = Field(description="The text searched in place of a misspelt search_query.")
 
 
 class VehicleAction(StrEnum):

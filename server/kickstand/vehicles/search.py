@@ -1,15 +1,18 @@
-"""The public vehicle list."""
+"""The public vehicle list. Building a statement costs more than running it, so each shape is built once."""
 
-import re
+from collections.abc import Iterable, Sequence
+from functools import lru_cache
+from typing import Any
 
-from sqlalchemy import ColumnElement
+from sqlalchemy import ColumnElement, bindparam, null, true
 from sqlmodel import func, select
 from sqlmodel.sql.expression import Select
 
 from kickstand.core.database import DatabaseSession
-from kickstand.core.pagination import Keyset, fetch_page
+from kickstand.core.pagination import AnySelect, Keyset
 from kickstand.vehicles.models import listed_vehicles_view
 from kickstand.vehicles.schemas import VehiclePage, VehicleQuery, VehicleSort, VehicleSummary
+from kickstand.vehicles.spelling import build_search_key, correct_search_query
 
 MAX_TOTAL_COUNT = 1_000
 
@@ -20,54 +23,68 @@ KEYSETS = {
     VehicleSort.PRICE_ASC: Keyset(listed.price_cents, listed.id),
     VehicleSort.PRICE_DESC: Keyset(listed.price_cents, listed.id, is_descending=True),
 }
-SELECT_SUMMARIES: Select[*tuple[object, ...]] = Select(*(listed[name] for name in VehicleSummary.model_fields))
-
-
-def build_search_key(text: str) -> str:
-    """Apply the normalisation of the `make_key` and `search_text` columns."""
-    return re.sub("[^a-z0-9]", "", text.lower())
-
-
-def build_text_conditions(search_text: ColumnElement[str], search_query: str) -> list[ColumnElement[bool]]:
-    return [search_text.like(f"%{build_search_key(term)}%") for term in search_query.split()]
-
-
-def build_filter_conditions(query: VehicleQuery) -> list[ColumnElement[bool]]:
-    conditions = build_text_conditions(listed.search_text, query.search_query)
-    if query.type:
-        conditions.append(listed.type.in_(query.type))
-    if query.make:
-        conditions.append(listed.make_key.in_([build_search_key(make) for make in query.make]))
-    if query.year_min is not None:
-        conditions.append(listed.year >= query.year_min)
-    if query.year_max is not None:
-        conditions.append(listed.year <= query.year_max)
-    if query.price_min_cents is not None:
-        conditions.append(listed.price_cents >= query.price_min_cents)
-    if query.price_max_cents is not None:
-        conditions.append(listed.price_cents <= query.price_max_cents)
-    if query.mileage_max is not None:
-        conditions.append(listed.mileage <= query.mileage_max)
-    return conditions
+FILTER_CONDITIONS: dict[str, ColumnElement[bool]] = {
+    "type": listed.type.in_(bindparam("type")),
+    "make": listed.make_key.in_(bindparam("make")),
+    "year_min": listed.year >= bindparam("year_min"),
+    "year_max": listed.year <= bindparam("year_max"),
+    "price_min_cents": listed.price_cents >= bindparam("price_min_cents"),
+    "price_max_cents": listed.price_cents <= bindparam("price_max_cents"),
+    "mileage_max": listed.mileage <= bindparam("mileage_max"),
+}
 
 
 async def search_vehicles(session: DatabaseSession, query: VehicleQuery) -> VehiclePage:
-    conditions = build_filter_conditions(query)
-    statement = SELECT_SUMMARIES.where(*conditions)
-    page = await fetch_page(session, statement, KEYSETS[query.sort], query, VehicleSummary.model_validate)
-
-    total_count = None
-    if not query.cursor:
-        total_count = await _count_matches(session, conditions) if page.next_cursor else len(page.items)
-    return VehiclePage(items=page.items, next_cursor=page.next_cursor, total_count=total_count)
-
-
-async def list_makes(session: DatabaseSession) -> list[str]:
-    """Return the most common spelling of each make that is in stock."""
-    statement = select(func.mode().within_group(listed.make)).group_by(listed.make_key).order_by(listed.make_key)
-    return list(await session.exec(statement))
+    rows = await _fetch_rows(session, query)
+    corrected_query = None
+    if not rows and query.search_query and (corrected_query := await correct_search_query(session, query.search_query)):
+        rows = await _fetch_rows(session, query.model_copy(update={"search_query": corrected_query}))
+    return VehiclePage(
+        items=[row._asdict() for row in rows[: query.limit]],
+        next_cursor=KEYSETS[query.sort].build_next_cursor(rows, query),
+        total_count=rows[0].total_count if rows else 0,
+        corrected_query=corrected_query,
+    )
 
 
-async def _count_matches(session: DatabaseSession, conditions: list[ColumnElement[bool]]) -> int:
-    matches = select(listed.id).where(*conditions).limit(MAX_TOTAL_COUNT).subquery()
-    return (await session.exec(select(func.count()).select_from(matches))).one()
+def build_filter_conditions(query: VehicleQuery) -> list[ColumnElement[bool]]:
+    """Return the conditions of `query` on `listed_vehicles_view`, with their values, for use in another statement."""
+    values = _build_filter_values(query)
+    return [condition.unique_params(values) for condition in _list_conditions(values)]
+
+
+def build_text_conditions(search_text: ColumnElement[str], search_query: str) -> list[ColumnElement[bool]]:
+    return [search_text.like(pattern) for pattern in _build_term_patterns(search_query)]
+
+
+async def _fetch_rows(session: DatabaseSession, query: VehicleQuery) -> Sequence[Any]:
+    values = _build_filter_values(query)
+    statement = _build_statement(tuple(values), query.sort, has_cursor=bool(query.cursor))
+    parameters = values | KEYSETS[query.sort].build_parameters(query) | {"count_limit": MAX_TOTAL_COUNT}
+    return (await session.exec(statement, params=parameters)).all()
+
+
+def _build_term_patterns(search_query: str) -> list[str]:
+    return [f"%{build_search_key(term)}%" for term in search_query.split()]
+
+
+def _build_filter_values(query: VehicleQuery) -> dict[str, Any]:
+    """Return the bound value of each filter that is set, and of each search term."""
+    values = {name: getattr(query, name) for name in FILTER_CONDITIONS}
+    values["make"] = [build_search_key(make) for make in query.make]
+    values |= {f"term_{index}": pattern for index, pattern in enumerate(_build_term_patterns(query.search_query))}
+    return {name: value for name, value in values.items() if value not in (None, [])}
+
+
+def _list_conditions(value_names: Iterable[str]) -> list[ColumnElement[bool]]:
+    return [FILTER_CONDITIONS.get(name, listed.search_text.like(bindparam(name))) for name in value_names]
+
+
+@lru_cache(maxsize=256)
+def _build_statement(value_names: tuple[str, ...], sort: VehicleSort, *, has_cursor: bool) -> AnySelect:
+    conditions = _list_conditions(value_names)
+    matches = select(true()).select_from(listed_vehicles_view).where(*conditions)
+    match_count = select(func.count()).select_from(matches.limit(bindparam("count_limit")).subquery()).scalar_subquery()
+    total_count = (null() if has_cursor else match_count).label("total_count")
+    statement: AnySelect = Select(*(listed[name] for name in VehicleSummary.model_fields), total_count)
+    return KEYSETS[sort].build_statement(statement.where(*conditions), has_cursor=has_cursor)

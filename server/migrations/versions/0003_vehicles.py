@@ -59,7 +59,11 @@ def create_vehicles() -> None:
         sa.Index(None, "listed_at", "id", postgresql_where=IS_LISTED),
         sa.Index(None, "price_cents", "id", postgresql_where=IS_LISTED),
         sa.Index(None, "type", "listed_at", "id", postgresql_where=IS_LISTED),
-        sa.Index(None, "make_key", "type", postgresql_where=IS_LISTED),
+        sa.Index(None, "type", "price_cents", "id", postgresql_where=IS_LISTED),
+        sa.Index(None, "make_key", "type", "price_cents", "id", postgresql_where=IS_LISTED),
+        sa.Index(None, "make", "model", postgresql_where=IS_LISTED),
+        sa.Index(None, "year", postgresql_where=IS_LISTED),
+        sa.Index(None, "mileage", postgresql_where=IS_LISTED),
         sa.Index(None, "search_text", postgresql_using="gin", postgresql_ops={"search_text": "gin_trgm_ops"}),
     )
     enable_row_security("vehicles")

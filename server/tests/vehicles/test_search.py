@@ -22,7 +22,9 @@ async def list_models(client, **params):
 
 
 async def test_fresh_database_has_no_vehicles(guest):
-    assert read_json(await guest.get("/vehicles")) == {"items": [], "next_cursor": None, "total_count": 0}
+    page = read_json(await guest.get("/vehicles"))
+
+    assert (page["items"], page["next_cursor"], page["total_count"]) == ([], None, 0)
 
 
 async def test_draft_is_not_listed(guest, staff):
@@ -101,7 +103,36 @@ async def test_malformed_cursor_is_refused(guest, cursor):
 
 
 async def test_makes_merge_different_spellings(guest, staff):
-    for make in ("Harley-Davidson", "Harley-Davidson", "harley davidson", "BMW"):
+    for make in ("harley davidson", "Harley-Davidson", "BMW"):
         await create_listed_vehicle(staff, make=make)
 
     assert read_json(await guest.get("/vehicles/makes")) == ["BMW", "Harley-Davidson"]
+
+
+@pytest.mark.parametrize(
+    ("search_query", "expected_correction", "expected_models"),
+    [
+        ("suzuky", "suzuki", ["GSX-R750"]),
+        ("harely 2015", "harley 2015", ["Iron 883"]),
+        ("polaris sportman", "polaris sportsman", ["Sportsman"]),
+        ("atvs", "atv", ["Sportsman"]),
+        ("suzuki", None, ["GSX-R750"]),
+        ("honda", None, []),
+        ("iron 884", None, []),
+    ],
+)
+async def test_misspelt_search_is_corrected(guest, inventory, search_query, expected_correction, expected_models):
+    page = read_json(await guest.get("/vehicles", params={"search_query": search_query}))
+
+    assert (page["corrected_query"], [item["model"] for item in page["items"]]) == (
+        expected_correction,
+        expected_models,
+    )
+
+
+async def test_corrected_search_continues_on_the_next_page(guest, staff):
+    for model in ("Ninja", "Vulcan"):
+        await create_listed_vehicle(staff, make="Kawasaki", model=model)
+    first_page = read_json(await guest.get("/vehicles", params={"search_query": "kawaski", "limit": 1}))
+
+    assert await list_models(guest, search_query="kawaski", cursor=first_page["next_cursor"]) == ["Ninja"]
