@@ -1945,6 +1945,8 @@ export type VehiclePage = {
   next_cursor: string | null;
   /** Set on the first page only, and capped at 1,000. */
   total_count: number | null;
+  /** The text searched in place of a misspelt search_query. */
+  corrected_query: string | null;
 };
 export type VehicleSort = "newest" | "price_asc" | "price_desc";
 export type VehicleDetail = {
@@ -2810,6 +2812,7 @@ export type StaffOfferDetail = {
   allowed_actions: StaffOfferAction[];
   /** The payouts that staff have yet to send and record. */
   recordable_payout_ids: string[];
+  has_bill_of_sale: boolean;
   response_due_at: string;
   seller_name: string;
   seller_email: string;
