@@ -7,6 +7,7 @@ import { useGetVehicleQuery, type VehicleDetail, type VehicleSummary } from '@/a
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { QueryScreen } from '@/components/QueryScreen';
 import { spacing } from '@/constants/theme';
+import { useListedSummary } from '@/hooks/useListedSummary';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { ScreenProps } from '@/utils/routes';
 
@@ -14,7 +15,6 @@ import { VehicleCardsSkeleton } from '../VehicleCard';
 import { BuyBar } from './BuyBar';
 import { PaymentEstimate } from './PaymentEstimate';
 import { PhotoCarousel } from './PhotoCarousel';
-import { useListedSummary } from './useListedSummary';
 import { VehicleHeader } from './VehicleHeader';
 import { VehicleOverview } from './VehicleOverview';
 
