@@ -9,9 +9,9 @@ import { Row } from '@/components/Stack';
 import { useAppDispatch } from '@/store/hooks';
 import { formatCents } from '@/utils/money';
 
+import { useOfferAnswers } from './useOfferAnswers';
 import { findMissingStep, type PaperworkStep } from '../paperwork/steps';
 import { startDraftFromOffer } from '../wizard/draftThunks';
-import { useOfferAnswers } from './useOfferAnswers';
 
 type PrimaryAction = 'answer' | 'shop' | 'request_again' | PaperworkStep;
 

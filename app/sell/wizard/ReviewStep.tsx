@@ -23,8 +23,8 @@ import { KIND_ICONS } from '../KindTile';
 import { OpenOfferNotice } from './OpenOfferNotice';
 import { formatSlotLabel } from './photoSlots';
 import { requestSchema } from './schemas';
-import { StepScreen } from './StepScreen';
 import type { WizardStepName } from './steps';
+import { StepScreen } from './StepScreen';
 import { type Submission, useSubmitDraft } from './useSubmitDraft';
 import { useWizardSteps } from './useWizardSteps';
 

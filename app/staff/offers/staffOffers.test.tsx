@@ -1,0 +1,109 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import {
+  completePaperwork,
+  createAcceptedOffer,
+  createInspectingOffer,
+  createSubmittedOffer,
+} from '@/e2e/factories/offers';
+import { fillField, press, renderApp, testApi } from '@/e2e/support/renderApp';
+import type { TestUser } from '@/e2e/support/testApi';
+
+const TWO_DAYS_IN_SECONDS = 2 * 24 * 60 * 60;
+
+let rider: TestUser;
+let staff: TestUser;
+
+beforeEach(async () => {
+  [rider, staff] = await Promise.all([testApi.signIn(), testApi.signInAsStaff()]);
+});
+
+function renderStaffOffer(offer: { id: string }) {
+  return renderApp({ path: `staff/offers/${offer.id}`, user: staff });
+}
+
+async function submitDeduction(amount: string) {
+  await press('Revise');
+  await press('Leaks', 'radio');
+  await fillField('What you found', 'Both fork seals leak');
+  await fillField('Amount to deduct', amount);
+  await press('Add photos');
+  await press('Choose from library');
+  await screen.findByLabelText('Photo 1');
+  await waitFor(() => expect(screen.queryByLabelText('Uploading Photo 1')).toBeNull());
+  await press('Review revised offer');
+}
+
+test('the queue marks a request that missed its target', async () => {
+  const offer = await createSubmittedOffer(rider);
+  await testApi.backdateRow('offer_requests', offer.id, TWO_DAYS_IN_SECONDS);
+
+  await renderApp({ path: 'staff/offers', user: staff });
+
+  expect(await screen.findByText('1 day late')).toBeOnTheScreen();
+});
+
+test('making no offer closes the request with its reason', async () => {
+  await renderStaffOffer(await createSubmittedOffer(rider));
+
+  await press('Make no offer');
+  await fillField('Reason', 'Salvage title');
+  await press('Send to the seller');
+  await press('Close request');
+
+  expect(await screen.findByText('No offer')).toBeOnTheScreen();
+  expect(await screen.findByText('Salvage title')).toBeOnTheScreen();
+});
+
+test('recording the shortfall allows the pickup', async () => {
+  const offer = await createAcceptedOffer(rider, staff, { offer_cents: 400_000, lien_payoff_cents: 520_000 });
+  await renderStaffOffer(await completePaperwork(rider, offer));
+
+  await press('Record shortfall');
+  await press('Record as received');
+  await press('Record it');
+
+  expect(await screen.findByRole('button', { name: 'Start pickup' })).toBeOnTheScreen();
+});
+
+test('a revision sends the amount less its deduction', async () => {
+  await renderStaffOffer(await createInspectingOffer(rider, staff, { offer_cents: 400_000 }));
+
+  await submitDeduction('300');
+  await press('Send revised offer');
+
+  expect(await screen.findByText('Offered $3,700')).toBeOnTheScreen();
+});
+
+test('a deduction of the whole offer is refused beside its amount', async () => {
+  await renderStaffOffer(await createInspectingOffer(rider, staff, { offer_cents: 400_000 }));
+
+  await submitDeduction('4,000');
+
+  expect(await screen.findByText(/Deductions must add up to less than the offer/)).toBeOnTheScreen();
+});
+
+test('disclosed damage is listed and cannot be picked for a deduction', async () => {
+  await renderStaffOffer(await createInspectingOffer(rider, staff, { known_damage: ['rust'] }));
+
+  await press('Revise');
+
+  expect(await screen.findByText(/what the seller disclosed: Rust/)).toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { name: 'Rust' })).toBeNull();
+});
+
+test('after passing inspection, staff record the loan payoff', async () => {
+  await renderStaffOffer(
+    await createInspectingOffer(rider, staff, { offer_cents: 600_000, lien_payoff_cents: 520_000 }),
+  );
+  await press('Pass inspection');
+  await press('Pass and pay');
+
+  await press('Record transfer');
+  await fillField('Wire or check number', 'Wire 1042');
+  await press('Record $5,200 as sent');
+  await press('Record it');
+
+  await screen.findByText('Payments');
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Record transfer' })).toBeNull());
+});
