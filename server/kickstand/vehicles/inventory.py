@@ -53,16 +53,16 @@ async def list_inventory(session: DatabaseSession, query: InventoryQuery) -> Pag
 
 
 async def create_vehicle(session: DatabaseSession, body: VehicleCreate) -> Vehicle:
-    await check_media_keys(session, body.photo_keys, MediaPurpose.VEHICLE_PHOTO, field="photo_keys")
+    await _check_photos(session, body)
     vehicle = Vehicle(**body.model_dump(exclude={"status"}))
     _set_status(vehicle, VehicleStatus(body.status))
     return await _write_vehicle(session, vehicle)
 
 
 async def update_vehicle(session: DatabaseSession, vehicle_id: UUID, body: VehicleUpdate) -> Vehicle:
-    await check_media_keys(session, body.photo_keys, MediaPurpose.VEHICLE_PHOTO, field="photo_keys")
+    await _check_photos(session, body)
     vehicle = await get_vehicle(session, vehicle_id, for_update=True)
-    changes = {field: value for field, value in body if value != getattr(vehicle, field)}
+    changes = {field: value for field, value in body.model_dump().items() if value != getattr(vehicle, field)}
     locked_fields = changes.keys() - FIELDS_EDITABLE_AFTER_ORDER
     if vehicle.status in ORDERED_STATUSES and locked_fields:
         message = f"vehicle_id={vehicle_id} has an active order, so {sorted(locked_fields)} cannot change"
@@ -80,10 +80,18 @@ async def apply_vehicle_action(session: DatabaseSession, vehicle_id: UUID, actio
     return await _write_vehicle(session, vehicle)
 
 
+async def _check_photos(session: DatabaseSession, body: VehicleUpdate) -> None:
+    await check_media_keys(session, body.photo_keys, MediaPurpose.VEHICLE_PHOTO, field="photo_keys")
+    if body.condition_report:
+        flaw_photo_keys = body.condition_report.list_photo_keys()
+        await check_media_keys(session, flaw_photo_keys, MediaPurpose.VEHICLE_PHOTO, field="condition_report")
+
+
 def _set_status(vehicle: Vehicle, status: VehicleStatus) -> None:
     vehicle.status = status
     if status == VehicleStatus.LISTED:
         vehicle.listed_at = get_current_time()
+        vehicle.listed_price_cents = vehicle.price_cents
 
 
 async def _write_vehicle(session: DatabaseSession, vehicle: Vehicle) -> Vehicle:

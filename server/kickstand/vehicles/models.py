@@ -1,9 +1,10 @@
 from datetime import datetime
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Computed, Index, String, column, table, text
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlmodel import Field, SQLModel
 
 from kickstand.core.models import Record, build_enum_type, get_current_time
@@ -30,6 +31,13 @@ class VinFormat(StrEnum):
     STANDARD = "standard"
     OLDER = "older"
     OFF_ROAD_OR_IMPORTED = "off_road_or_imported"
+
+
+class TitleStatus(StrEnum):
+    CLEAN = "clean"
+    REBUILT = "rebuilt"
+    SALVAGE = "salvage"
+    BILL_OF_SALE = "bill_of_sale"
 
 
 IN_STOCK_VIN_INDEX = "uq_vehicles_in_stock_vin"
@@ -74,6 +82,9 @@ class Vehicle(VehicleDescription, Record, table=True):
     description: str
     status: VehicleStatus = Field(default=VehicleStatus.DRAFT, sa_type=build_enum_type(VehicleStatus))
     listed_at: datetime | None = None
+    listed_price_cents: int | None = None
+    title_status: TitleStatus | None = Field(default=None, sa_type=build_enum_type(TitleStatus))
+    condition_report: dict[str, Any] | None = Field(default=None, sa_type=JSONB(none_as_null=True))
     # Both columns drop case and punctuation, so that "harley davidson" and "gsxr" match.
     make_key: str = Field(
         default=None, sa_column_args=[Computed("regexp_replace(lower(make), '[^a-z0-9]', '', 'g')", persisted=True)]

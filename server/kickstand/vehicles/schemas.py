@@ -10,7 +10,8 @@ from kickstand.core.models import get_current_time
 from kickstand.core.pagination import Page, PageQuery
 from kickstand.core.schemas import Cents, LongText, PositiveCents, RequestModel, ResponseModel, ShortText
 from kickstand.media.schemas import MediaKey
-from kickstand.vehicles.models import VehicleStatus, VehicleType, VinFormat
+from kickstand.vehicles.condition_report import ConditionReport
+from kickstand.vehicles.models import TitleStatus, VehicleStatus, VehicleType, VinFormat
 from kickstand.vehicles.vin import normalize_vin, validate_vin
 
 Year = Annotated[int, Field(ge=1900, le=2100)]
@@ -44,6 +45,8 @@ class VehicleUpdate(VehicleDescriptionInput):
     price_cents: PositiveCents
     description: LongText = ""
     photo_keys: list[MediaKey] = Field(default=[], max_length=24)
+    title_status: TitleStatus | None = None
+    condition_report: ConditionReport | None = None
 
 
 class VehicleCreate(VehicleUpdate):
@@ -56,7 +59,7 @@ class VehicleSort(StrEnum):
     PRICE_DESC = "price_desc"
 
 
-class VehicleQuery(PageQuery):
+class SearchCriteria(RequestModel):
     search_query: str = Field(default="", max_length=100)
     type: list[VehicleType] = Field(default=[], max_length=len(VehicleType))
     make: list[ShortText] = Field(default=[], max_length=50)
@@ -65,6 +68,9 @@ class VehicleQuery(PageQuery):
     price_min_cents: Cents | None = None
     price_max_cents: Cents | None = None
     mileage_max: Mileage | None = None
+
+
+class VehicleQuery(SearchCriteria, PageQuery):
     sort: VehicleSort = VehicleSort.NEWEST
 
 
@@ -86,12 +92,17 @@ class VehicleSummary(ResponseModel):
     photo_keys: list[str]
     status: VehicleStatus
     listed_at: datetime | None
+    listed_price_cents: int | None = Field(
+        description="The price at `listed_at`. A lower `price_cents` is a price drop."
+    )
 
 
 class VehicleDetail(VehicleSummary):
     vin: str
     vin_format: VinFormat
     description: str
+    title_status: TitleStatus | None
+    condition_report: ConditionReport | None
 
 
 class VehiclePage(Page[VehicleSummary]):

@@ -2,7 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 
 from migrations.helpers import (
     GUEST,
@@ -48,6 +48,9 @@ def create_vehicles() -> None:
         sa.Column("description", sa.String, nullable=False),
         build_enum_column("status", ["draft", "listed", "reserved", "sold", "archived"]),
         sa.Column("listed_at", sa.DateTime(timezone=True)),
+        sa.Column("listed_price_cents", sa.Integer),
+        build_enum_column("title_status", ["clean", "rebuilt", "salvage", "bill_of_sale"], nullable=True),
+        sa.Column("condition_report", JSONB),
         sa.Column("make_key", sa.String, sa.Computed(MAKE_KEY, persisted=True), nullable=False),
         sa.Column("search_text", sa.String, sa.Computed(SEARCH_TEXT, persisted=True), nullable=False),
         sa.CheckConstraint("condition BETWEEN 1 AND 5", name="condition"),

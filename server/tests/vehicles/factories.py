@@ -31,3 +31,7 @@ async def create_draft_vehicle(staff, **overrides):
 
 async def create_listed_vehicle(staff, **overrides):
     return await create_draft_vehicle(staff, status="listed", **overrides)
+
+
+async def put_vehicle(staff, vehicle, **changes):
+    return await staff.put(f"/staff/vehicles/{vehicle['id']}", json={**vehicle, **changes})
