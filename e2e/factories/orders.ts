@@ -17,7 +17,7 @@ export const DELIVERY_ADDRESS = {
   state: 'NC',
   zip: '28801',
 } as const;
-const CARD = { number: '4242424242424242', expiry_month: 12, expiry_year: 2099, security_code: '123' };
+const CARD = { expiry_month: 12, expiry_year: 2099, security_code: '123' };
 
 type OrderOptions = { vehicleId?: string; tradeOfferId?: string; financeQuoteId?: string };
 
@@ -33,8 +33,8 @@ export function postStaffAction(staff: TestUser, order: { id: string }, action: 
   return postIdempotently<StaffOrderDetail>(staff, `/staff/orders/${order.id}/${action}`, body);
 }
 
-export function payDeposit(rider: TestUser, order: { id: string }) {
-  return postBuyerAction(rider, order, 'deposit', CARD);
+export function payDeposit(rider: TestUser, order: { id: string }, number = '4242424242424242') {
+  return postBuyerAction(rider, order, 'deposit', { ...CARD, number });
 }
 
 /** Orders a new "2019 Yamaha MT-09" at $8,500, unless `vehicleId` names another vehicle. */

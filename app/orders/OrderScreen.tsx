@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+
+import { type OrderDetail, useGetOrderQuery } from '@/api/generated/endpoints';
+import { Card } from '@/components/Card';
+import { MessageButton } from '@/components/MessageButton';
+import { OrderMoneyCards } from '@/components/order/OrderMoneyCards';
+import { OrderRow } from '@/components/order/OrderRow';
+import { formatPaymentState } from '@/components/order/orderText';
+import { RefundLines } from '@/components/order/RefundLines';
+import { QueryScreen } from '@/components/QueryScreen';
+import { Screen } from '@/components/Screen';
+import { Timeline } from '@/components/Timeline';
+import { formatCents } from '@/utils/money';
+import type { ScreenProps } from '@/utils/routes';
+import { joinDetails } from '@/utils/text';
+
+import { GuaranteeCard } from './GuaranteeCard';
+import { NextStepPanel } from './NextStepPanel';
+import { ExitActions, hasNextStepAction, NextStepActions } from './OrderActions';
+import { OrderDetailsCard } from './OrderDetailsCard';
+import { OrderNotice } from './OrderNotice';
+import { buildTimelineSteps } from './timelineSteps';
+import { TransferCard } from './TransferCard';
+
+export function OrderScreen({ route }: ScreenProps<'Order'>) {
+  const { t } = useTranslation();
+  const query = useGetOrderQuery({ orderId: route.params.orderId });
+
+  return (
+    <QueryScreen query={query} title={t('orders.title')}>
+      {(order) => <LoadedOrder order={order} onRefresh={query.refetch} />}
+    </QueryScreen>
+  );
+}
+
+function LoadedOrder({ order, onRefresh }: { order: OrderDetail; onRefresh: () => unknown }) {
+  const { t } = useTranslation();
+  const isBuyersTurn = hasNextStepAction(order);
+
+  return (
+    <Screen
+      title={t('orders.numberedTitle', { number: order.number })}
+      onRefresh={onRefresh}
+      headerAction={isBuyersTurn && <MessageButton threadRef={order.id} isCompact />}
+      footer={isBuyersTurn ? <NextStepActions order={order} /> : <MessageButton threadRef={order.id} />}
+    >
+      <NextStepPanel order={order} onReservationEnd={onRefresh} />
+      <OrderNotice order={order} />
+      <TransferCard order={order} />
+      <OrderRow order={order} description={joinDetails(formatCents(order.due_cents), formatPaymentState(order))} />
+      <GuaranteeCard order={order} />
+      {order.status === 'refund_requested' && (
+        <Card title={t('orders.refund.figures')}>
+          <RefundLines order={order} />
+        </Card>
+      )}
+      <Card>
+        <Timeline steps={buildTimelineSteps(order)} />
+      </Card>
+      <OrderDetailsCard order={order} />
+      <OrderMoneyCards order={order} />
+      <ExitActions order={order} />
+    </Screen>
+  );
+}
