@@ -11,6 +11,7 @@ from kickstand.content.router import router as content_router
 from kickstand.core.body_limit import BodyLimitMiddleware
 from kickstand.core.context import open_context
 from kickstand.core.error_handlers import ErrorBody, add_error_handlers
+from kickstand.core.logs import RequestLogMiddleware, configure_logging
 from kickstand.core.providers import Providers, load_providers
 from kickstand.core.router import router as service_router
 from kickstand.core.settings import Settings
@@ -60,6 +61,7 @@ def create_app(settings: Settings, providers: Providers) -> FastAPI:
     )
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware, max_body_size=MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES)
+    app.add_middleware(RequestLogMiddleware)
     for router in ROUTERS:
         app.include_router(router)
     return app
@@ -67,4 +69,5 @@ def create_app(settings: Settings, providers: Providers) -> FastAPI:
 
 def create_production_app() -> FastAPI:
     settings = Settings()
+    configure_logging(settings.log_level)
     return create_app(settings, load_providers(settings))

@@ -4,10 +4,12 @@ import asyncio
 import sys
 
 from celery import Celery
+from celery.signals import setup_logging
 
 from kickstand.account_management import tasks as account_management_tasks
 from kickstand.auth import tasks as auth_tasks
 from kickstand.core.context import open_context
+from kickstand.core.logs import configure_logging
 from kickstand.core.providers import Providers, load_providers
 from kickstand.core.settings import Settings
 from kickstand.notifications import tasks as notifications_tasks
@@ -46,4 +48,5 @@ def create_celery_app(settings: Settings, providers: Providers) -> Celery:
 
 if __name__ == "__main__":
     production_settings = Settings()
+    setup_logging.connect(lambda **_: configure_logging(production_settings.log_level), weak=False)
     create_celery_app(production_settings, load_providers(production_settings)).start(sys.argv[1:])

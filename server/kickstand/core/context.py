@@ -18,7 +18,8 @@ class AppContext:
     settings: Settings
     providers: Providers
     engine: AsyncEngine
-    autocommit_engine: AsyncEngine
+    public_engine: AsyncEngine
+    """Autocommit connections that stay in the guest role, in a pool that slow writes cannot exhaust."""
     media_store: ObjectStore
 
     @asynccontextmanager
@@ -44,11 +45,11 @@ class PeriodicJob:
 @asynccontextmanager
 async def open_context(settings: Settings, providers: Providers) -> AsyncIterator[AppContext]:
     engine = create_database_engine(settings)
+    public_engine = create_database_engine(settings, is_autocommit=True)
     is_local = settings.media_url.startswith("file:")
     media_store = LocalStore.from_url(settings.media_url, mkdir=True) if is_local else from_url(settings.media_url)
     try:
-        yield AppContext(
-            settings, providers, engine, engine.execution_options(isolation_level="AUTOCOMMIT"), media_store
-        )
+        yield AppContext(settings, providers, engine, public_engine, media_store)
     finally:
         await engine.dispose()
+        await public_engine.dispose()

@@ -16,6 +16,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from kickstand.core.settings import DatabaseSettings
 
+POOL_TIMEOUT_SECONDS = 10
+
 
 class DatabaseRole(StrEnum):
     GUEST = "kickstand_guest"
@@ -92,13 +94,16 @@ def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_database_engine(settings: DatabaseSettings) -> AsyncEngine:
+def create_database_engine(settings: DatabaseSettings, *, is_autocommit: bool = False) -> AsyncEngine:
     return create_async_engine(
         parse_database_url(settings.database_url),
         # Connections start as the guest role, so a request with no identity has no private access.
         connect_args={"options": f"-c role={DatabaseRole.GUEST} -c timezone=UTC"},
         pool_size=settings.database_pool_size,
         max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        isolation_level="AUTOCOMMIT" if is_autocommit else "READ COMMITTED",
+        skip_autocommit_rollback=True,
         hide_parameters=True,
     )
 

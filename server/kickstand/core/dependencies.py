@@ -23,7 +23,7 @@ async def get_session(context: Context) -> AsyncIterator[DatabaseSession]:
 
 
 async def get_public_session(context: Context) -> AsyncIterator[DatabaseSession]:
-    async with DatabaseSession(context.autocommit_engine) as session:
+    async with DatabaseSession(context.public_engine) as session:
         yield session
 
 

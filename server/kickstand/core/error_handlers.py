@@ -1,15 +1,20 @@
 """Converts every failure to the `{code, message, details}` reply."""
 
+import logging
 from http import HTTPStatus
 from typing import Any
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from kickstand.core.errors import ApiError
 from kickstand.core.schemas import ResponseModel
+
+logger = logging.getLogger(__name__)
 
 
 class ErrorBody(ResponseModel):
@@ -42,6 +47,12 @@ def add_error_handlers(app: FastAPI) -> None:
         response = build_error_response(error.status_code, f"http_{error.status_code}", error.detail)
         response.headers.update(error.headers or {})
         return response
+
+    @app.exception_handler(OperationalError)
+    @app.exception_handler(PoolTimeoutError)
+    async def handle_database_error(_request: Request, error: Exception) -> JSONResponse:
+        logger.error("database request failed", exc_info=error)
+        return build_error_response(HTTPStatus.SERVICE_UNAVAILABLE, "database_unavailable", "database did not answer")
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:

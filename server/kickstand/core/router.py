@@ -2,8 +2,9 @@ from datetime import time
 from typing import Literal
 
 from fastapi import APIRouter
+from sqlmodel import select
 
-from kickstand.core.dependencies import Context
+from kickstand.core.dependencies import Context, PublicSession
 from kickstand.core.schemas import ResponseModel
 
 router = APIRouter(tags=["service"])
@@ -28,6 +29,14 @@ class StorePolicy(ResponseModel):
 
 @router.get("/health")
 async def get_health() -> Health:
+    """Succeeds while the process runs."""
+    return Health()
+
+
+@router.get("/ready")
+async def get_readiness(session: PublicSession) -> Health:
+    """Succeeds while the database answers."""
+    await session.exec(select(1))
     return Health()
 
 

@@ -1,6 +1,6 @@
 from datetime import time
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, Literal
 from zoneinfo import ZoneInfo
 
 from pydantic import Field, PositiveInt, SecretStr, field_validator
@@ -25,6 +25,7 @@ class Settings(DatabaseSettings):
     providers_factory: str = Field(description="Import path, 'module:function', of a function that returns Providers.")
     public_url: str = Field(description="The HTTPS origin of this server, used in emails and shared links.")
     celery_broker_url: str
+    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
     media_url: str = Path("media").absolute().as_uri()
 
     smtp_host: str

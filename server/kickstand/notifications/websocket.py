@@ -76,5 +76,5 @@ async def _wait_for_message(subscription: Subscription) -> dict[str, str]:
 
 
 async def _authenticate_user(context: AppContext, token: str) -> AuthenticatedUser:
-    async with DatabaseSession(context.autocommit_engine) as session:
+    async with DatabaseSession(context.public_engine) as session:
         return await authenticate_token(session, context.settings, token)

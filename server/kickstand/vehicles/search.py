@@ -15,6 +15,7 @@ from kickstand.vehicles.schemas import VehiclePage, VehicleQuery, VehicleSort, V
 from kickstand.vehicles.spelling import build_search_key, correct_search_query
 
 MAX_TOTAL_COUNT = 1_000
+SUMMARY_FIELDS = list(VehicleSummary.model_fields)
 
 listed = listed_vehicles_view.c
 
@@ -40,7 +41,7 @@ async def search_vehicles(session: DatabaseSession, query: VehicleQuery) -> Vehi
     if not rows and query.search_query and (corrected_query := await correct_search_query(session, query.search_query)):
         rows = await _fetch_rows(session, query.model_copy(update={"search_query": corrected_query}))
     return VehiclePage(
-        items=[row._asdict() for row in rows[: query.limit]],
+        items=[dict(zip(SUMMARY_FIELDS, row, strict=False)) for row in rows[: query.limit]],
         next_cursor=KEYSETS[query.sort].build_next_cursor(rows, query),
         total_count=rows[0].total_count if rows else 0,
         corrected_query=corrected_query,
@@ -86,5 +87,5 @@ def _build_statement(value_names: tuple[str, ...], sort: VehicleSort, *, has_cur
     matches = select(true()).select_from(listed_vehicles_view).where(*conditions)
     match_count = select(func.count()).select_from(matches.limit(bindparam("count_limit")).subquery()).scalar_subquery()
     total_count = (null() if has_cursor else match_count).label("total_count")
-    statement: AnySelect = Select(*(listed[name] for name in VehicleSummary.model_fields), total_count)
+    statement: AnySelect = Select(*(listed[name] for name in SUMMARY_FIELDS), total_count)
     return KEYSETS[sort].build_statement(statement.where(*conditions), has_cursor=has_cursor)
