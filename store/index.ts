@@ -10,19 +10,28 @@ import type { DeviceAdapters } from '@/device';
 import { apiUrlConfigured, connectionSlice } from './connectionSlice';
 import { updateConnectivity } from './connectivity';
 import { preferencesSlice } from './preferencesSlice';
+import { rideSlice } from './rideSlice';
 import { sellDraftSlice } from './sellDraftSlice';
 import { clearSession } from './session';
 import { selectToken, sessionSlice } from './sessionSlice';
 import { shopSlice } from './shopSlice';
 
-const rootReducer = combineSlices(api, connectionSlice, preferencesSlice, sellDraftSlice, sessionSlice, shopSlice);
+const rootReducer = combineSlices(
+  api,
+  connectionSlice,
+  preferencesSlice,
+  rideSlice,
+  sellDraftSlice,
+  sessionSlice,
+  shopSlice,
+);
 
 // A change to the shape of a persisted slice needs a new version and a `migrate` step.
 const persistConfig = {
   key: 'kickstand',
   version: 1,
   storage: AsyncStorage,
-  whitelist: [preferencesSlice.name, sellDraftSlice.name],
+  whitelist: [preferencesSlice.name, rideSlice.name, sellDraftSlice.name],
   // The default timeout would replace a draft with the initial state when storage is slow.
   timeout: 0,
 };

@@ -7,7 +7,7 @@ from sqlalchemy import Double, Index, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field, SQLModel
 
-from kickstand.core.models import build_enum_type
+from kickstand.core.models import build_enum_type, get_current_time
 from kickstand.core.publication import PublishableRecord
 from kickstand.ride_guides.geometry import Segment
 
@@ -69,6 +69,10 @@ class Event(Guide, table=True):
     @property
     def time_zone_abbreviation(self) -> str:
         return self.starts_at.astimezone(ZoneInfo(self.time_zone)).strftime("%Z")
+
+    @property
+    def has_ended(self) -> bool:
+        return self.ends_at <= get_current_time()
 
 
 class Place(Guide, table=True):

@@ -2,10 +2,9 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, NaiveDatetime, computed_field
+from pydantic import AfterValidator, Field, NaiveDatetime
 from pydantic_core import PydanticCustomError
 
-from kickstand.core.models import get_current_time
 from kickstand.core.pagination import PageQuery
 from kickstand.core.publication import PublicationStatus
 from kickstand.core.schemas import LongText, RequestModel, ResponseModel, ShortText, collapse_whitespace
@@ -108,11 +107,7 @@ class EventSummary(GuideSummary):
     local_starts_at: NaiveDatetime
     local_ends_at: NaiveDatetime
     time_zone_abbreviation: str
-
-    @computed_field  # type: ignore[prop-decorator]
-    @property
-    def has_ended(self) -> bool:
-        return self.ends_at <= get_current_time()
+    has_ended: bool
 
 
 class EventDetail(EventSummary):

@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useTransition } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import type { GuideKind } from '@/components/ride/guideKinds';
+import type { MappedGuide } from '@/components/ride/GuideMap';
+import type { OverviewProps } from '@/components/ride/GuideOverview';
+import { formatDistance } from '@/components/ride/guideText';
+import { Screen } from '@/components/Screen';
+import { Row } from '@/components/Stack';
+import { useSharing } from '@/hooks/useSharing';
+import { calculateDistanceToRouteMiles, convertToSegments } from '@/utils/geo';
+
+import { OpenInMapsButton } from './OpenInMapsButton';
+import { type Origin, useOrigin } from './useOrigin';
+
+const MIME_TYPES = { gpx: 'application/gpx+xml', ics: 'text/calendar' };
+
+type Props = {
+  guide: MappedGuide;
+  kind: GuideKind;
+  /** The deep link path, which is also the API path. */
+  path: string;
+  fileExport?: keyof typeof MIME_TYPES;
+  onRefresh: () => unknown;
+  children: (overviewProps: OverviewProps) => ReactNode;
+};
+
+/** The frame and actions that an event's screen and a place's screen share. */
+export function GuideScreen({ guide, kind, path, fileExport, onRefresh, children }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { shareLink, shareFile } = useSharing();
+  const { origin } = useOrigin();
+  const [isExporting, startExport] = useTransition();
+
+  function describeDistance({ coordinates, zip }: Origin) {
+    const segments = convertToSegments(guide.route_points ?? [[[guide.lat, guide.lng]]]);
+    const distance = formatDistance(calculateDistanceToRouteMiles(coordinates, segments));
+    return zip ? t('ride.distanceFromZip', { distance, zip }) : distance;
+  }
+
+  return (
+    <Screen
+      title={t(`ride.kind.${kind}`)}
+      onRefresh={onRefresh}
+      headerAction={
+        <IconButton
+          icon="share-variant-outline"
+          label={t('common.share')}
+          fill="transparent"
+          onPress={() => shareLink(guide.title, path)}
+        />
+      }
+      footer={
+        <Row isWrapping>
+          {fileExport && (
+            <Button
+              variant="outline"
+              label={t(`ride.export.${fileExport}`)}
+              isLoading={isExporting}
+              requiresNetwork
+              onPress={() =>
+                startExport(() =>
+                  shareFile(`/${path}/${fileExport}`, `${guide.title}.${fileExport}`, MIME_TYPES[fileExport]),
+                )
+              }
+              style={styles.export}
+            />
+          )}
+          <OpenInMapsButton guide={guide} />
+        </Row>
+      }
+    >
+      {children({
+        distanceText: origin ? describeDistance(origin) : undefined,
+        onExpandMap: () => navigation.navigate('GuideMap', { guide, kind }),
+      })}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  export: { flexGrow: 1 },
+});
