@@ -13,7 +13,7 @@ export function SellBanner() {
   const { t } = useTranslation();
   return (
     <View style={styles.banner}>
-      <Image source={require('@/assets/sell-banner.jpg')} alt="" style={StyleSheet.absoluteFill} />
+      <Image source={require('@/assets/sell-banner.jpg')} accessibilityLabel="" style={StyleSheet.absoluteFill} />
       <LinearGradient colors={GRADIENT_COLORS} locations={[0.45, 0.9]} style={StyleSheet.absoluteFill} />
       <Text variant="price" color="textInverse" maxFontSizeMultiplier={1.3}>
         {t('sell.headline')}

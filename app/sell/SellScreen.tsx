@@ -6,6 +6,7 @@ import { type OfferKind, useListOffersQuery } from '@/api/generated/endpoints';
 import { NotificationButton } from '@/components/NotificationButton';
 import { Row } from '@/components/Stack';
 import { TabScreen } from '@/components/TabScreen';
+import { useIsOffline } from '@/hooks/useIsOffline';
 import { useIsSignedIn } from '@/hooks/useSession';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { draftValuesChanged, selectHasSellDraft } from '@/store/sellDraftSlice';
@@ -25,7 +26,8 @@ export function SellScreen() {
   const isSignedIn = useIsSignedIn();
   const hasDraft = useAppSelector(selectHasSellDraft);
   const query = useListOffersQuery({ limit: RECENT_OFFER_COUNT }, { skip: !isSignedIn });
-  const showsOffers = isSignedIn && query.currentData?.items.length !== 0;
+  const isOffline = useIsOffline();
+  const showsOffers = query.currentData ? query.currentData.items.length > 0 : isSignedIn && !isOffline;
 
   function openWizard(kind: OfferKind) {
     dispatch(draftValuesChanged({ kind }));

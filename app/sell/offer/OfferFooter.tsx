@@ -29,7 +29,8 @@ export function OfferFooter({ offer, action }: { offer: OfferDetail; action: Pri
 
   function requestAgain() {
     dispatch(startDraftFromOffer(offer));
-    navigation.navigate('SellWizard');
+    // The wizard may be open beneath this screen, and two copies would both upload the draft's photos.
+    navigation.navigate('SellWizard', undefined, { pop: true });
   }
 
   switch (action) {

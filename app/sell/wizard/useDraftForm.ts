@@ -1,17 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect } from 'react';
-import { type Resolver, useForm } from 'react-hook-form';
+import { type DefaultValues, useForm } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { draftValuesChanged, selectSellDraft, type SellDraftValues } from '@/store/sellDraftSlice';
 
-/** Returns a form over the whole draft that checks one step's `schema`, and saves every change to the draft. */
-export function useDraftForm(schema: z.ZodType<object, Partial<SellDraftValues>>) {
+/** Returns the form of one step, which starts from the draft and saves every change to it. */
+export function useDraftForm<Values extends Partial<SellDraftValues>, Output>(schema: z.ZodType<Output, Values>) {
   const dispatch = useAppDispatch();
   const { values } = useAppSelector(selectSellDraft);
-  const resolver = zodResolver(schema) as unknown as Resolver<SellDraftValues>;
-  const form = useForm({ resolver, mode: 'onTouched', defaultValues: values });
+  const form = useForm({
+    resolver: zodResolver(schema),
+    mode: 'onTouched',
+    defaultValues: values as DefaultValues<Values>,
+  });
 
   useEffect(
     () =>

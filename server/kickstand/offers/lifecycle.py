@@ -66,6 +66,9 @@ def has_paperwork(offer: OfferRequest) -> bool:
 
 async def publish_offer_change(session: DatabaseSession, offer: OfferRequest) -> None:
     await publish_event(session, EventTopic.OFFERS, offer.id, user_id=offer.user_id, to_staff=True)
+    if offer.status == OfferStatus.APPLIED:
+        # An order's next step depends on its trade-in's paperwork.
+        await publish_event(session, EventTopic.ORDERS, offer.id, user_id=offer.user_id, to_staff=True)
 
 
 async def update_offer(session: DatabaseSession, offer: OfferRequest, **changes: object) -> None:
