@@ -29,20 +29,20 @@ class TradeIn(ResponseModel):
 
 
 async def get_trade(session: DatabaseSession, offer_id: UUID) -> TradeIn:
-    return _build_trade_in(await get_offer(session, offer_id))
+    return build_trade_in(await get_offer(session, offer_id))
 
 
 async def get_usable_trade(session: DatabaseSession, offer_id: UUID) -> TradeIn:
     offer = await get_offer(session, offer_id)
     _check_trade_usable(offer)
-    return _build_trade_in(offer)
+    return build_trade_in(offer)
 
 
 async def apply_trade(session: DatabaseSession, offer_id: UUID) -> TradeIn:
     offer = await get_offer(session, offer_id, for_update=True)
     _check_trade_usable(offer)
     await change_status(session, offer, OfferStatus.APPLIED)
-    return _build_trade_in(offer)
+    return build_trade_in(offer)
 
 
 async def release_trade(session: DatabaseSession, offer_id: UUID) -> None:
@@ -83,5 +83,5 @@ def _check_trade_usable(offer: OfferRequest) -> None:
         raise ConflictError("trade_unavailable", message)
 
 
-def _build_trade_in(offer: OfferRequest) -> TradeIn:
+def build_trade_in(offer: OfferRequest) -> TradeIn:
     return TradeIn(**offer.model_dump(), has_paperwork=has_paperwork(offer))

@@ -36,7 +36,7 @@ BANK_TRANSFER_STEPS = {OrderStepKind.SEND_BALANCE, OrderStepKind.PAY_SHORTFALL}
 
 async def list_buyer_orders(session: DatabaseSession, buyer_id: UUID, query: PageQuery) -> Page[OrderSummary]:
     statement = select(Order).where(Order.buyer_id == buyer_id)
-    return await fetch_page(session, statement, NEWEST_FIRST, query, _build_summary)
+    return await fetch_page(session, statement, NEWEST_FIRST, query, build_order_summary)
 
 
 async def list_staff_orders(session: DatabaseSession, query: StaffOrderQuery) -> Page[OrderSummary]:
@@ -46,7 +46,7 @@ async def list_staff_orders(session: DatabaseSession, query: StaffOrderQuery) ->
         statement, keyset = select(Order).where(Order.status == query.status), NEWEST_FIRST
     else:
         statement, keyset = select(Order).where(IS_OPEN), OLDEST_FIRST
-    return await fetch_page(session, statement, keyset, query, _build_summary)
+    return await fetch_page(session, statement, keyset, query, build_order_summary)
 
 
 async def load_order_detail(session: DatabaseSession, settings: Settings, order: Order) -> OrderDetail:
@@ -89,7 +89,7 @@ def build_order_detail(state: OrderState, events: Sequence[OrderEvent], settings
     return OrderDetail.model_validate(_build_summary_fields(order) | detail_fields)
 
 
-def _build_summary(order: Order) -> OrderSummary:
+def build_order_summary(order: Order) -> OrderSummary:
     return OrderSummary.model_validate(_build_summary_fields(order))
 
 

@@ -1,0 +1,123 @@
+"""The work on offer requests, from pricing to the listing of the vehicle."""
+
+from collections.abc import Iterator
+from datetime import date, datetime
+
+from sqlmodel import col, func, or_, select
+
+from kickstand.acquisitions.listings import IS_AWAITING_LISTING
+from kickstand.core.business_days import calculate_payout_date
+from kickstand.core.database import DatabaseSession
+from kickstand.core.models import get_current_time
+from kickstand.core.settings import Settings
+from kickstand.messages.subjects import format_subject_title, get_subject_photo_key
+from kickstand.offers.actions import OfferState, list_staff_actions
+from kickstand.offers.lifecycle import get_offer_cents
+from kickstand.offers.models import (
+    IS_OPEN,
+    OfferEvent,
+    OfferKind,
+    OfferRequest,
+    OfferStatus,
+    Payout,
+    PayoutKind,
+    PayoutStatus,
+)
+from kickstand.offers.payouts import is_recordable
+from kickstand.offers.schemas import StaffOfferAction
+from kickstand.orders.next_step import calculate_deadline
+from kickstand.payments.models import LedgerEntry, PaymentKind
+from kickstand.pricing import calculate_sale_proceeds
+from kickstand.work_queue.limits import MAX_RECORDS_PER_SOURCE
+from kickstand.work_queue.schemas import WorkItem, WorkKind, WorkTarget
+
+REVISION_BUSINESS_DAYS = 1
+PICKUP_BUSINESS_DAYS = 3
+LISTING_BUSINESS_DAYS = 3
+
+STATUSES_WITH_STAFF_WORK = [OfferStatus.SUBMITTED, OfferStatus.ACCEPTED, OfferStatus.INSPECTING]
+
+
+async def list_offer_items(session: DatabaseSession, settings: Settings) -> list[WorkItem]:
+    return [*await _list_request_items(session, settings), *await _list_payout_items(session, settings)]
+
+
+def calculate_next_cutoff(settings: Settings) -> datetime:
+    return _get_cutoff_time(calculate_payout_date(get_current_time(), settings), settings)
+
+
+async def _list_request_items(session: DatabaseSession, settings: Settings) -> list[WorkItem]:
+    status_changed_at = select(func.max(OfferEvent.created_at)).where(OfferEvent.offer_id == OfferRequest.id)
+    shortfall_received_cents = select(func.coalesce(func.sum(LedgerEntry.amount_cents), 0)).where(
+        LedgerEntry.subject_id == OfferRequest.id, LedgerEntry.kind == PaymentKind.SHORTFALL
+    )
+    statement = (
+        select(OfferRequest, status_changed_at.scalar_subquery(), shortfall_received_cents.scalar_subquery())
+        .where(or_(col(OfferRequest.status).in_(STATUSES_WITH_STAFF_WORK) & IS_OPEN, IS_AWAITING_LISTING))
+        .order_by(col(OfferRequest.created_at))
+        .limit(MAX_RECORDS_PER_SOURCE)
+    )
+    return [
+        item
+        for offer, changed_at, received_cents in await session.exec(statement)
+        # No staff action depends on the payouts.
+        for item in _generate_request_items(OfferState(offer, [], received_cents), changed_at, settings)
+    ]
+
+
+def _generate_request_items(state: OfferState, status_changed_at: datetime, settings: Settings) -> Iterator[WorkItem]:
+    offer, actions = state.offer, list_staff_actions(state)
+    if offer.collected_at:
+        due_at = calculate_deadline(offer.collected_at, LISTING_BUSINESS_DAYS, settings)
+        yield _build_item(offer, WorkKind.CREATE_LISTING, due_at)
+    elif StaffOfferAction.PRICE in actions:
+        kind = WorkKind.PRICE_TRADE if offer.kind == OfferKind.TRADE else WorkKind.PRICE_SALE
+        yield _build_item(offer, kind, offer.response_due_at)
+    elif StaffOfferAction.START_PICKUP in actions:
+        due_at = calculate_deadline(status_changed_at, PICKUP_BUSINESS_DAYS, settings)
+        yield _build_item(offer, WorkKind.START_PICKUP, due_at)
+    elif StaffOfferAction.PASS_INSPECTION in actions:
+        proceeds = calculate_sale_proceeds(get_offer_cents(offer), offer.lien_payoff_cents)
+        yield _build_item(offer, WorkKind.INSPECT_SALE, calculate_next_cutoff(settings), proceeds.seller_payout_cents)
+    elif StaffOfferAction.REVISE in actions:
+        due_at = calculate_deadline(status_changed_at, REVISION_BUSINESS_DAYS, settings)
+        yield _build_item(offer, WorkKind.REVISE_TRADE, due_at)
+
+
+async def _list_payout_items(session: DatabaseSession, settings: Settings) -> list[WorkItem]:
+    statement = (
+        select(Payout, OfferRequest)
+        .join(OfferRequest)
+        .where(Payout.status != PayoutStatus.SENT)
+        .order_by(col(Payout.send_on))
+        .limit(MAX_RECORDS_PER_SOURCE)
+    )
+    return [
+        _build_item(offer, kind, _get_cutoff_time(payout.send_on, settings), payout.amount_cents)
+        for payout, offer in await session.exec(statement)
+        if (kind := _find_payout_work_kind(payout))
+    ]
+
+
+def _find_payout_work_kind(payout: Payout) -> WorkKind | None:
+    """A job sends each deposit, so one needs staff only after it has failed."""
+    if is_recordable(payout):
+        return WorkKind.SEND_LIEN_PAYOFF if payout.kind == PayoutKind.LIEN_PAYOFF else WorkKind.SEND_REFUND
+    return WorkKind.RESOLVE_FAILED_PAYOUT if payout.status == PayoutStatus.FAILED else None
+
+
+def _get_cutoff_time(day: date, settings: Settings) -> datetime:
+    return datetime.combine(day, settings.payout_cutoff, settings.operator_time_zone)
+
+
+def _build_item(offer: OfferRequest, kind: WorkKind, due_at: datetime, amount_cents: int | None = None) -> WorkItem:
+    return WorkItem(
+        kind=kind,
+        target_type=WorkTarget.OFFER,
+        target_id=offer.id,
+        due_at=due_at,
+        vehicle_title=format_subject_title(offer),
+        photo_key=get_subject_photo_key(offer),
+        is_photo_private=True,
+        amount_cents=amount_cents,
+    )
