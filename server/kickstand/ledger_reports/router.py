@@ -1,0 +1,24 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Depends, Query, Response
+
+from kickstand.auth.dependencies import require_staff
+from kickstand.core.dependencies import Context, Session
+from kickstand.ledger_reports import export, queries
+from kickstand.ledger_reports.schemas import LedgerFilter, LedgerPage, LedgerQuery
+
+router = APIRouter(prefix="/staff/ledger", tags=["offers", "orders"], dependencies=[Depends(require_staff)])
+
+
+@router.get("")
+async def list_ledger(query: Annotated[LedgerQuery, Query()], context: Context, session: Session) -> LedgerPage:
+    return await queries.list_ledger(session, context.settings, query)
+
+
+@router.get("/export", response_class=Response)
+async def export_ledger(query: Annotated[LedgerFilter, Query()], context: Context, session: Session) -> Response:
+    return Response(
+        await export.export_ledger(session, context.settings, query.period),
+        media_type="text/csv",
+        headers={"Content-Disposition": 'attachment; filename="ledger.csv"', "Cache-Control": "private, no-store"},
+    )
