@@ -49,6 +49,8 @@ class InvalidFieldError(InvalidInputError):
 
     def __init__(self, field: str, code: str, message: str) -> None:
         super().__init__("invalid_input", message, fields=[{"field": field, "code": code, "message": message}])
+        self.field = field
+        self.field_code = code
 
 
 class RateLimitError(ApiError):
