@@ -26,6 +26,10 @@ const injectedRtkApi = api
         query: () => ({ url: `/health` }),
         providesTags: ["service"],
       }),
+      getReadiness: build.query<GetReadinessApiResponse, GetReadinessApiArg>({
+        query: () => ({ url: `/ready` }),
+        providesTags: ["service"],
+      }),
       getStorePolicy: build.query<
         GetStorePolicyApiResponse,
         GetStorePolicyApiArg
@@ -1197,12 +1201,115 @@ const injectedRtkApi = api
         query: () => ({ url: `/account/deletion`, method: "DELETE" }),
         invalidatesTags: ["account_deletion"],
       }),
+      listWorkQueue: build.query<ListWorkQueueApiResponse, ListWorkQueueApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/staff/work-queue`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+              category: queryArg.category,
+            },
+          }),
+          providesTags: [
+            "offers",
+            "orders",
+            "vehicles",
+            "finance_applications",
+            "messages",
+          ],
+        },
+      ),
+      searchRecords: build.query<SearchRecordsApiResponse, SearchRecordsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/staff/search`,
+            params: {
+              search_query: queryArg.searchQuery,
+            },
+          }),
+          providesTags: ["offers", "orders", "vehicles"],
+        },
+      ),
+      getOfferComparables: build.query<
+        GetOfferComparablesApiResponse,
+        GetOfferComparablesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/offers/${encodeURIComponent(String(queryArg.offerId))}/comparables`,
+        }),
+        providesTags: ["offers"],
+      }),
+      getOfferListing: build.query<
+        GetOfferListingApiResponse,
+        GetOfferListingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/offers/${encodeURIComponent(String(queryArg.offerId))}/listing`,
+        }),
+        providesTags: ["offers", "vehicles"],
+      }),
+      createOfferListing: build.mutation<
+        CreateOfferListingApiResponse,
+        CreateOfferListingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/offers/${encodeURIComponent(String(queryArg.offerId))}/listing`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["offers", "vehicles"],
+      }),
+      previewInventoryImport: build.query<
+        PreviewInventoryImportApiResponse,
+        PreviewInventoryImportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/inventory-imports/preview`,
+          method: "POST",
+          body: queryArg.bodyPreviewInventoryImport,
+        }),
+        providesTags: ["vehicles"],
+      }),
+      importInventory: build.mutation<
+        ImportInventoryApiResponse,
+        ImportInventoryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/inventory-imports`,
+          method: "POST",
+          body: queryArg.bodyImportInventory,
+        }),
+        invalidatesTags: ["vehicles"],
+      }),
+      listLedger: build.query<ListLedgerApiResponse, ListLedgerApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/ledger`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            period: queryArg.period,
+          },
+        }),
+        providesTags: ["offers", "orders"],
+      }),
+      exportLedger: build.query<ExportLedgerApiResponse, ExportLedgerApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/ledger/export`,
+          params: {
+            period: queryArg.period,
+          },
+        }),
+        providesTags: ["offers", "orders"],
+      }),
     }),
     overrideExisting: false,
   });
 export { injectedRtkApi as api };
 export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
 export type GetHealthApiArg = void;
+export type GetReadinessApiResponse =
+  /** status 200 Successful Response */ Health;
+export type GetReadinessApiArg = void;
 export type GetStorePolicyApiResponse =
   /** status 200 Successful Response */ StorePolicy;
 export type GetStorePolicyApiArg = void;
@@ -1725,7 +1832,7 @@ export type GetContentItemApiArg = {
   contentId: string;
 };
 export type ListStaffEventsApiResponse =
-  /** status 200 Successful Response */ PageEventSummaryRead;
+  /** status 200 Successful Response */ PageEventSummary;
 export type ListStaffEventsApiArg = {
   cursor?: string | null;
   limit?: number;
@@ -1733,17 +1840,17 @@ export type ListStaffEventsApiArg = {
   status?: PublicationStatus | null;
 };
 export type CreateEventApiResponse =
-  /** status 201 Successful Response */ EventDetailRead;
+  /** status 201 Successful Response */ EventDetail;
 export type CreateEventApiArg = {
   eventInput: EventInput;
 };
 export type GetStaffEventApiResponse =
-  /** status 200 Successful Response */ EventDetailRead;
+  /** status 200 Successful Response */ EventDetail;
 export type GetStaffEventApiArg = {
   eventId: string;
 };
 export type UpdateEventApiResponse =
-  /** status 200 Successful Response */ EventDetailRead;
+  /** status 200 Successful Response */ EventDetail;
 export type UpdateEventApiArg = {
   eventId: string;
   eventInput: EventInput;
@@ -1753,7 +1860,7 @@ export type DeleteEventApiArg = {
   eventId: string;
 };
 export type ApplyEventActionApiResponse =
-  /** status 200 Successful Response */ EventDetailRead;
+  /** status 200 Successful Response */ EventDetail;
 export type ApplyEventActionApiArg = {
   eventId: string;
   action: PublicationAction;
@@ -1799,7 +1906,7 @@ export type ApplyPlaceActionApiArg = {
   action: PublicationAction;
 };
 export type ListEventsApiResponse =
-  /** status 200 Successful Response */ PageEventSummaryRead;
+  /** status 200 Successful Response */ PageEventSummary;
 export type ListEventsApiArg = {
   cursor?: string | null;
   limit?: number;
@@ -1808,7 +1915,7 @@ export type ListEventsApiArg = {
   radiusMiles: number;
 };
 export type GetEventApiResponse =
-  /** status 200 Successful Response */ EventDetailRead;
+  /** status 200 Successful Response */ EventDetail;
 export type GetEventApiArg = {
   eventId: string;
 };
@@ -1848,6 +1955,54 @@ export type RequestAccountDeletionApiResponse =
 export type RequestAccountDeletionApiArg = void;
 export type WithdrawAccountDeletionApiResponse = unknown;
 export type WithdrawAccountDeletionApiArg = void;
+export type ListWorkQueueApiResponse =
+  /** status 200 Successful Response */ WorkQueuePageRead;
+export type ListWorkQueueApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  category?: WorkCategory | null;
+};
+export type SearchRecordsApiResponse =
+  /** status 200 Successful Response */ RecordSearchResults;
+export type SearchRecordsApiArg = {
+  searchQuery: string;
+};
+export type GetOfferComparablesApiResponse =
+  /** status 200 Successful Response */ OfferComparables;
+export type GetOfferComparablesApiArg = {
+  offerId: string;
+};
+export type GetOfferListingApiResponse =
+  /** status 200 Successful Response */ OfferListing;
+export type GetOfferListingApiArg = {
+  offerId: string;
+};
+export type CreateOfferListingApiResponse =
+  /** status 200 Successful Response */ OfferListing;
+export type CreateOfferListingApiArg = {
+  offerId: string;
+};
+export type PreviewInventoryImportApiResponse =
+  /** status 200 Successful Response */ ImportReport;
+export type PreviewInventoryImportApiArg = {
+  bodyPreviewInventoryImport: BodyPreviewInventoryImport;
+};
+export type ImportInventoryApiResponse =
+  /** status 200 Successful Response */ ImportCounts;
+export type ImportInventoryApiArg = {
+  bodyImportInventory: BodyImportInventory;
+};
+export type ListLedgerApiResponse =
+  /** status 200 Successful Response */ LedgerPage;
+export type ListLedgerApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  period?: LedgerPeriod;
+};
+export type ExportLedgerApiResponse = unknown;
+export type ExportLedgerApiArg = {
+  period?: LedgerPeriod;
+};
 export type Health = {
   status: "ok";
 };
@@ -1885,12 +2040,33 @@ export type VehicleSummary = {
   photo_keys: string[];
   status: VehicleStatus;
   listed_at: string | null;
+  /** The price at `listed_at`. A lower `price_cents` is a price drop. */
+  listed_price_cents: number | null;
 };
 export type PageVehicleSummary = {
   items: VehicleSummary[];
   next_cursor: string | null;
 };
 export type VinFormat = "standard" | "older" | "off_road_or_imported";
+export type TitleStatus = "clean" | "rebuilt" | "salvage" | "bill_of_sale";
+export type Flaw = {
+  description: string;
+  photo_key: string;
+};
+export type AreaInspection = {
+  /** False when the vehicle lacks the area, as a watercraft lacks tires. */
+  is_applicable: boolean;
+  note: string;
+  flaws: Flaw[];
+};
+export type ConditionReport = {
+  tires: AreaInspection;
+  brakes: AreaInspection;
+  controls: AreaInspection;
+  lights: AreaInspection;
+  fluids: AreaInspection;
+  chassis: AreaInspection;
+};
 export type VehicleAction = "list" | "unlist" | "archive";
 export type InventoryVehicle = {
   id: string;
@@ -1905,9 +2081,13 @@ export type InventoryVehicle = {
   photo_keys: string[];
   status: VehicleStatus;
   listed_at: string | null;
+  /** The price at `listed_at`. A lower `price_cents` is a price drop. */
+  listed_price_cents: number | null;
   vin: string;
   vin_format: VinFormat;
   description: string;
+  title_status: TitleStatus | null;
+  condition_report: ConditionReport | null;
   allowed_actions: VehicleAction[];
   has_active_order: boolean;
 };
@@ -1924,6 +2104,8 @@ export type VehicleCreate = {
   price_cents: number;
   description?: string;
   photo_keys?: string[];
+  title_status?: TitleStatus | null;
+  condition_report?: ConditionReport | null;
   status?: "draft" | "listed";
 };
 export type VehicleUpdate = {
@@ -1939,6 +2121,8 @@ export type VehicleUpdate = {
   price_cents: number;
   description?: string;
   photo_keys?: string[];
+  title_status?: TitleStatus | null;
+  condition_report?: ConditionReport | null;
 };
 export type VehiclePage = {
   items: VehicleSummary[];
@@ -1962,9 +2146,13 @@ export type VehicleDetail = {
   photo_keys: string[];
   status: VehicleStatus;
   listed_at: string | null;
+  /** The price at `listed_at`. A lower `price_cents` is a price drop. */
+  listed_price_cents: number | null;
   vin: string;
   vin_format: VinFormat;
   description: string;
+  title_status: TitleStatus | null;
+  condition_report: ConditionReport | null;
 };
 export type ContentType = "image/jpeg" | "application/pdf";
 export type UploadedMedia = {
@@ -3111,30 +3299,10 @@ export type EventSummary = {
   local_starts_at: string;
   local_ends_at: string;
   time_zone_abbreviation: string;
-};
-export type EventSummaryRead = {
-  id: string;
-  published_at: string | null;
-  title: string;
-  location_name: string;
-  lat: number;
-  lng: number;
-  photo_key: string | null;
-  kind: EventKind;
-  starts_at: string;
-  ends_at: string;
-  time_zone: EventTimeZone;
-  local_starts_at: string;
-  local_ends_at: string;
-  time_zone_abbreviation: string;
   has_ended: boolean;
 };
 export type PageEventSummary = {
   items: EventSummary[];
-  next_cursor: string | null;
-};
-export type PageEventSummaryRead = {
-  items: EventSummaryRead[];
   next_cursor: string | null;
 };
 export type EventDetail = {
@@ -3152,25 +3320,8 @@ export type EventDetail = {
   local_starts_at: string;
   local_ends_at: string;
   time_zone_abbreviation: string;
-  description: string;
-};
-export type EventDetailRead = {
-  id: string;
-  published_at: string | null;
-  title: string;
-  location_name: string;
-  lat: number;
-  lng: number;
-  photo_key: string | null;
-  kind: EventKind;
-  starts_at: string;
-  ends_at: string;
-  time_zone: EventTimeZone;
-  local_starts_at: string;
-  local_ends_at: string;
-  time_zone_abbreviation: string;
-  description: string;
   has_ended: boolean;
+  description: string;
 };
 export type EventInput = {
   title: string;
@@ -3279,8 +3430,229 @@ export type AccountDeletionStatus = {
 export type AccountDeletionResult = {
   is_completed: boolean;
 };
+export type WorkKind =
+  | "price_sale"
+  | "price_trade"
+  | "revise_trade"
+  | "inspect_sale"
+  | "send_lien_payoff"
+  | "resolve_failed_payout"
+  | "answer_message"
+  | "record_loan_decision"
+  | "record_funding"
+  | "collect_balance"
+  | "collect_shortfall"
+  | "collect_trade_paperwork"
+  | "start_paperwork"
+  | "schedule_delivery"
+  | "deliver"
+  | "review_refund"
+  | "send_refund"
+  | "send_title"
+  | "trace_title"
+  | "start_pickup"
+  | "create_listing";
+export type WorkTarget = "offer" | "order" | "loan" | "thread";
+export type WorkItem = {
+  kind: WorkKind;
+  /** The type of the record on which staff act. */
+  target_type: WorkTarget;
+  target_id: string;
+  due_at: string;
+  vehicle_title: string;
+  photo_key: string | null;
+  is_photo_private: boolean;
+  amount_cents: number | null;
+};
+export type WorkItemRead = {
+  kind: WorkKind;
+  /** The type of the record on which staff act. */
+  target_type: WorkTarget;
+  target_id: string;
+  due_at: string;
+  vehicle_title: string;
+  photo_key: string | null;
+  is_photo_private: boolean;
+  amount_cents: number | null;
+  id: string;
+};
+export type WorkCategory =
+  | "pricing"
+  | "payouts"
+  | "messages"
+  | "finance"
+  | "balances"
+  | "deliveries"
+  | "refunds"
+  | "titles"
+  | "intake";
+export type WorkCategoryCount = {
+  category: WorkCategory;
+  item_count: number;
+};
+export type WorkQueuePage = {
+  items: WorkItem[];
+  next_cursor: string | null;
+  /** Every category, whichever one the request selects. */
+  counts: WorkCategoryCount[];
+  next_payout_cutoff_at: string;
+};
+export type WorkQueuePageRead = {
+  items: WorkItemRead[];
+  next_cursor: string | null;
+  /** Every category, whichever one the request selects. */
+  counts: WorkCategoryCount[];
+  next_payout_cutoff_at: string;
+};
+export type RecordSearchResults = {
+  orders: OrderSummary[];
+  offers: OfferSummary[];
+  vehicles: VehicleSummary[];
+  has_more: boolean;
+};
+export type ComparableScope = "model" | "make";
+export type ComparableKind =
+  "open_offer" | "accepted_offer" | "unaccepted_offer" | "sale";
+export type Comparable = {
+  /** The id of the order for a sale, and of the offer otherwise. */
+  id: string;
+  kind: ComparableKind;
+  created_at: string;
+  year: number;
+  make: string;
+  model: string;
+  mileage: number | null;
+  engine_hours: number | null;
+  condition: number;
+  amount_cents: number;
+};
+export type OfferEstimate = {
+  typical_cents: number;
+  min_cents: number;
+  max_cents: number;
+};
+export type OfferComparables = {
+  scope: ComparableScope;
+  items: Comparable[];
+  estimate: OfferEstimate | null;
+};
+export type OfferListing = {
+  /** Null until the collected vehicle is in the inventory. */
+  vehicle_id: string | null;
+};
+export type ImportField =
+  | "vin"
+  | "vin_format"
+  | "type"
+  | "year"
+  | "make"
+  | "model"
+  | "trim"
+  | "name"
+  | "mileage"
+  | "mileage_unit"
+  | "engine_hours"
+  | "condition"
+  | "price_cents"
+  | "title_status"
+  | "description";
+export type ImportColumn = {
+  header: string;
+  /** Null when the import ignores the column. */
+  field: ImportField | null;
+};
+export type ImportRowError = {
+  /** As a spreadsheet shows it, from 1. */
+  row_number: number;
+  /** Null when the error concerns the whole row. */
+  field: ImportField | null;
+  /** Null when the file has no column for `field`. */
+  header: string | null;
+  value: string;
+  code: string;
+  message: string;
+};
+export type ImportOutcome = "create" | "update" | "unchanged" | "has_order";
+export type ImportRowPreview = {
+  row_number: number;
+  outcome: ImportOutcome;
+  vin: string;
+  type: VehicleType;
+  year: number;
+  make: string;
+  model: string;
+  mileage: number | null;
+  engine_hours: number | null;
+  price_cents: number;
+  stored_price_cents: number | null;
+  changed_fields: ImportField[];
+};
+export type ImportReport = {
+  create_count: number;
+  update_count: number;
+  unchanged_count: number;
+  has_order_count: number;
+  invalid_count: number;
+  /** New vehicles whose row names no type. */
+  default_type_count: number;
+  /** New vehicles whose row has no condition grade. */
+  default_condition_count: number;
+  columns: ImportColumn[];
+  /** The first 100. */
+  errors: ImportRowError[];
+  /** The first 50 that are not unchanged, with updates first. */
+  rows: ImportRowPreview[];
+  has_more_errors: boolean;
+};
+export type BodyPreviewInventoryImport = {
+  file: Blob;
+};
+export type ImportCounts = {
+  create_count: number;
+  update_count: number;
+  unchanged_count: number;
+  has_order_count: number;
+  invalid_count: number;
+  /** New vehicles whose row names no type. */
+  default_type_count: number;
+  /** New vehicles whose row has no condition grade. */
+  default_condition_count: number;
+};
+export type BodyImportInventory = {
+  file: Blob;
+};
+export type LedgerReportLine = {
+  id: string;
+  created_at: string;
+  kind: PaymentKind;
+  /** Positive when the operator received it. */
+  signed_amount_cents: number;
+  subject_type: SubjectType;
+  subject_id: string;
+  order_number: string | null;
+  vehicle_title: string;
+  vin: string;
+  customer_name: string;
+  /** Null once the account is deleted. */
+  customer_email: string | null;
+  payment_ref: string | null;
+};
+export type LedgerTotals = {
+  received_cents: number;
+  sent_cents: number;
+  net_cents: number;
+};
+export type LedgerPage = {
+  items: LedgerReportLine[];
+  next_cursor: string | null;
+  /** Of the whole period. Set on the first page only. */
+  totals: LedgerTotals | null;
+};
+export type LedgerPeriod =
+  "this_month" | "last_month" | "this_year" | "last_year" | "all";
 export const {
   useGetHealthQuery,
+  useGetReadinessQuery,
   useGetStorePolicyQuery,
   useListInventoryQuery,
   useCreateVehicleMutation,
@@ -3397,4 +3769,13 @@ export const {
   useGetAccountDeletionQuery,
   useRequestAccountDeletionMutation,
   useWithdrawAccountDeletionMutation,
+  useListWorkQueueQuery,
+  useSearchRecordsQuery,
+  useGetOfferComparablesQuery,
+  useGetOfferListingQuery,
+  useCreateOfferListingMutation,
+  usePreviewInventoryImportQuery,
+  useImportInventoryMutation,
+  useListLedgerQuery,
+  useExportLedgerQuery,
 } = injectedRtkApi;

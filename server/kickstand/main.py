@@ -6,6 +6,7 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 
 from kickstand.account_management.router import router as account_management_router
+from kickstand.acquisitions.router import router as acquisitions_router
 from kickstand.auth.router import router as auth_router
 from kickstand.content.router import router as content_router
 from kickstand.core.body_limit import BodyLimitMiddleware
@@ -16,6 +17,8 @@ from kickstand.core.providers import Providers, load_providers
 from kickstand.core.router import router as service_router
 from kickstand.core.settings import Settings
 from kickstand.financing.router import router as financing_router
+from kickstand.inventory_import.router import router as inventory_import_router
+from kickstand.ledger_reports.router import router as ledger_reports_router
 from kickstand.media.router import router as media_router
 from kickstand.media.service import MAX_FILE_BYTES
 from kickstand.messages.router import router as messages_router
@@ -25,6 +28,7 @@ from kickstand.orders.router import router as orders_router
 from kickstand.ride_guides.router import router as ride_guides_router
 from kickstand.sharing.router import router as sharing_router
 from kickstand.vehicles.router import router as vehicles_router
+from kickstand.work_queue.router import router as work_queue_router
 
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
 
@@ -42,6 +46,10 @@ ROUTERS = [
     ride_guides_router,
     account_management_router,
     sharing_router,
+    work_queue_router,
+    acquisitions_router,
+    inventory_import_router,
+    ledger_reports_router,
 ]
 
 

@@ -3,6 +3,7 @@ from pathlib import Path
 from httpx2 import ASGITransport, AsyncClient
 
 from dev.demo.client import DemoEnvironment
+from dev.demo.console import seed_console
 from dev.demo.content import seed_content
 from dev.demo.offers import seed_offers
 from dev.demo.orders import seed_orders
@@ -26,5 +27,6 @@ async def seed_demo_data(settings: Settings, photo_directory: Path | None) -> No
         await seed_vehicles(environment, photo_directory)
         await seed_offers(environment)
         await seed_orders(environment)
+        await seed_console(environment)
         await seed_content(environment)
         await seed_ride_guides(environment)

@@ -1,0 +1,55 @@
+"""What the staff console needs beyond the demo offers and orders: late work, comparables and an import."""
+
+from datetime import timedelta
+from pathlib import Path
+
+from dev.demo.client import DemoEnvironment, DemoUser
+from dev.demo.offers import (
+    PICKUP_ADDRESS,
+    VEHICLES_WITH_STANDARD_VIN,
+    accept_with_paperwork,
+    create_priced_offer,
+    run_staff_action,
+    submit_offer,
+)
+from dev.demo.orders import DemoSale
+from dev.router import BackdateRequest, backdate_row
+from dev.settings import STAFF_EMAIL
+from kickstand.auth.models import Role
+
+INVENTORY_FILE = Path(__file__).with_name("inventory.csv")
+# The model of the demo rider's request that waits for a price.
+UNPRICED_VEHICLE_INDEX = 8
+
+
+async def seed_console(environment: DemoEnvironment) -> None:
+    staff = await environment.sign_in(STAFF_EMAIL, Role.STAFF)
+    customer = await environment.sign_in("seller@example.com")
+    # These indexes give that model again, each under a VIN of its own.
+    purchase_index, sale_index = (UNPRICED_VEHICLE_INDEX + len(VEHICLES_WITH_STANDARD_VIN) * each for each in (1, 2))
+
+    await purchase_vehicle_with_lien(customer, staff, purchase_index)
+    sale = DemoSale(customer, staff)
+    late_title = await sale.create_delivered_order(sale_index)
+    overdue_balance = await sale.create_paid_order(21)
+    late_request = await submit_offer(customer, 22, kind="trade")
+    for table, record, elapsed in [
+        ("orders", late_title, timedelta(days=32)),
+        ("orders", overdue_balance, timedelta(days=7)),
+        ("offer_requests", late_request, timedelta(hours=15)),
+    ]:
+        request = BackdateRequest(table=table, id=record["id"], seconds=int(elapsed.total_seconds()))
+        await backdate_row(request, environment.context)
+
+    await staff.send_request("POST", "/staff/inventory-imports", files={"file": INVENTORY_FILE.read_bytes()})
+    print("Created late work, comparables and imported drafts for the staff console.")
+
+
+async def purchase_vehicle_with_lien(seller: DemoUser, staff: DemoUser, vehicle_index: int) -> None:
+    """This leaves a lien payoff to send and a vehicle to list."""
+    lien = {"has_lien": True, "lienholder_name": "Demo Credit Union", "lien_payoff_cents": 180_000}
+    offer = await create_priced_offer(seller, staff, vehicle_index, offer_cents=None, **lien)
+    await accept_with_paperwork(seller, offer)
+    await seller.send_request("PUT", f"/offers/{offer['id']}/pickup-address", json=PICKUP_ADDRESS)
+    await run_staff_action(staff, offer, "start-pickup")
+    await run_staff_action(staff, offer, "pass-inspection")
