@@ -53,7 +53,6 @@ async def get_loan(session: DatabaseSession, quote_id: UUID) -> LoanDetail:
         "applicant": application,
         "decided_at": quote.decided_at,
         "balance_cents": state.balance_cents,
-        "order_version": order.version,
         "can_record_funding": is_attached and StaffOrderAction.RECORD_FUNDING in list_staff_actions(state),
     }
     return LoanDetail.model_validate(dict(_build_summary(row)) | detail_fields)
@@ -80,9 +79,10 @@ def _select_loans() -> Select[*LoanRow]:
 
 
 def _build_summary(row: LoanRow) -> LoanSummary:
-    quote, application, order, stage, selected_at, _ = row
+    quote, application, order, stage, selected_at, quote_id = row
     return LoanSummary.model_validate(
         {
+            "id": quote_id,
             "quote": quote,
             "stage": stage,
             "selected_at": selected_at,

@@ -46,6 +46,7 @@ class LoanQuery(PageQuery):
 
 
 class LoanSummary(ResponseModel):
+    id: UUID = Field(description="The id of the quote.")
     quote: QuoteTerms
     stage: LoanStage
     selected_at: datetime
@@ -69,5 +70,4 @@ class LoanDetail(LoanSummary):
     applicant: LoanApplicant
     decided_at: datetime | None
     balance_cents: int
-    order_version: int
     can_record_funding: bool

@@ -1,0 +1,26 @@
+import { t } from 'i18next';
+import { z } from 'zod';
+
+import { limits } from '@/api/generated/limits';
+import { createTextSchema } from '@/utils/fieldSchemas';
+
+export const COMMON_REASONS = [
+  'income',
+  'obligations',
+  'history',
+  'delinquency',
+  'employment',
+  'verification',
+  'collateral',
+] as const;
+
+const MAX_REASON_LENGTH = 200;
+const { minItems, maxItems } = limits.LoanDecline.reasons;
+
+export const declineSchema = z
+  .object({ reasons: z.array(z.string()), otherReason: createTextSchema({ maxLength: MAX_REASON_LENGTH }) })
+  .transform(({ reasons, otherReason }) => (otherReason ? [...reasons, otherReason] : reasons))
+  .refine(({ length }) => length >= minItems && length <= maxItems, {
+    path: ['reasons'],
+    error: () => t('financing.staff.decline.reasonCount', { minimum: minItems, maximum: maxItems }),
+  });
