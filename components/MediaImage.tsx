@@ -1,4 +1,5 @@
 import { Image, type ImageProps } from 'expo-image';
+import { useMemo } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import type { Rendition } from '@/api/generated/endpoints';
@@ -36,18 +37,20 @@ export function MediaImage({
 }: Props) {
   const apiUrl = useAppSelector(selectApiUrl);
   const token = useAppSelector((state) => (isPrivate ? selectToken(state) : null));
-  const buildSource = (rendition: Rendition) => ({
-    uri: `${apiUrl}/media/${mediaKey}?size=${rendition}`,
-    headers: isPrivate ? buildAuthorizationHeader(token) : undefined,
-  });
+  const url = `${apiUrl}/media/${mediaKey}`;
+  // A new source object with headers makes expo-image fetch the file again.
+  const source = useMemo(
+    () => ({ uri: `${url}?size=${size}`, headers: token ? buildAuthorizationHeader(token) : undefined }),
+    [url, size, token],
+  );
 
   return (
     <View style={[styles.frame, style]}>
       {mediaKey ? (
         <Image
-          source={buildSource(size)}
+          source={source}
           // A list has usually cached the small rendition, so it appears at once, and offline.
-          placeholder={size === 'full' && !isPrivate ? buildSource('small') : undefined}
+          placeholder={size === 'full' && !isPrivate ? `${url}?size=small` : undefined}
           placeholderContentFit={contentFit ?? 'cover'}
           contentFit={contentFit}
           recyclingKey={mediaKey}

@@ -1,6 +1,7 @@
 """The Celery worker and its schedule. Production runs `python -m kickstand.worker worker` and one `... beat`."""
 
 import asyncio
+import logging
 import sys
 
 from celery import Celery
@@ -15,6 +16,8 @@ from kickstand.core.settings import Settings
 from kickstand.notifications import tasks as notifications_tasks
 from kickstand.offers import tasks as offers_tasks
 from kickstand.orders import tasks as orders_tasks
+
+logger = logging.getLogger(__name__)
 
 PERIODIC_JOBS = {
     job.name: job
@@ -37,7 +40,11 @@ def create_celery_app(settings: Settings, providers: Providers) -> Celery:
 
     @celery_app.task(name="run_job", ignore_result=True, shared=False)
     def run_job(job_name: str) -> None:
-        asyncio.run(run_job_in_context(job_name))
+        try:
+            asyncio.run(run_job_in_context(job_name))
+        except Exception:
+            # Celery's own report would quote the exception's text, which can hold personal data.
+            logger.exception("job_name=%s failed; the next scheduled run retries it", job_name)
 
     for job in PERIODIC_JOBS.values():
         # A run expires when the next is due, so a worker that was stopped finds no backlog.
