@@ -1,24 +1,20 @@
-import { api, type ProfileDetail } from '@/api/generated/endpoints';
+import { api, type ProfileDetail, type Topic } from '@/api/generated/endpoints';
 
 import type { AppThunk } from '.';
-import {
-  guestPreferencesChanged,
-  guestPreferencesMerged,
-  type Preferences,
-  selectGuestPreferences,
-} from './preferencesSlice';
+import { guestPreferencesMerged, guestTopicsChanged, selectGuestPreferences } from './preferencesSlice';
 import { selectIsSignedIn } from './sessionSlice';
 
 /** Saves to the profile, or to the device for a guest. Rejects with an `ApiError`. */
-export function savePreferences(changes: Partial<Preferences>): AppThunk<Promise<void>> {
+export function saveTopics(topics: Topic[]): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     if (!selectIsSignedIn(getState())) {
-      dispatch(guestPreferencesChanged(changes));
+      dispatch(guestTopicsChanged(topics));
       return;
     }
-    const profileChanges = { topics: changes.topics, home_zip: changes.homeZip };
-    const request = dispatch(api.endpoints.updateProfile.initiate({ profileChanges }, { track: false }));
+    const request = dispatch(api.endpoints.updateProfile.initiate({ profileChanges: { topics } }, { track: false }));
     dispatch(cacheProfile(await request.unwrap()));
+    // Topics left by a failed merge would bring back one that the user has just removed.
+    dispatch(guestTopicsChanged([]));
   };
 }
 

@@ -17,8 +17,8 @@ export const preferencesSlice = createSlice({
       hasCompletedOnboarding: true,
       guest,
     }),
-    guestPreferencesChanged(state, { payload: changes }: PayloadAction<Partial<Preferences>>) {
-      Object.assign(state.guest, changes);
+    guestTopicsChanged(state, { payload: topics }: PayloadAction<Topic[]>) {
+      state.guest.topics = topics;
     },
     guestPreferencesMerged(state) {
       state.guest = initialState.guest;
@@ -31,6 +31,6 @@ export const preferencesSlice = createSlice({
   },
 });
 
-export const { onboardingCompleted, guestPreferencesChanged, guestPreferencesMerged } = preferencesSlice.actions;
+export const { onboardingCompleted, guestTopicsChanged, guestPreferencesMerged } = preferencesSlice.actions;
 export const { selectHasCompletedOnboarding, selectGuestPreferences, selectHasGuestPreferences } =
   preferencesSlice.selectors;

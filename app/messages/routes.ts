@@ -1,5 +1,9 @@
 import type { RouteDefinitions } from '@/utils/routes';
 
+import { StaffInboxScreen } from './StaffInboxScreen';
+import { ThreadScreen } from './ThreadScreen';
+import { ThreadsScreen } from './ThreadsScreen';
+
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
@@ -10,4 +14,8 @@ declare global {
   }
 }
 
-export const messagesRoutes: RouteDefinitions = {};
+export const messagesRoutes: RouteDefinitions = {
+  Threads: { component: ThreadsScreen, path: 'messages', access: 'user' },
+  Thread: { component: ThreadScreen, path: 'messages/:threadRef', access: 'user' },
+  StaffInbox: { component: StaffInboxScreen, path: 'staff/messages', access: 'staff' },
+};
