@@ -5,6 +5,7 @@ from concurrent.futures import ProcessPoolExecutor
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from itertools import pairwise
+from multiprocessing import get_context
 from pathlib import Path
 from typing import Any
 
@@ -38,7 +39,7 @@ def render_picture(picture: Picture) -> bytes:
 
 async def upload_pictures(staff: DemoUser, entries: list[Entry]) -> dict[Picture, str]:
     pictures = list({Picture(**entry["picture"]) for entry in entries})
-    with ProcessPoolExecutor() as executor:
+    with ProcessPoolExecutor(mp_context=get_context("spawn")) as executor:
         photos = list(executor.map(render_picture, pictures))
     keys = await asyncio.gather(*(staff.upload_media(photo, MediaPurpose.PLACE_IMAGE) for photo in photos))
     return dict(zip(pictures, keys, strict=True))
