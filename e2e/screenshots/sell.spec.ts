@@ -31,6 +31,7 @@ test('requesting an offer', async ({ page, context, testApi, openApp, capture })
   await capture('sell-vin-scanner');
   await fillFields(page, { Barcode: 'IJS1DM11B0J2100418' });
   await page.keyboard.press('Enter');
+  await expect(page.getByText(/doesn't check out/)).toBeVisible();
   await capture('sell-vin-error');
   await fillFields(page, { VIN: openOffer.vin });
   await expect(page.getByText('View it')).toBeVisible();

@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import type { OfferDetail } from '@/api/generated/endpoints';
+import { Card } from '@/components/Card';
+import { InfoRow } from '@/components/InfoRow';
 import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
 import { formatCents } from '@/utils/money';
 
 export function OfferNotices({ offer }: { offer: OfferDetail }) {
@@ -20,14 +23,14 @@ export function OfferNotices({ offer }: { offer: OfferDetail }) {
         />
       )}
       {offer.shortfall_due_cents > 0 && (
-        <Notice
-          tone="primary"
-          icon="bank-transfer"
-          message={t('sell.offer.shortfallDue', {
-            amount: formatCents(offer.shortfall_due_cents),
-            instructions: offer.transfer_instructions,
-          })}
-        />
+        <Card>
+          <InfoRow
+            icon="bank-transfer"
+            title={t('sell.offer.shortfallDue', { amount: formatCents(offer.shortfall_due_cents) })}
+            description={t('sell.offer.shortfallDueDetail')}
+          />
+          <Text selectable>{offer.transfer_instructions}</Text>
+        </Card>
       )}
     </>
   );

@@ -2,21 +2,20 @@ import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { openSettings } from 'expo-linking';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
-import { Stack } from '@/components/Stack';
-import { Text } from '@/components/Text';
-import { colors, radii, spacing } from '@/constants/theme';
 import { useDevice } from '@/device';
 import { extractVinFromBarcode } from '@/utils/vin';
+
+import { ScannerModal } from './ScannerModal';
 
 type ScannerStatus = 'closed' | 'denied' | 'scanning' | 'unrecognized';
 
 export function VinScanner({ onScan }: { onScan: (vin: string) => void }) {
   const { t } = useTranslation();
-  const { requestPermission, ScannerView } = useDevice().barcodeScanner;
+  const { requestPermission } = useDevice().barcodeScanner;
   const [status, setStatus] = useState<ScannerStatus>('closed');
 
   async function startScanning() {
@@ -37,45 +36,16 @@ export function VinScanner({ onScan }: { onScan: (vin: string) => void }) {
     await openSettings();
   }
 
-  if (status === 'closed')
-    return <Button variant="outline" icon="barcode-scan" label={t('sell.scanner.open')} onPress={startScanning} />;
   if (status === 'denied') {
-    return (
-      <Notice
-        icon="camera-off-outline"
-        message={t('sell.scanner.denied')}
-        action={<Button variant="text" label={t('common.openSettings')} onPress={openCameraSettings} />}
-      />
-    );
+    const settingsButton = <Button variant="text" label={t('common.openSettings')} onPress={openCameraSettings} />;
+    return <Notice icon="camera-off-outline" message={t('sell.scanner.denied')} action={settingsButton} />;
   }
   return (
-    <Stack gap="xs">
-      <View style={styles.viewfinder}>
-        <ScannerView onScan={handleBarcode} />
-        <View style={styles.target} />
-      </View>
-      <Text variant="secondary" color="textSecondary" align="center" aria-live="polite">
-        {t(`sell.scanner.${status}`)}
-      </Text>
-      <Button variant="text" label={t('sell.scanner.close')} onPress={() => setStatus('closed')} />
-    </Stack>
+    <>
+      <Button variant="outline" icon="barcode-scan" label={t('sell.scanner.open')} onPress={startScanning} />
+      {status !== 'closed' && (
+        <ScannerModal hint={t(`sell.scanner.${status}`)} onScan={handleBarcode} onClose={() => setStatus('closed')} />
+      )}
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  viewfinder: {
-    aspectRatio: 2,
-    justifyContent: 'center',
-    overflow: 'hidden',
-    padding: spacing.lg,
-    borderRadius: radii.card,
-    backgroundColor: colors.photoBackdrop,
-  },
-  target: {
-    height: '55%',
-    borderWidth: 2,
-    borderRadius: radii.tile,
-    borderColor: colors.primary,
-    pointerEvents: 'none',
-  },
-});
