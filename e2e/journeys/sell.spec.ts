@@ -30,7 +30,7 @@ test('a rider sells a motorcycle, and the open offer follows what staff do', asy
   await press(page, 'Right side');
   await choosePhotos(page, Array(4).fill(TEST_PHOTO_PATH));
   await press(page, 'Continue');
-  await expect(page.getByText('2007 Yamaha YZF-R6')).toBeVisible();
+  await expect(page.getByRole('heading', { name: '2007 Yamaha YZF-R6' })).toBeVisible();
   await expectNoAccessibilityViolations(page);
   await press(page, 'Get my offer');
   await expect(page.getByText("We're working on your offer")).toBeVisible();
