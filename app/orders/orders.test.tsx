@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { DECLINED_CARD_NUMBER, setPaymentBehavior } from '@/e2e/factories/financing';
 import { createPricedOffer } from '@/e2e/factories/offers';
 import {
   createDeliveredOrder,
@@ -19,7 +20,7 @@ beforeEach(async () => {
   staff = await testApi.signInAsStaff();
 });
 
-afterEach(() => testApi.client.put('/dev/payment-behavior', { behavior: 'normal' }));
+afterEach(() => setPaymentBehavior(testApi, 'normal'));
 
 function openOrder(order: { id: string }) {
   return renderApp({ path: `orders/${order.id}`, user: rider });
@@ -45,7 +46,7 @@ test('a paid deposit leads to the transfer instructions with the order’s refer
 
 test('the buyer pays with another card after a decline', async () => {
   const order = await createUnpaidOrder(rider, staff);
-  await expect(payDeposit(rider, order, '4000000000000002')).rejects.toThrow('card_declined');
+  await expect(payDeposit(rider, order, DECLINED_CARD_NUMBER)).rejects.toThrow('card_declined');
   await openOrder(order);
   await screen.findByText(/^Your card was declined/);
 
@@ -60,7 +61,7 @@ test('the buyer pays with another card after a decline', async () => {
 });
 
 test('a deposit of unknown outcome offers no second payment', async () => {
-  await testApi.client.put('/dev/payment-behavior', { behavior: 'timeout_after_payment' });
+  await setPaymentBehavior(testApi, 'timeout_after_payment');
   await openOrder(await createPaidOrder(rider, staff));
 
   expect(await screen.findByText("We're confirming your payment")).toBeOnTheScreen();
@@ -90,8 +91,8 @@ test('the bill of sale opens in the share sheet', async () => {
   const order = await createDeliveredOrder(rider, staff);
   const device = await openOrder(order);
 
-  await press(/^Documents/);
-  await press(/^Bill of sale/);
+  await press(/Documents/);
+  await press(/Bill of sale/);
 
   expect(device.sharing.shareFile).toHaveBeenCalledWith(
     expect.objectContaining({ url: `${testApi.url}/orders/${order.id}/bill-of-sale`, mimeType: 'application/pdf' }),

@@ -16,7 +16,7 @@ export function LoanRow({ quote, onPress }: { quote: QuoteTerms; onPress?: () =>
     <InfoRow
       icon="bank-outline"
       title={quote.lender_label}
-      description={t('orders.details.loanTerms', terms)}
+      description={t('financing.terms.summary', terms)}
       onPress={onPress}
     />
   );

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { secondsInDay, secondsInHour } from 'date-fns/constants';
 
+import { DECLINED_CARD_NUMBER, setPaymentBehavior } from '@/e2e/factories/financing';
 import { completePaperwork, createAcceptedOffer } from '@/e2e/factories/offers';
 import {
   createDeliveredOrder,
@@ -38,12 +39,12 @@ test('an order from payment to title', async ({ page, testApi, openApp, capture 
     await capture(name);
   }
 
-  await expect(payDeposit(rider, order, '4000000000000002')).rejects.toThrow('card_declined');
+  await expect(payDeposit(rider, order, DECLINED_CARD_NUMBER)).rejects.toThrow('card_declined');
   await captureOrder('order-card-declined');
 
   const paidOrder = await payDeposit(rider, order);
   await captureOrder('order-balance-due');
-  await press(page, /^Documents/);
+  await press(page, /Documents/);
   await capture('order-documents-empty');
 
   await completePaperwork(rider, trade);
@@ -82,9 +83,9 @@ test('orders that end early, and the list', async ({ page, testApi, openApp, cap
   await postStaffAction(staff, cancelled, 'cancel', { note: 'It was damaged on the way to our warehouse.' });
   const returned = await createDeliveredOrder(rider, staff, { vehicleId: vehicleIds[2] });
   await postBuyerAction(rider, returned, 'request-refund', { reading: 8_294 });
-  await testApi.client.put('/dev/payment-behavior', { behavior: 'timeout_after_payment' });
+  await setPaymentBehavior(testApi, 'timeout_after_payment');
   const confirming = await createPaidOrder(rider, staff, { vehicleId: vehicleIds[3] });
-  await testApi.client.put('/dev/payment-behavior', { behavior: 'normal' });
+  await setPaymentBehavior(testApi, 'normal');
 
   for (const [name, order] of Object.entries({ expired, cancelled, returned, confirming })) {
     await openApp(`orders/${order.id}`, { user: rider });

@@ -36,10 +36,12 @@ type Options = {
 export async function renderApp({ path, user, device = createTestDevice() }: Options = {}) {
   if (user) await device.tokenStorage.write(user.token);
   jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? `${LINK_PREFIX}${path}` : null);
-  axios.defaults.adapter = (request) =>
-    device.isOffline()
-      ? Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, request))
-      : axios.getAdapter('http')(request);
+  axios.defaults.adapter = async (request) => {
+    const response = device.isOffline() ? null : await axios.getAdapter('http')(request);
+    // Going offline also loses the replies that are in flight.
+    if (!response || device.isOffline()) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, request);
+    return response;
+  };
   await render(<App apiUrl={testApi.url} device={device} linkPrefix={LINK_PREFIX} />);
   return device;
 }

@@ -47,13 +47,14 @@ async def pay_deposit(
         provider.charge_deposit(idempotency_key=str(attempt.id), amount_cents=attempt.amount_cents, card=card)
     )
     order = await settle_deposit(session, context, attempt, result)
+    if result.status in {PaymentStatus.SUCCEEDED, PaymentStatus.PENDING}:
+        return order
+
     # The failure is committed first, because the error that reports it ends the request without a commit.
     await session.commit()
     if result.status == PaymentStatus.DECLINED:
         raise PaymentRequiredError("card_declined", f"the provider declined the deposit of order_id={order_id}")
-    if result.status == PaymentStatus.NOT_RECEIVED:
-        raise UnavailableError("payment_unavailable", "the payment provider is unreachable; nothing was charged")
-    return order
+    raise UnavailableError("payment_unavailable", "the payment provider is unreachable; nothing was charged")
 
 
 async def settle_deposit(

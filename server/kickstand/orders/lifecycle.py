@@ -39,7 +39,8 @@ async def record_event(
             raise ConflictError("action_not_allowed", f"event '{kind}' cannot happen in status '{order.status}'")
         order.status = next_status
         order.status_changed_at = get_current_time()
-    order.version += 1
+    if kind != OrderEventKind.PLACED:
+        order.version += 1
 
     # Whichever request notices an overdue reservation, the deadline is what ends it.
     actor_id = None if kind == OrderEventKind.EXPIRED else session.identity.user_id

@@ -101,7 +101,7 @@ class Order(Record, table=True):
 
     status: OrderStatus = Field(default=OrderStatus.PENDING_PAYMENT, sa_type=build_enum_type(OrderStatus))
     status_changed_at: datetime = Field(default_factory=get_current_time)
-    # The number of events so far.
+    # The number of events since the order was placed.
     version: int = 0
 
     payment_ref: str | None = None

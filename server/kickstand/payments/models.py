@@ -49,7 +49,7 @@ class LedgerEntry(Payment, table=True):
     """Money that has moved. No role may update or delete an entry."""
 
     __tablename__ = "ledger_entries"
-    __table_args__ = (UniqueConstraint("subject_id", "kind", "idempotency_key"),)
+    __table_args__ = (UniqueConstraint("subject_id", "kind", "idempotency_key"), Index(None, "created_at", "id"))
 
 
 class PaymentAttempt(Payment, table=True):

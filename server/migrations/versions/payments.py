@@ -26,7 +26,10 @@ PAYMENT_KINDS = [
 
 def upgrade() -> None:
     op.create_table(
-        "ledger_entries", *build_payment_schema(), sa.UniqueConstraint("subject_id", "kind", "idempotency_key")
+        "ledger_entries",
+        *build_payment_schema(),
+        sa.UniqueConstraint("subject_id", "kind", "idempotency_key"),
+        sa.Index(None, "created_at", "id"),
     )
     enable_row_security("ledger_entries", system_privileges="SELECT, INSERT")
 
