@@ -2717,6 +2717,8 @@ export type LoanStage =
   | "declined"
   | "cancelled";
 export type LoanSummary = {
+  /** The id of the quote. */
+  id: string;
   quote: QuoteTerms;
   stage: LoanStage;
   selected_at: string;
@@ -2739,6 +2741,8 @@ export type LoanApplicant = {
   consented_at: string;
 };
 export type LoanDetail = {
+  /** The id of the quote. */
+  id: string;
   quote: QuoteTerms;
   stage: LoanStage;
   selected_at: string;
@@ -2749,7 +2753,6 @@ export type LoanDetail = {
   applicant: LoanApplicant;
   decided_at: string | null;
   balance_cents: number;
-  order_version: number;
   can_record_funding: boolean;
 };
 export type LoanDecline = {

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { Screen } from '@/components/Screen';
@@ -19,10 +18,7 @@ export function AreaScreen({ navigation }: ScreenProps<'RideArea'>) {
   const { origin } = useOrigin();
 
   return (
-    <Screen
-      title={t('ride.area.title')}
-      headerAction={<Button variant="text" label={t('ride.area.done')} onPress={navigation.goBack} />}
-    >
+    <Screen title={t('ride.area.title')}>
       <Card title={t('ride.area.radius')}>
         <Row isWrapping role="radiogroup" aria-label={t('ride.area.radius')}>
           {RADIUS_OPTIONS_MILES.map((miles) => (

@@ -39,8 +39,7 @@ export function GuideScreen({ guide, kind, path, fileExport, onRefresh, children
 
   function describeDistance({ coordinates, zip }: Origin) {
     const segments = convertToSegments(guide.route_points ?? [[[guide.lat, guide.lng]]]);
-    const distance = formatDistance(calculateDistanceToRouteMiles(coordinates, segments));
-    return zip ? t('ride.distanceFromZip', { distance, zip }) : distance;
+    return formatDistance(calculateDistanceToRouteMiles(coordinates, segments), zip);
   }
 
   return (

@@ -11,6 +11,7 @@ import type { PagedQuery } from '@/components/PagedList';
 import { Row } from '@/components/Stack';
 import { radii, spacing } from '@/constants/theme';
 import { useDevice } from '@/device';
+import { useIsOffline } from '@/hooks/useIsOffline';
 import { calculateRegion, convertToSegments, type Coordinates } from '@/utils/geo';
 
 import { GuideSummary } from './GuideSummary';
@@ -28,6 +29,7 @@ type Props = {
 export function NearbyMap({ guides, origin, query, onOpen }: Props) {
   const { t } = useTranslation();
   const { MapView } = useDevice().map;
+  const isOffline = useIsOffline();
   const [tappedId, setTappedId] = useState<string>();
   const [cardHeight, setCardHeight] = useState(0);
   const selectedGuide = guides.find(({ id }) => id === tappedId) ?? guides[0];
@@ -44,7 +46,7 @@ export function NearbyMap({ guides, origin, query, onOpen }: Props) {
   }));
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, !isOffline && styles.underHeader]}>
       <MapView
         label={t('ride.nearbyMap')}
         region={calculateRegion([origin, ...guides.map((guide) => guide.nearestPoint), ...segments.flat()])}
@@ -78,8 +80,9 @@ export function NearbyMap({ guides, origin, query, onOpen }: Props) {
 }
 
 const styles = StyleSheet.create({
-  // The map extends under the rounded corners of the header.
-  container: { flex: 1, marginTop: -radii.header },
+  container: { flex: 1 },
+  // The map extends under the rounded corners of the header, unless the offline banner is between them.
+  underHeader: { marginTop: -radii.header },
   showMore: { alignSelf: 'center', marginTop: radii.header + spacing.md },
   footer: { position: 'absolute', left: 0, right: 0, bottom: 0, padding: spacing.md },
   card: { padding: spacing.md },

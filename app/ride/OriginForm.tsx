@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { openSettings } from 'expo-linking';
-import { t as translate } from 'i18next';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,16 +12,11 @@ import { Stack } from '@/components/Stack';
 import { useDevice } from '@/device';
 import { useAppDispatch } from '@/store/hooks';
 import { deviceLocationSelected, zipEntered } from '@/store/rideSlice';
-import { zipCodeSchema } from '@/utils/fieldSchemas';
-import { findZipCentroid } from '@/utils/zipCodes';
+import { knownZipSchema } from '@/utils/knownZipSchema';
 
 import { useDevicePositionQuery } from './deviceLocation';
 
-const zipFormSchema = z.object({
-  zip: zipCodeSchema.refine((zip) => findZipCentroid(zip) !== null, {
-    error: () => translate('ride.origin.unknownZip'),
-  }),
-});
+const zipFormSchema = z.object({ zip: knownZipSchema });
 
 type LocationFailure = 'denied' | 'blocked' | 'unavailable';
 

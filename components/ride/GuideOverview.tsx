@@ -54,11 +54,6 @@ function GuideOverview({ guide, kind, kindLabel, distanceText, onExpandMap, chil
           )}
         </Card>
       )}
-      {guide.description !== '' && (
-        <Card title={t('ride.about')}>
-          <Text selectable>{guide.description}</Text>
-        </Card>
-      )}
       {MapView && (
         <View style={styles.map}>
           <View style={styles.staticMap}>
@@ -74,6 +69,11 @@ function GuideOverview({ guide, kind, kindLabel, distanceText, onExpandMap, chil
             />
           )}
         </View>
+      )}
+      {guide.description !== '' && (
+        <Card title={t('ride.about')}>
+          <Text selectable>{guide.description}</Text>
+        </Card>
       )}
     </>
   );

@@ -8,7 +8,7 @@ export const GUIDE_KINDS = ['event', ...PLACE_CATEGORIES] as const;
 
 export const GUIDE_ICONS = {
   event: 'calendar-star',
-  sight: 'binoculars',
+  sight: 'image-filter-hdr',
   route: 'road-variant',
   bar: 'glass-mug-variant',
 } as const;

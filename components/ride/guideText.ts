@@ -38,8 +38,11 @@ export function formatEventStart(event: EventSchedule): string {
   });
 }
 
-export function formatDistance(miles: number): string {
-  return miles < 1 ? t('ride.underOneMile') : t('ride.distance', { miles: formatNumber(Math.round(miles)) });
+/** "4 mi away" or "4 mi from 28801" */
+export function formatDistance(miles: number, originZip: string | null = null): string {
+  const distance =
+    miles < 1 ? t('ride.underOneMile') : t('ride.area.miles', { miles: formatNumber(Math.round(miles)) });
+  return originZip ? t('ride.distanceFromZip', { distance, zip: originZip }) : t('ride.distance', { distance });
 }
 
 export function formatRouteLength(miles: number): string {

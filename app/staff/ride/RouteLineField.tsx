@@ -62,7 +62,7 @@ export function RouteLineField() {
           />
         )}
         {Boolean(outcome.strayPointCount) && (
-          <Notice message={t('ride.editor.strayPoints', { pointCount: outcome.strayPointCount })} />
+          <Notice message={t('ride.editor.strayPoints', { count: outcome.strayPointCount })} />
         )}
         <ErrorNotice error={outcome.error} />
         <Button
