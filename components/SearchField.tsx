@@ -11,9 +11,9 @@ export const SEARCH_DEBOUNCE_MS = 250;
 
 const MAX_QUERY_LENGTH = 100;
 
-type Props = { label: string; value: string; onChange: (value: string) => void };
+type Props = { label: string; value: string; onChange: (value: string) => void; autoFocus?: boolean };
 
-export function SearchField({ label, value, onChange }: Props) {
+export function SearchField({ label, value, onChange, autoFocus }: Props) {
   const { t } = useTranslation();
   return (
     <Row style={styles.field}>
@@ -26,6 +26,7 @@ export function SearchField({ label, value, onChange }: Props) {
         value={value}
         onChangeText={onChange}
         maxLength={MAX_QUERY_LENGTH}
+        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -1,11 +1,17 @@
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Divider } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { InfoRow } from '@/components/InfoRow';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
+import { Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { spacing } from '@/constants/theme';
 import type { ScreenProps } from '@/utils/routes';
+
+import { QueueSummary } from './queue/QueueSummary';
+import { useWorkQueue } from './queue/useWorkQueue';
 
 const SECTIONS = [
   { route: 'StaffInventory', icon: 'motorbike' },
@@ -13,27 +19,50 @@ const SECTIONS = [
   { route: 'StaffOrders', icon: 'package-variant-closed' },
   { route: 'StaffFinance', icon: 'bank-outline' },
   { route: 'StaffInbox', icon: 'message-outline' },
+  { route: 'StaffLedger', icon: 'cash-multiple' },
+  { route: 'StaffImport', icon: 'file-upload-outline' },
   { route: 'StaffContent', icon: 'book-open-variant-outline' },
   { route: 'StaffRide', icon: 'map-outline' },
 ] as const;
 
 export function ConsoleScreen({ navigation }: ScreenProps<'StaffConsole'>) {
   const { t } = useTranslation();
+  const query = useWorkQueue();
+
   return (
-    <Screen title={t('staff.title')}>
-      <Card>
-        {SECTIONS.map(({ route, icon }, index) => (
-          <Fragment key={route}>
-            {index > 0 && <Divider />}
-            <InfoRow
-              icon={icon}
-              title={t(`staff.sections.${route}.title`)}
-              description={t(`staff.sections.${route}.description`)}
-              onPress={() => navigation.navigate(route)}
-            />
-          </Fragment>
+    <Screen
+      title={t('staff.title')}
+      onRefresh={query.refetch}
+      headerAction={
+        <IconButton icon="magnify" label={t('staff.search.title')} onPress={() => navigation.navigate('StaffSearch')} />
+      }
+    >
+      <QueueSummary query={query} />
+      <Text variant="sectionTitle" role="heading">
+        {t('staff.manage')}
+      </Text>
+      <Row isWrapping style={styles.tiles}>
+        {SECTIONS.map(({ route, icon }) => (
+          <Card key={route} onPress={() => navigation.navigate(route)} style={styles.tile}>
+            <Icon name={icon} size={26} color="primaryText" />
+            <Text variant="secondaryStrong" align="center">
+              {t(`staff.sections.${route}.title`)}
+            </Text>
+          </Card>
         ))}
-      </Card>
+      </Row>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  tiles: { alignItems: 'stretch' },
+  tile: {
+    flexBasis: '30%',
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.md,
+  },
+});

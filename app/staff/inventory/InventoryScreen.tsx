@@ -7,22 +7,20 @@ import { useInventoryPagesInfiniteQuery } from '@/api/vehicles';
 import { Button } from '@/components/Button';
 import { Chip, ChipRow } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { SEARCH_DEBOUNCE_MS, SearchField } from '@/components/SearchField';
-import { ThumbnailRow } from '@/components/ThumbnailRow';
-import { VEHICLE_TYPE_ICONS } from '@/components/vehicle/vehicleTypes';
-import { formatCents } from '@/utils/money';
 import type { ScreenProps } from '@/utils/routes';
-import { joinDetails } from '@/utils/text';
-import { formatVehicleTitle, formatVehicleUsage } from '@/utils/vehicles';
 
-import { InventoryStatusChip, VEHICLE_STATUSES } from './InventoryStatusChip';
+import { InventoryRow } from './InventoryRow';
+import { VEHICLE_STATUSES } from './InventoryStatusChip';
 
-export function InventoryScreen({ navigation }: ScreenProps<'StaffInventory'>) {
+export function InventoryScreen({ navigation, route }: ScreenProps<'StaffInventory'>) {
   const { t } = useTranslation();
   const [typedQuery, setTypedQuery] = useState('');
-  const [status, setStatus] = useState<VehicleStatus>();
+  const status = route.params?.status;
+  const selectStatus = (nextStatus?: VehicleStatus) => navigation.setParams({ status: nextStatus });
   const [searchQuery] = useDebounce(typedQuery.trim(), SEARCH_DEBOUNCE_MS);
   const query = useInventoryPagesInfiniteQuery({ searchQuery, status });
   const emptyKey = searchQuery || status ? 'noMatch' : 'empty';
@@ -31,17 +29,24 @@ export function InventoryScreen({ navigation }: ScreenProps<'StaffInventory'>) {
     <Screen
       title={t('staff.sections.StaffInventory.title')}
       isScrollable={false}
+      headerAction={
+        <IconButton
+          icon="file-upload-outline"
+          label={t('staff.sections.StaffImport.title')}
+          onPress={() => navigation.navigate('StaffImport')}
+        />
+      }
       headerContent={
         <>
           <SearchField label={t('staff.inventory.search')} value={typedQuery} onChange={setTypedQuery} />
           <ChipRow>
-            <Chip label={t('common.all')} isSelected={!status} onPress={() => setStatus(undefined)} />
+            <Chip label={t('common.all')} isSelected={!status} onPress={() => selectStatus()} />
             {VEHICLE_STATUSES.map((each) => (
               <Chip
                 key={each}
                 label={t(`staff.inventory.status.${each}`)}
                 isSelected={each === status}
-                onPress={() => setStatus(each)}
+                onPress={() => selectStatus(each)}
               />
             ))}
           </ChipRow>
@@ -53,16 +58,7 @@ export function InventoryScreen({ navigation }: ScreenProps<'StaffInventory'>) {
     >
       <PagedList
         query={query}
-        renderItem={(vehicle) => (
-          <ThumbnailRow
-            photoKey={vehicle.photo_keys[0]}
-            fallbackIcon={VEHICLE_TYPE_ICONS[vehicle.type]}
-            title={formatVehicleTitle(vehicle)}
-            description={joinDetails(formatCents(vehicle.price_cents), formatVehicleUsage(vehicle))}
-            status={<InventoryStatusChip status={vehicle.status} />}
-            onPress={() => navigation.navigate('StaffVehicle', { vehicleId: vehicle.id })}
-          />
-        )}
+        renderItem={(vehicle) => <InventoryRow vehicle={vehicle} />}
         emptyState={
           <EmptyState
             icon="garage-open-variant"

@@ -1,3 +1,4 @@
+import type { VehicleStatus } from '@/api/generated/endpoints';
 import type { RouteDefinitions } from '@/utils/routes';
 
 import { InventoryScreen } from './InventoryScreen';
@@ -6,7 +7,7 @@ import { EditVehicleScreen, NewVehicleScreen } from './VehicleEditorScreens';
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
-      StaffInventory: undefined;
+      StaffInventory: { status?: VehicleStatus } | undefined;
       StaffNewVehicle: undefined;
       StaffVehicle: { vehicleId: string };
     }

@@ -17,6 +17,9 @@ import { createCentsSchema, createOptionalSchema } from '@/utils/fieldSchemas';
 import { formatCents } from '@/utils/money';
 import { formatVehicleTitle } from '@/utils/vehicles';
 
+import { Comparables } from '../acquisitions/Comparables';
+import { useOutlierWarning } from '../acquisitions/useOutlierWarning';
+
 const VALIDITY_DAY_COUNTS = [1, 3, 7, 14];
 
 const priceSchema = z.object({
@@ -32,6 +35,7 @@ export function PriceForm({ offer }: { offer: StaffOfferDetail }) {
   const { t } = useTranslation();
   const { confirm } = useFeedback();
   const [priceOffer] = usePriceOfferMutation();
+  const fetchOutlierWarning = useOutlierWarning(offer.id);
   const defaultDays = useGetStorePolicyQuery().currentData?.offer_validity_days;
   const form = useForm({
     resolver: zodResolver(priceSchema),
@@ -50,15 +54,18 @@ export function PriceForm({ offer }: { offer: StaffOfferDetail }) {
     label: t('sell.staff.price.days', { count }),
   }));
 
-  function confirmPrice({ offer_cents, lien_payoff_cents }: PriceValues) {
+  async function confirmPrice({ offer_cents, lien_payoff_cents }: PriceValues) {
     const payoffCents = lien_payoff_cents ?? offer.lien_payoff_cents;
+    const terms = t(payoffCents > 0 ? 'sell.staff.price.confirmWithLien' : 'sell.staff.price.confirmMessage', {
+      vehicle: formatVehicleTitle(offer),
+      payoff: formatCents(payoffCents),
+    });
+    const warning = await fetchOutlierWarning(offer_cents);
     return confirm({
       title: t('sell.staff.price.confirmTitle', { amount: formatCents(offer_cents) }),
-      message: t(payoffCents > 0 ? 'sell.staff.price.confirmWithLien' : 'sell.staff.price.confirmMessage', {
-        vehicle: formatVehicleTitle(offer),
-        payoff: formatCents(payoffCents),
-      }),
-      confirmLabel: t('sell.staff.price.confirm'),
+      message: warning ? `${warning} ${terms}` : terms,
+      confirmLabel: t(warning ? 'staff.comparables.warning.confirm' : 'sell.staff.price.confirm'),
+      isDestructive: warning !== null,
     });
   }
 
@@ -101,6 +108,7 @@ export function PriceForm({ offer }: { offer: StaffOfferDetail }) {
           options={validityOptions}
         />
       )}
+      <Comparables offerId={offer.id} />
       <Stack gap="sm">
         <UsageFacts offer={offer} />
         <HistoryFacts offer={offer} />

@@ -14,6 +14,7 @@ import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
 import type { ScreenProps } from '@/utils/routes';
 
+import { ListingCard } from '../acquisitions/ListingCard';
 import { HistoryCard } from './HistoryCard';
 import { SellerCard } from './SellerCard';
 import { listFooterActions, StaffOfferFooter } from './StaffOfferFooter';
@@ -50,6 +51,7 @@ export function StaffOfferScreen({ navigation, route }: ScreenProps<'StaffOffer'
               />
             )}
             {offer.cancellation_note !== '' && <Notice icon="message-text-outline" message={offer.cancellation_note} />}
+            {offer.collected_at !== null && <ListingCard offerId={offerId} />}
             <PayoutsCard payouts={offer.payouts} />
             {!isOfferClosed(offer) && <ProceedsCard offer={offer} audience="staff" />}
             <DeductionsCard deductions={offer.deductions} />

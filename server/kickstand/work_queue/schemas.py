@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, computed_field
+from pydantic import AfterValidator, Field
 
 from kickstand.core.pagination import Page, PageQuery
 from kickstand.core.schemas import RequestModel, ResponseModel, reject_nul_character
@@ -83,11 +83,7 @@ class WorkItem(ResponseModel):
     photo_key: str | None
     is_photo_private: bool
     amount_cents: int | None = None
-
-    @computed_field  # type: ignore[prop-decorator]
-    @property
-    def id(self) -> str:
-        return f"{self.kind}:{self.target_id}"
+    id: str = Field(default_factory=lambda fields: f"{fields['kind']}:{fields['target_id']}")
 
 
 class WorkQueueQuery(PageQuery):

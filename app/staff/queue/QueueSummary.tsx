@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Divider } from 'react-native-paper';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { ErrorState } from '@/components/ErrorState';
+import { InfoRow } from '@/components/InfoRow';
+import { ErrorNotice } from '@/components/Notice';
+import { RowsSkeleton } from '@/components/Skeleton';
+import { Row } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { spacing } from '@/constants/theme';
+import { useIsOffline } from '@/hooks/useIsOffline';
+
+import { CounterTile, CounterTiles } from '../CounterTiles';
+import { formatShortTime } from './deadline';
+import { countItems } from './itemCounts';
+import type { useWorkQueue } from './useWorkQueue';
+import { WorkItemRow } from './WorkItemRow';
+
+const COUNTED_CATEGORIES = ['pricing', 'payouts', 'messages'] as const;
+const UP_NEXT_ITEM_COUNT = 4;
+
+/** The counters and the most urgent items. */
+export function QueueSummary({ query }: { query: ReturnType<typeof useWorkQueue> }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const page = query.currentData?.pages[0];
+  const error = query.isFetching ? undefined : query.error;
+
+  if (!page) {
+    return error ? (
+      <ErrorState error={error} onRetry={query.refetch} />
+    ) : (
+      <RowsSkeleton rowCount={UP_NEXT_ITEM_COUNT} />
+    );
+  }
+
+  const cutoffTime = formatShortTime(new Date(page.next_payout_cutoff_at));
+  return (
+    <>
+      {!isOffline && <ErrorNotice error={error} />}
+      <CounterTiles>
+        {COUNTED_CATEGORIES.map((category) => (
+          <CounterTile
+            key={category}
+            count={countItems(page, category)}
+            label={t(`staff.queue.counter.${category}`, { time: cutoffTime })}
+            onPress={() => navigation.navigate('StaffQueue', { category })}
+          />
+        ))}
+      </CounterTiles>
+      <Row style={styles.heading}>
+        <Text variant="sectionTitle" role="heading">
+          {t('staff.queue.upNext')}
+        </Text>
+        {page.items.length > UP_NEXT_ITEM_COUNT && (
+          <Button
+            variant="text"
+            label={t('staff.queue.seeAll', { count: countItems(page) })}
+            onPress={() => navigation.navigate('StaffQueue')}
+            style={styles.seeAll}
+          />
+        )}
+      </Row>
+      <Card style={styles.items}>
+        {page.items.slice(0, UP_NEXT_ITEM_COUNT).map((item, index) => (
+          <Fragment key={item.id}>
+            {index > 0 && <Divider />}
+            <WorkItemRow item={item} />
+          </Fragment>
+        ))}
+        {page.items.length === 0 && (
+          <InfoRow
+            icon="check-all"
+            tone="success"
+            title={t('staff.queue.empty.title')}
+            description={t('staff.queue.empty.message')}
+          />
+        )}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { justifyContent: 'space-between' },
+  // The touch target is taller than the heading, and must not stretch its row.
+  seeAll: { marginVertical: -spacing.sm },
+  items: { padding: spacing.md },
+});

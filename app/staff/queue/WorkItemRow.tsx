@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { WorkItem, WorkTarget } from '@/api/generated/endpoints';
+import { MediaImage } from '@/components/MediaImage';
+import { Row, Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { radii } from '@/constants/theme';
+import { formatCents } from '@/utils/money';
+
+import { DeadlineChip } from './DeadlineChip';
+
+export function WorkItemRow({ item }: { item: WorkItem }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openByTarget: Record<WorkTarget, () => void> = {
+    offer: () => navigation.navigate('StaffOffer', { offerId: item.target_id }),
+    order: () => navigation.navigate('StaffOrder', { orderId: item.target_id }),
+    loan: () => navigation.navigate('StaffLoan', { quoteId: item.target_id }),
+    thread: () => navigation.navigate('Thread', { threadRef: item.target_id }),
+  };
+
+  return (
+    <Touchable onPress={openByTarget[item.target_type]}>
+      <Row gap="md">
+        <MediaImage
+          mediaKey={item.photo_key}
+          isPrivate={item.is_photo_private}
+          fallbackIcon="motorbike"
+          style={styles.thumbnail}
+        />
+        <Row gap="xs" isFlexible isWrapping>
+          <Stack gap="none" style={styles.text}>
+            <Text variant="bodyStrong">
+              {t(`staff.queue.kind.${item.kind}`, { amount: formatCents(item.amount_cents ?? 0) })}
+            </Text>
+            <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+              {item.vehicle_title}
+            </Text>
+          </Stack>
+          <DeadlineChip dueAt={item.due_at} />
+        </Row>
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { width: 64, height: 52, borderRadius: radii.tile },
+  // On a narrow screen, or with large text, the chip wraps under the text.
+  text: { flexBasis: 140, flexGrow: 1, flexShrink: 1 },
+});
