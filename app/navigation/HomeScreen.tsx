@@ -69,7 +69,7 @@ export function HomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  label: { fontFamily: fontFamilies.semiBold, fontWeight: 'normal', fontSize: 12, lineHeight: 16, marginTop: 2 },
+  label: { fontFamily: fontFamilies.semiBold, fontWeight: 'normal', fontSize: 11, lineHeight: 16, marginTop: 2 },
   iconFrame: { width: 54, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },
   focusedIconFrame: { backgroundColor: colors.primary },
 });
