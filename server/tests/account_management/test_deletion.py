@@ -83,7 +83,7 @@ async def account_history(guest, rider, staff, finished_order):
     read_json(await orders.post_staff_action(staff, cancelled_order, "cancel", note="Test Rider moved"))
 
     offer = await offers.create_inspecting_offer(rider, staff, damage_notes="Dropped outside 100 Main St")
-    deduction = await offers.build_deduction(staff)
+    deduction = await offers.build_deduction(staff, description="Demo Rider confirmed the leak")
     read_json(await offers.post_staff_action(staff, offer, "revise", deductions=[deduction]))
 
 
