@@ -15,7 +15,7 @@ import { Icon } from './Icon';
 const FADE_IN_MS = 150;
 
 type Props = Pick<ViewProps, 'style'> &
-  Pick<ImageProps, 'contentFit'> & {
+  Pick<ImageProps, 'contentFit' | 'onLoad'> & {
     /** Without a key, the fallback icon is shown. */
     mediaKey: string | null | undefined;
     size?: Rendition;
@@ -33,6 +33,7 @@ export function MediaImage({
   fallbackIcon = 'image-outline',
   label = '',
   contentFit,
+  onLoad,
   style,
 }: Props) {
   const apiUrl = useAppSelector(selectApiUrl);
@@ -53,6 +54,7 @@ export function MediaImage({
           placeholder={size === 'full' && !isPrivate ? `${url}?size=small` : undefined}
           placeholderContentFit={contentFit ?? 'cover'}
           contentFit={contentFit}
+          onLoad={onLoad}
           recyclingKey={mediaKey}
           cachePolicy={isPrivate ? 'none' : 'memory-disk'}
           transition={FADE_IN_MS}

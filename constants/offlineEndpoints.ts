@@ -1,5 +1,7 @@
 /** The endpoints whose replies are stored for offline reading. Staff and financial data are never listed here. */
 export const OFFLINE_ENDPOINTS = [
+  'contentPages',
+  'getContentItem',
   'getProfile',
   'getStorePolicy',
   'getVehicle',

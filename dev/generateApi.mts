@@ -8,7 +8,7 @@ const SCHEMA_PATH = 'server/openapi.json';
 const LIMITS_PATH = 'api/generated/limits.ts';
 const LIMIT_KEYWORDS = ['minimum', 'maximum', 'minLength', 'maxLength', 'minItems', 'maxItems', 'enum'];
 
-type Schema = { properties?: Record<string, Schema>; anyOf?: Schema[] };
+type Schema = { properties?: Record<string, Schema>; anyOf?: Schema[]; items?: Schema };
 
 /** Maps the values of `record`, and drops those that come out empty. */
 function mapNonEmpty(record: Record<string, Schema>, mapSchema: (schema: Schema) => object): object {
@@ -19,7 +19,8 @@ function mapNonEmpty(record: Record<string, Schema>, mapSchema: (schema: Schema)
 function pickLimits(property: Schema): object {
   // A nullable field is `anyOf: [type, null]`.
   const entries = Object.entries({ ...property, ...property.anyOf?.[0] });
-  return Object.fromEntries(entries.filter(([keyword]) => LIMIT_KEYWORDS.includes(keyword)));
+  const ownLimits = Object.fromEntries(entries.filter(([keyword]) => LIMIT_KEYWORDS.includes(keyword)));
+  return { ...ownLimits, ...(property.items && mapNonEmpty({ items: property.items }, pickLimits)) };
 }
 
 await generateEndpoints({

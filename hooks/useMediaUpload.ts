@@ -26,10 +26,12 @@ export function useMediaUpload(
   const [failure, setFailure] = useState<{ uri: string; error: unknown } | null>(null);
   const uri = isSignedIn && !isOffline && failure?.uri !== file?.uri ? file?.uri : undefined;
 
+  // The callback can change during the upload, as when a form's rows are reordered.
+  const reportUploaded = useEffectEvent(onUploaded);
   const startUpload = useEffectEvent((signal: AbortSignal) => {
     if (!file) return;
     dispatch(uploadMedia(file, purpose, { signal, onProgress: setProgress })).then(
-      ({ key }) => onUploaded(key),
+      ({ key }) => reportUploaded(key),
       (error) => !signal.aborted && setFailure({ uri: file.uri, error }),
     );
   });

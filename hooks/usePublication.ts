@@ -68,7 +68,7 @@ export function usePublication<Values extends FieldValues, Input>(
     return confirm({
       title: t(`learn.publication.confirm.${action}.title`),
       message: t(`learn.publication.confirm.${action}.message`),
-      confirmLabel: t(`learn.publication.action.${action}`),
+      confirmLabel: t(`learn.publication.confirm.${action}.action`),
       isDestructive: true,
     });
   }

@@ -1,3 +1,15 @@
 import type { RouteDefinitions } from '@/utils/routes';
 
-export const learnRoutes: RouteDefinitions = {};
+import { ContentItemScreen } from './ContentItemScreen';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList {
+      ContentItem: { contentId: string };
+    }
+  }
+}
+
+export const learnRoutes: RouteDefinitions = {
+  ContentItem: { component: ContentItemScreen, path: 'content/:contentId' },
+};

@@ -14,6 +14,7 @@ from sqlalchemy import NullPool, create_engine
 from dev.api import create_dev_app
 from dev.database import create_temporary_database, delete_all_rows
 from dev.demo.client import DemoEnvironment
+from dev.demo.content import seed_content
 from dev.demo.ride_guides import seed_ride_guides
 from dev.demo.vehicle_catalog import DEMO_VEHICLES
 from dev.demo.vehicles import seed_vehicles
@@ -42,6 +43,11 @@ def run_ephemeral_api() -> None:
         async def add_demo_ride_guides(context: Context) -> None:
             async with AsyncClient(transport=ASGITransport(app), base_url=api_url) as client:
                 await seed_ride_guides(DemoEnvironment(context, client))
+
+        @app.post("/dev/demo-content", status_code=HTTPStatus.NO_CONTENT)
+        async def publish_demo_content(context: Context) -> None:
+            async with AsyncClient(transport=ASGITransport(app), base_url=api_url) as client:
+                await seed_content(DemoEnvironment(context, client))
 
         server = uvicorn.Server(uvicorn.Config(app, log_level="warning", timeout_graceful_shutdown=2))
         server_thread = Thread(target=server.run, args=([listener],))
