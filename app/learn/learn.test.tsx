@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { requireNativeModule } from 'expo';
 import * as Linking from 'expo-linking';
+import type { VideoPlayer } from 'expo-video';
 
 import type { ContentInput } from '@/api/generated/endpoints';
 import {
@@ -94,6 +96,17 @@ describe('item', () => {
     await press(/Recalls/, 'link');
 
     expect(openUrl).toHaveBeenCalledWith('https://example.com/r');
+  });
+
+  test('offers a retry when the video fails', async () => {
+    const play = jest.spyOn(requireNativeModule('ExpoVideo').VideoPlayer.prototype, 'play');
+    await openItem({ format: 'video', video_id: '/dev/videos/missing.mp4', transcript: '' });
+    await press('Play video');
+    const player = play.mock.contexts[0] as VideoPlayer;
+
+    await act(() => player.emit('statusChange', { status: 'error' }));
+
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeOnTheScreen();
   });
 
   test('shows the feedback of the chosen quiz answer only', async () => {

@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { createPublishedContent, DIY_BODY, signInFollowingTopics } from '@/e2e/factories/content';
-import { press, renderApp, testApi } from '@/e2e/support/renderApp';
+import { renderApp, testApi } from '@/e2e/support/renderApp';
 
 test('check 10: a user who follows only DIY sees only DIY-tagged items', async () => {
   const staff = await testApi.signInAsStaff();
@@ -10,7 +10,7 @@ test('check 10: a user who follows only DIY sees only DIY-tagged items', async (
   await createPublishedContent(staff, { title: 'Packing for a week', topics: ['touring'] });
   await renderApp({ user: await signInFollowingTopics(testApi, ['diy']) });
 
-  await press(/Learn/, 'tab');
+  await userEvent.press(await screen.findByLabelText('Learn'));
 
   expect(await screen.findByText('Chain care')).toBeOnTheScreen();
   expect(screen.getByText('Tools worth buying')).toBeOnTheScreen();

@@ -29,7 +29,7 @@ export function ContentEditor({ format, item }: { format: ContentFormat; item?: 
     mode: 'onTouched',
     // A refetch updates only the fields that have not been edited here.
     values: useMemo(() => (item ? buildContentValues(item) : buildEmptyValues(format)), [format, item]),
-    resetOptions: { keepDirtyValues: true, keepErrors: true },
+    resetOptions: { keepDirtyValues: true, keepErrors: true, keepIsSubmitted: true },
   });
 
   return (

@@ -100,6 +100,32 @@ test('reordered steps are saved in their new order', async () => {
   expect((await fetchItem(item)).body).toMatchObject({ steps: [{ title: 'Lube' }, { title: 'Clean' }] });
 });
 
+test('a removed step stays removed after a refused publish', async () => {
+  const item = await createDraftContent(staff, { cover_key: null, body: DIY_BODY });
+  await openEditor(item);
+  await press('Remove Step 1');
+  await press('Remove');
+  await press('Publish');
+  await screen.findByText('Add this before riders can see it.');
+  await fillField('Title', 'Chain care');
+
+  await press('Save draft');
+
+  await screen.findByText('Saved');
+  expect((await fetchItem(item)).body).toMatchObject({ steps: [{ title: 'Lube' }] });
+});
+
+test('edits survive a visit to the preview', async () => {
+  await openEditor(await createDraftContent(staff, { body: DIY_BODY }));
+  await press('Move Step 2 up');
+  await press('Preview', 'radio');
+  await screen.findByText('1. Lube');
+
+  await press('Edit', 'radio');
+
+  expect(screen.getAllByLabelText('Step title')[0]).toHaveDisplayValue('Lube');
+});
+
 test('the preview shows unsaved changes', async () => {
   await openEditor(await createDraftContent(staff));
   await fillField('Paragraph text', 'Brake before the turn.');
