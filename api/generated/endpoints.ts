@@ -1956,7 +1956,7 @@ export type RequestAccountDeletionApiArg = void;
 export type WithdrawAccountDeletionApiResponse = unknown;
 export type WithdrawAccountDeletionApiArg = void;
 export type ListWorkQueueApiResponse =
-  /** status 200 Successful Response */ WorkQueuePageRead;
+  /** status 200 Successful Response */ WorkQueuePage;
 export type ListWorkQueueApiArg = {
   cursor?: string | null;
   limit?: number;
@@ -3466,17 +3466,6 @@ export type WorkItem = {
   photo_key: string | null;
   is_photo_private: boolean;
   amount_cents: number | null;
-};
-export type WorkItemRead = {
-  kind: WorkKind;
-  /** The type of the record on which staff act. */
-  target_type: WorkTarget;
-  target_id: string;
-  due_at: string;
-  vehicle_title: string;
-  photo_key: string | null;
-  is_photo_private: boolean;
-  amount_cents: number | null;
   id: string;
 };
 export type WorkCategory =
@@ -3495,13 +3484,6 @@ export type WorkCategoryCount = {
 };
 export type WorkQueuePage = {
   items: WorkItem[];
-  next_cursor: string | null;
-  /** Every category, whichever one the request selects. */
-  counts: WorkCategoryCount[];
-  next_payout_cutoff_at: string;
-};
-export type WorkQueuePageRead = {
-  items: WorkItemRead[];
   next_cursor: string | null;
   /** Every category, whichever one the request selects. */
   counts: WorkCategoryCount[];
