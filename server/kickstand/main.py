@@ -7,6 +7,7 @@ from fastapi import FastAPI
 
 from kickstand.account_management.router import router as account_management_router
 from kickstand.acquisitions.router import router as acquisitions_router
+from kickstand.alerts.router import router as alerts_router
 from kickstand.auth.router import router as auth_router
 from kickstand.content.router import router as content_router
 from kickstand.core.body_limit import BodyLimitMiddleware
@@ -25,6 +26,7 @@ from kickstand.messages.router import router as messages_router
 from kickstand.notifications.router import router as notifications_router
 from kickstand.offers.router import router as offers_router
 from kickstand.orders.router import router as orders_router
+from kickstand.orders.trade_prices_router import router as trade_prices_router
 from kickstand.ride_guides.router import router as ride_guides_router
 from kickstand.sharing.router import router as sharing_router
 from kickstand.vehicles.router import router as vehicles_router
@@ -39,9 +41,11 @@ ROUTERS = [
     auth_router,
     orders_router,
     offers_router,
+    trade_prices_router,
     financing_router,
     notifications_router,
     messages_router,
+    alerts_router,
     content_router,
     ride_guides_router,
     account_management_router,

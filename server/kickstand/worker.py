@@ -8,6 +8,7 @@ from celery import Celery
 from celery.signals import setup_logging
 
 from kickstand.account_management import tasks as account_management_tasks
+from kickstand.alerts import tasks as alerts_tasks
 from kickstand.auth import tasks as auth_tasks
 from kickstand.core.context import open_context
 from kickstand.core.logs import configure_logging
@@ -26,6 +27,7 @@ PERIODIC_JOBS = {
         *notifications_tasks.PERIODIC_JOBS,
         *offers_tasks.PERIODIC_JOBS,
         *orders_tasks.PERIODIC_JOBS,
+        *alerts_tasks.PERIODIC_JOBS,
         *account_management_tasks.PERIODIC_JOBS,
     ]
 }

@@ -8,6 +8,7 @@ from dev.demo.content import seed_content
 from dev.demo.offers import seed_offers
 from dev.demo.orders import seed_orders
 from dev.demo.ride_guides import seed_ride_guides
+from dev.demo.vehicle_alerts import seed_alerts
 from dev.demo.vehicles import is_inventory_seeded, seed_vehicles
 from dev.providers import create_fake_providers
 from kickstand.core.settings import Settings
@@ -24,9 +25,10 @@ async def seed_demo_data(settings: Settings, photo_directory: Path | None) -> No
         if await is_inventory_seeded(environment):
             print("The demo data is already loaded.")
             return
-        await seed_vehicles(environment, photo_directory)
+        listings = await seed_vehicles(environment, photo_directory)
         await seed_offers(environment)
         await seed_orders(environment)
         await seed_console(environment)
+        await seed_alerts(environment, listings)
         await seed_content(environment)
         await seed_ride_guides(environment)

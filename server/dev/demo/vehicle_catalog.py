@@ -1,7 +1,7 @@
 """The demo inventory, in display order. All identifiers are invented."""
 
 import tomllib
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from pathlib import Path
 from typing import Literal
 
@@ -10,6 +10,13 @@ from pydantic import TypeAdapter
 from .illustrations import BodyStyle, Scene
 
 CATALOG_PATH = Path(__file__).with_suffix(".toml")
+
+
+@dataclass(frozen=True)
+class DemoFlaw:
+    area: str
+    description: str
+    location: str  # A key of vehicle_reports.FLAW_POSITIONS.
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -28,6 +35,9 @@ class DemoVehicle:
     scene: Scene
     paint_color: str
     accent_color: str
+    title_status: Literal["clean", "rebuilt", "salvage", "bill_of_sale"] = "clean"
+    inspection_notes: dict[str, str] = field(default_factory=dict)
+    flaws: list[DemoFlaw] = field(default_factory=list)
 
 
 def load_demo_vehicles() -> list[DemoVehicle]:

@@ -8,6 +8,7 @@ from typing import Any
 from dev.demo.client import DemoEnvironment
 from dev.demo.illustrations import View, render_vehicle_photo
 from dev.demo.vehicle_catalog import DEMO_VEHICLES, DemoVehicle
+from dev.demo.vehicle_reports import create_condition_report
 from dev.settings import STAFF_EMAIL
 from kickstand.auth.models import Role
 from kickstand.media.models import MediaPurpose
@@ -54,7 +55,8 @@ async def seed_vehicles(
     # The Shop shows the newest listing first, so the first vehicle is listed last.
     for vehicle, photos in reversed(list(zip(vehicles, photo_sets, strict=True))):
         photo_keys = await asyncio.gather(*(staff.upload_media(photo, MediaPurpose.VEHICLE_PHOTO) for photo in photos))
-        body = {**asdict(vehicle), "photo_keys": photo_keys, "status": "listed"}
+        report = await create_condition_report(staff, vehicle, side_photo=photos[0])
+        body = {**asdict(vehicle), "photo_keys": photo_keys, "condition_report": report, "status": "listed"}
         listings.append(await staff.send_request("POST", "/staff/vehicles", json=body))
     print(f"Listed {len(vehicles)} vehicles.")
     return listings[::-1]

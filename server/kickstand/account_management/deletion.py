@@ -6,6 +6,7 @@ from sqlmodel import col, delete, select
 from kickstand.account_management.models import DeletionRequest
 from kickstand.account_management.outstanding import list_outstanding_items
 from kickstand.account_management.schemas import AccountDeletionStatus
+from kickstand.alerts.account_deletion import delete_alert_data
 from kickstand.auth.erasure import erase_profile
 from kickstand.auth.models import Profile
 from kickstand.core.context import AppContext
@@ -53,6 +54,7 @@ async def attempt_deletion(session: DatabaseSession, context: AppContext, user_i
     await anonymize_offers(session, user_id)
     await anonymize_applications(session, user_id)
     await anonymize_threads(session, user_id)
+    await delete_alert_data(session, user_id)
     await delete_notifications(session, user_id)
     await session.exec(delete(SavedVehicle).where(col(SavedVehicle.user_id) == user_id))
     await delete_request(session, user_id)

@@ -9,13 +9,18 @@ from kickstand.core.settings import Settings
 SMTP_TIMEOUT_SECONDS = 10
 
 
-async def send_mail(settings: Settings, *, recipient: str, subject: str, body: str) -> None:
+async def send_mail(
+    settings: Settings, *, recipient: str, subject: str, body: str, unsubscribe_url: str | None = None
+) -> None:
     message = EmailMessage()
     message["From"] = settings.mail_sender
     message["To"] = recipient
     message["Subject"] = subject
     message["Date"] = formatdate()
     message["Message-ID"] = make_msgid(domain=message["From"].addresses[0].domain)
+    if unsubscribe_url:
+        message["List-Unsubscribe"] = f"<{unsubscribe_url}>"
+        message["List-Unsubscribe-Post"] = "List-Unsubscribe=One-Click"
     message.set_content(body)
     try:
         await aiosmtplib.send(

@@ -14,6 +14,9 @@ class TargetType(StrEnum):
     ORDER = "order"
     OFFER = "offer"
     THREAD = "thread"
+    VEHICLE = "vehicle"
+    SAVED_SEARCH = "saved_search"
+    SAVED_VEHICLES = "saved_vehicles"
 
 
 class Notification(Record, table=True):
@@ -39,5 +42,6 @@ class OutboxEmail(Record, table=True):
     user_id: UUID = Field(foreign_key="profiles.id", ondelete="CASCADE", index=True)
     subject: str
     body: str
+    unsubscribe_url: str | None = None
     attempt_count: int = 0
     next_attempt_at: datetime = Field(default_factory=get_current_time, index=True)

@@ -51,8 +51,16 @@ async def _claim_due_emails(context: AppContext) -> list[tuple[OutboxEmail, str]
 async def _deliver_email(context: AppContext, email: OutboxEmail, recipient: str) -> bool:
     """Return whether the SMTP server accepted `email`."""
     body = f"{email.body}\n\n{EMAIL_FOOTER}"
+    if email.unsubscribe_url:
+        body += f"\n\nTurn off this alert: {email.unsubscribe_url}"
     try:
-        await send_mail(context.settings, recipient=recipient, subject=email.subject, body=body)
+        await send_mail(
+            context.settings,
+            recipient=recipient,
+            subject=email.subject,
+            body=body,
+            unsubscribe_url=email.unsubscribe_url,
+        )
     except UnavailableError as error:
         logger.warning("email_id=%s failed attempt %d of %d: %s", email.id, email.attempt_count, MAX_ATTEMPTS, error)
         if email.attempt_count >= MAX_ATTEMPTS:

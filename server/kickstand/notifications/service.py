@@ -25,15 +25,17 @@ async def notify_user(
     body: str,
     target_type: TargetType | None = None,
     target_id: UUID | None = None,
+    unsubscribe_url: str | None = None,
 ) -> None:
     """Add an inbox entry and queue its email in the caller's transaction, whatever the caller's role."""
     # The title becomes the Subject header, which cannot hold a line break.
     title = collapse_whitespace(title)
     notification = Notification(user_id=user_id, title=title, body=body, target_type=target_type, target_id=target_id)
+    email = OutboxEmail(user_id=user_id, subject=title, body=body, unsubscribe_url=unsubscribe_url)
     async with use_system_role(session):
         if is_profile_erased(await session.get_one(Profile, user_id)):
             return
-        session.add_all([notification, OutboxEmail(user_id=user_id, subject=title, body=body)])
+        session.add_all([notification, email])
         await publish_event(session, EventTopic.NOTIFICATIONS, notification.id, user_id=user_id)
 
 

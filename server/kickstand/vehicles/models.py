@@ -65,6 +65,7 @@ class Vehicle(VehicleDescription, Record, table=True):
         Index(
             IN_STOCK_VIN_INDEX, "vin", unique=True, postgresql_where=text("status IN ('draft', 'listed', 'reserved')")
         ),
+        Index(None, "vin"),
         Index(None, "created_at", "id"),
         Index(None, "status", "created_at", "id"),
         Index(None, "listed_at", "id", postgresql_where=IS_LISTED),

@@ -57,6 +57,7 @@ def create_vehicles() -> None:
         sa.CheckConstraint("price_cents > 0", name="price_cents"),
         sa.CheckConstraint("status <> 'listed' OR listed_at IS NOT NULL", name="listed_at"),
         sa.Index("uq_vehicles_in_stock_vin", "vin", unique=True, postgresql_where=IS_IN_STOCK),
+        sa.Index(None, "vin"),
         sa.Index(None, "created_at", "id"),
         sa.Index(None, "status", "created_at", "id"),
         sa.Index(None, "listed_at", "id", postgresql_where=IS_LISTED),

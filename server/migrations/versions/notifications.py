@@ -23,7 +23,9 @@ def create_notifications() -> None:
         sa.Column("user_id", sa.Uuid, sa.ForeignKey("profiles.id", ondelete="CASCADE"), nullable=False),
         sa.Column("title", sa.String, nullable=False),
         sa.Column("body", sa.String, nullable=False),
-        build_enum_column("target_type", ["order", "offer", "thread"], nullable=True),
+        build_enum_column(
+            "target_type", ["order", "offer", "thread", "vehicle", "saved_search", "saved_vehicles"], nullable=True
+        ),
         sa.Column("target_id", sa.Uuid),
         sa.Column("read_at", sa.DateTime(timezone=True)),
         sa.Index(None, "user_id", "created_at", "id"),
@@ -41,6 +43,7 @@ def create_outbox_emails() -> None:
         sa.Column("user_id", sa.Uuid, sa.ForeignKey("profiles.id", ondelete="CASCADE"), nullable=False, index=True),
         sa.Column("subject", sa.String, nullable=False),
         sa.Column("body", sa.String, nullable=False),
+        sa.Column("unsubscribe_url", sa.String),
         sa.Column("attempt_count", sa.Integer, nullable=False),
         sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False, index=True),
     )
