@@ -71,6 +71,8 @@ export function SignedInAccount() {
         <Divider />
         <InfoRow icon="heart-outline" title={t('shop.saved.title')} onPress={() => navigate('SavedVehicles')} />
         <Divider />
+        <InfoRow icon="magnify" title={t('shop.alerts.title')} onPress={() => navigate('SavedSearches')} />
+        <Divider />
         <InfoRow icon="message-outline" title={t('messages.title')} onPress={() => navigate('Threads')} />
         <Divider />
         <InfoRow

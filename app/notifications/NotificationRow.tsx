@@ -16,6 +16,9 @@ const TARGET_ICONS: Record<TargetType, IconName> = {
   order: 'package-variant-closed',
   offer: 'tag-outline',
   thread: 'message-outline',
+  vehicle: 'motorbike',
+  saved_search: 'magnify',
+  saved_vehicles: 'heart-outline',
 };
 
 type Props = { notification: NotificationDetail; onPress: () => void };

@@ -34,10 +34,13 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
 
   function openNotification({ id, read_at, target_type, target_id }: NotificationDetail) {
     if (read_at === null) void markRead({ notificationId: id });
+    if (target_type === 'saved_vehicles') navigation.navigate('SavedVehicles');
     if (target_id === null) return;
     if (target_type === 'order') navigation.navigate('Order', { orderId: target_id });
     if (target_type === 'offer') navigation.navigate('Offer', { offerId: target_id });
     if (target_type === 'thread') navigation.navigate('Thread', { threadRef: target_id });
+    if (target_type === 'vehicle') navigation.navigate('Vehicle', { vehicleId: target_id });
+    if (target_type === 'saved_search') navigation.navigate('SavedSearch', { savedSearchId: target_id });
   }
 
   return (

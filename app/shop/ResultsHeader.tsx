@@ -1,9 +1,10 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { VehicleSort } from '@/api/generated/endpoints';
 import { Button } from '@/components/Button';
-import { Row } from '@/components/Stack';
+import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { spacing } from '@/constants/theme';
 import { useFeedback } from '@/hooks/useFeedback';
@@ -15,7 +16,9 @@ import { formatVehicleCount } from './vehicleCount';
 
 const SORTS: VehicleSort[] = ['newest', 'price_asc', 'price_desc'];
 
-export function ResultsHeader({ totalCount }: { totalCount: number }) {
+type Props = { totalCount: number; correctedQuery: string | null; children: ReactNode };
+
+export function ResultsHeader({ totalCount, correctedQuery, children }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { choose } = useFeedback();
@@ -34,16 +37,26 @@ export function ResultsHeader({ totalCount }: { totalCount: number }) {
   }
 
   return (
-    <Row style={styles.header}>
-      <Text variant="secondary" color="textSecondary" aria-live="polite" style={styles.count}>
-        {joinDetails(formatVehicleCount(totalCount), t('shop.freeDelivery'))}
-      </Text>
-      <Button variant="text" icon="sort" label={t(`shop.sort.${currentSort}`)} onPress={chooseSort} />
-    </Row>
+    <Stack gap="none" style={styles.header}>
+      {correctedQuery !== null && (
+        <Text variant="bodyStrong" aria-live="polite" style={styles.correction}>
+          {t('shop.correctedQuery', { query: correctedQuery })}
+        </Text>
+      )}
+      <Row>
+        <Text variant="secondary" color="textSecondary" aria-live="polite" style={styles.count}>
+          {joinDetails(formatVehicleCount(totalCount), t('shop.freeDelivery'))}
+        </Text>
+        <Button variant="text" icon="sort" label={t(`shop.sort.${currentSort}`)} onPress={chooseSort} />
+      </Row>
+      {children && <View style={styles.banner}>{children}</View>}
+    </Stack>
   );
 }
 
 const styles = StyleSheet.create({
   header: { paddingTop: spacing.xs },
+  correction: { paddingTop: spacing.sm },
+  banner: { paddingBottom: spacing.sm },
   count: { flex: 1 },
 });

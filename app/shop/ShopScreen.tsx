@@ -8,7 +8,6 @@ import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { Logo } from '@/components/Logo';
 import { NotificationButton } from '@/components/NotificationButton';
-import { PagedList } from '@/components/PagedList';
 import { SEARCH_DEBOUNCE_MS, SearchField } from '@/components/SearchField';
 import { Row } from '@/components/Stack';
 import { TabScreen } from '@/components/TabScreen';
@@ -16,9 +15,10 @@ import { useRequireSignIn } from '@/hooks/useSession';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { searchCleared, searchQueryChanged } from '@/store/shopSlice';
 
+import { SearchAlertBanner, SearchAlertButton } from './alerts/SearchAlertPrompts';
 import { FilterChips } from './filters/FilterChips';
 import { ResultsHeader } from './ResultsHeader';
-import { VehicleCard, VehicleCardsSkeleton } from './VehicleCard';
+import { VehicleList } from './VehicleList';
 
 export function ShopScreen() {
   const { t } = useTranslation();
@@ -30,17 +30,22 @@ export function ShopScreen() {
   const queryArgs = { ...filters, searchQuery, sort };
   const query = useVehiclePagesInfiniteQuery(queryArgs);
   const filterCount = Object.keys(filters).length;
+  const isFiltered = filterCount > 0 || searchQuery !== '';
+  const firstPage = query.currentData?.pages[0];
+  const correctedQuery = firstPage?.corrected_query ?? null;
+  const search = { ...filters, searchQuery: correctedQuery ?? searchQuery };
 
-  const emptyState =
-    filterCount > 0 || searchQuery ? (
-      <EmptyState icon="motorbike" title={t('shop.noMatch.title')} message={t('shop.noMatch.message')}>
-        <Button label={t('shop.clearFilters')} onPress={() => dispatch(searchCleared())} />
-      </EmptyState>
-    ) : (
-      <EmptyState icon="garage-open-variant" title={t('shop.noStock.title')} message={t('shop.noStock.message')}>
-        <Button label={t('shop.noStock.action')} onPress={() => navigation.navigate('Home', { screen: 'Sell' })} />
-      </EmptyState>
-    );
+  const emptyState = isFiltered ? (
+    <EmptyState icon="motorbike" title={t('shop.noMatch.title')} message={t('shop.noMatch.message')}>
+      <Button label={t('shop.clearFilters')} onPress={() => dispatch(searchCleared())} />
+      <SearchAlertButton search={search} />
+    </EmptyState>
+  ) : (
+    <EmptyState icon="garage-open-variant" title={t('shop.noStock.title')} message={t('shop.noStock.message')}>
+      <Button label={t('shop.noStock.action')} onPress={() => navigation.navigate('Home', { screen: 'Sell' })} />
+      <SearchAlertButton search={search} />
+    </EmptyState>
+  );
 
   return (
     <TabScreen
@@ -75,13 +80,15 @@ export function ShopScreen() {
         </>
       }
     >
-      <PagedList
+      <VehicleList
         // A new search starts at the top.
         key={JSON.stringify(queryArgs)}
         query={query}
-        header={<ResultsHeader totalCount={query.currentData?.pages[0]?.total_count ?? 0} />}
-        renderItem={(vehicle) => <VehicleCard vehicle={vehicle} />}
-        skeleton={<VehicleCardsSkeleton />}
+        header={
+          <ResultsHeader totalCount={firstPage?.total_count ?? 0} correctedQuery={correctedQuery}>
+            {isFiltered && <SearchAlertBanner search={search} />}
+          </ResultsHeader>
+        }
         emptyState={emptyState}
       />
     </TabScreen>

@@ -16,11 +16,21 @@ import { formatCents } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 import { formatCondition, formatVehicleTitle, formatVehicleUsage } from '@/utils/vehicles';
 
+import { PriceDropChip } from './PriceDropChip';
 import { SaveButton } from './SaveButton';
+import { TradePriceLabel } from './TradePriceLabel';
+import { useTradePrices } from './useTradePrices';
 
-export const VehicleCard = memo(function VehicleCard({ vehicle }: { vehicle: VehicleSummary }) {
+type Props = {
+  vehicle: VehicleSummary;
+  /** The prices on the vehicle's page of the list, so that the page's cards share one request for trade prices. */
+  pagePricesCents: number[];
+};
+
+export const VehicleCard = memo(function VehicleCard({ vehicle, pagePricesCents }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const tradePrice = useTradePrices(pagePricesCents)?.prices.find((price) => price.price_cents === vehicle.price_cents);
   return (
     <View>
       <Card onPress={() => navigation.navigate('Vehicle', { vehicleId: vehicle.id })} style={styles.card}>
@@ -38,7 +48,10 @@ export const VehicleCard = memo(function VehicleCard({ vehicle }: { vehicle: Veh
             )}
           </Text>
           <Row isWrapping style={styles.priceRow}>
-            <Text variant="price">{formatCents(vehicle.price_cents)}</Text>
+            <Row isWrapping style={styles.price}>
+              <Text variant="price">{formatCents(vehicle.price_cents)}</Text>
+              <PriceDropChip vehicle={vehicle} />
+            </Row>
             {vehicle.status === 'listed' ? (
               <StatusChip label={t('shop.noFees')} tone="success" icon="check" />
             ) : (
@@ -48,6 +61,7 @@ export const VehicleCard = memo(function VehicleCard({ vehicle }: { vehicle: Veh
               />
             )}
           </Row>
+          {vehicle.status === 'listed' && tradePrice && <TradePriceLabel price={tradePrice} />}
         </View>
       </Card>
       {/* A sibling of the card, because screen readers cannot reach a button inside a button. */}
@@ -83,5 +97,6 @@ const styles = StyleSheet.create({
   },
   details: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   priceRow: { justifyContent: 'space-between', marginTop: spacing.xs },
+  price: { flexShrink: 1 },
   saveButton: { position: 'absolute', top: 10, right: 10 },
 });

@@ -1,5 +1,7 @@
 import type { RouteDefinitions } from '@/utils/routes';
 
+import { SavedSearchesScreen } from './alerts/SavedSearchesScreen';
+import { SavedSearchScreen } from './alerts/SavedSearchScreen';
 import { FiltersScreen } from './filters/FiltersScreen';
 import { SavedVehiclesScreen } from './SavedVehiclesScreen';
 import { VehicleScreen } from './vehicle/VehicleScreen';
@@ -10,6 +12,8 @@ declare global {
       Filters: undefined;
       Vehicle: { vehicleId: string };
       SavedVehicles: undefined;
+      SavedSearches: undefined;
+      SavedSearch: { savedSearchId: string };
     }
   }
 }
@@ -18,4 +22,6 @@ export const shopRoutes: RouteDefinitions = {
   Filters: { component: FiltersScreen, options: { animation: 'slide_from_bottom' } },
   Vehicle: { component: VehicleScreen, path: 'vehicles/:vehicleId' },
   SavedVehicles: { component: SavedVehiclesScreen, path: 'saved', access: 'user' },
+  SavedSearches: { component: SavedSearchesScreen, path: 'searches', access: 'user' },
+  SavedSearch: { component: SavedSearchScreen, path: 'searches/:savedSearchId', access: 'user' },
 };

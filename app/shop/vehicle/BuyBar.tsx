@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { VehicleSummary } from '@/api/generated/endpoints';
+import type { OrderPrice, VehicleSummary } from '@/api/generated/endpoints';
 import { BottomBar } from '@/components/BottomBar';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Stack';
@@ -10,18 +10,26 @@ import { Text } from '@/components/Text';
 import { useRequireSignIn } from '@/hooks/useSession';
 import { formatCents } from '@/utils/money';
 
-export function BuyBar({ vehicle: { id, status, price_cents } }: { vehicle: VehicleSummary }) {
+import { TradePriceLabel } from '../TradePriceLabel';
+
+type Props = { vehicle: VehicleSummary; tradePrice: OrderPrice | undefined };
+
+export function BuyBar({ vehicle: { id, status, price_cents }, tradePrice }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requireSignIn = useRequireSignIn();
   return (
     <BottomBar>
       <Row gap="lg" isWrapping>
-        <View accessible>
+        <View accessible style={styles.price}>
           <Text variant="screenTitle">{formatCents(price_cents)}</Text>
-          <Text variant="captionStrong" color="success">
-            {t('shop.vehicle.noFeesFreeDelivery')}
-          </Text>
+          {tradePrice ? (
+            <TradePriceLabel price={tradePrice} />
+          ) : (
+            <Text variant="captionStrong" color="success">
+              {t('shop.vehicle.noFeesFreeDelivery')}
+            </Text>
+          )}
         </View>
         <Button
           label={status === 'listed' ? t('shop.vehicle.buy') : t(`shop.unavailable.${status}.label`)}
@@ -35,5 +43,6 @@ export function BuyBar({ vehicle: { id, status, price_cents } }: { vehicle: Vehi
 }
 
 const styles = StyleSheet.create({
+  price: { flexShrink: 1 },
   button: { flexGrow: 1 },
 });

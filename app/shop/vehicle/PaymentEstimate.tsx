@@ -9,14 +9,20 @@ import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { colors, sizes } from '@/constants/theme';
 import { calculateMonthlyPaymentCents } from '@/utils/loan';
-import { formatApr, formatExactCents } from '@/utils/money';
+import { formatApr, formatCents, formatExactCents } from '@/utils/money';
 
 const APR_RANGE_BASIS_POINTS = { minimumValue: 0, maximumValue: 2_400, step: 25 };
 const TERM_RANGE_MONTHS = { minimumValue: 24, maximumValue: 84, step: 6 };
 const DEFAULT_APR_BASIS_POINTS = 800;
 const DEFAULT_TERM_MONTHS = 48;
 
-export function PaymentEstimate({ priceCents }: { priceCents: number }) {
+type Props = {
+  principalCents: number;
+  /** Set when `principalCents` is what remains after a trade-in. */
+  tradeCreditCents?: number;
+};
+
+export function PaymentEstimate({ principalCents, tradeCreditCents }: Props) {
   const { t } = useTranslation();
   const [aprBasisPoints, setAprBasisPoints] = useState(DEFAULT_APR_BASIS_POINTS);
   const [termMonths, setTermMonths] = useState(DEFAULT_TERM_MONTHS);
@@ -26,7 +32,7 @@ export function PaymentEstimate({ priceCents }: { priceCents: number }) {
     <Card title={t('shop.estimate.title')}>
       <Row accessible isWrapping style={styles.amount}>
         <Text variant="display" maxFontSizeMultiplier={1.3}>
-          {formatExactCents(calculateMonthlyPaymentCents(priceCents, aprBasisPoints, termMonths))}
+          {formatExactCents(calculateMonthlyPaymentCents(principalCents, aprBasisPoints, termMonths))}
         </Text>
         <Text color="textSecondary">{t('shop.estimate.perMonth')}</Text>
       </Row>
@@ -45,7 +51,14 @@ export function PaymentEstimate({ priceCents }: { priceCents: number }) {
         onValueChange={setTermMonths}
       />
       <Text variant="caption" color="textSecondary">
-        {t('shop.estimate.disclosure', { termMonths, apr })}
+        {tradeCreditCents === undefined
+          ? t('shop.estimate.disclosure', { termMonths, apr })
+          : t('shop.estimate.tradeDisclosure', {
+              termMonths,
+              apr,
+              principal: formatCents(principalCents),
+              credit: formatCents(tradeCreditCents),
+            })}
       </Text>
     </Card>
   );

@@ -16,6 +16,8 @@ import { colors, radii, spacing } from '@/constants/theme';
 import { getErrorMessage } from '@/hooks/errorMessages';
 import { describeCondition, formatCondition, formatVehicleTitle, formatVehicleUsage } from '@/utils/vehicles';
 
+import { PriceDropChip } from '../PriceDropChip';
+
 type Props = { vehicle: VehicleSummary; detail: VehicleDetail | undefined; error: unknown; onRetry: () => void };
 
 export function VehicleOverview({ vehicle, detail, error, onRetry }: Props) {
@@ -43,11 +45,14 @@ export function VehicleOverview({ vehicle, detail, error, onRetry }: Props) {
         <Text variant="screenTitle" role="heading">
           {formatVehicleTitle(vehicle)}
         </Text>
-        <Text variant="secondary" color="textSecondary" selectable>
-          {detail
-            ? `${t(`vehicle.identifier.${getIdentifierKind(detail.type, detail.vin_format)}`)} ${detail.vin}`
-            : ' '}
-        </Text>
+        <Row isWrapping style={styles.identifier}>
+          <Text variant="secondary" color="textSecondary" selectable>
+            {detail
+              ? `${t(`vehicle.identifier.${getIdentifierKind(detail.type, detail.vin_format)}`)} ${detail.vin}`
+              : ' '}
+          </Text>
+          <PriceDropChip vehicle={vehicle} />
+        </Row>
       </Stack>
       {vehicle.status !== 'listed' && (
         <Notice tone="primary" message={t(`shop.unavailable.${vehicle.status}.message`)} />
@@ -65,11 +70,19 @@ export function VehicleOverview({ vehicle, detail, error, onRetry }: Props) {
           value={formatCondition(vehicle.condition)}
           label={t('vehicle.fields.condition')}
         />
-        <SpecTile
-          icon={VEHICLE_TYPE_ICONS[vehicle.type]}
-          value={t(`vehicle.type.${vehicle.type}.singular`)}
-          label={t('vehicle.fields.type')}
-        />
+        {detail?.title_status ? (
+          <SpecTile
+            icon="certificate-outline"
+            value={t(`shop.titleStatus.${detail.title_status}.label`)}
+            label={t('shop.titleStatus.label')}
+          />
+        ) : (
+          <SpecTile
+            icon={VEHICLE_TYPE_ICONS[vehicle.type]}
+            value={t(`vehicle.type.${vehicle.type}.singular`)}
+            label={t('vehicle.fields.type')}
+          />
+        )}
       </Row>
       <Stack>
         <InfoRow
@@ -126,6 +139,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.header,
     backgroundColor: colors.surface,
   },
+  identifier: { justifyContent: 'space-between' },
   specs: { alignItems: 'stretch' },
   specTile: {
     flex: 1,

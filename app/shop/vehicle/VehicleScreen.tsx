@@ -4,15 +4,20 @@ import { RefreshControl, ScrollView, StyleSheet, useWindowDimensions, View } fro
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useGetVehicleQuery, type VehicleDetail, type VehicleSummary } from '@/api/generated/endpoints';
+import { Card } from '@/components/Card';
 import { OfflineBanner } from '@/components/OfflineBanner';
+import { PriceLines } from '@/components/order/PriceLines';
 import { QueryScreen } from '@/components/QueryScreen';
 import { spacing } from '@/constants/theme';
 import { useListedSummary } from '@/hooks/useListedSummary';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { ScreenProps } from '@/utils/routes';
 
+import { useTradePrices } from '../useTradePrices';
 import { VehicleCardsSkeleton } from '../VehicleCard';
 import { BuyBar } from './BuyBar';
+import { ConditionReportCard } from './ConditionReportCard';
+import { HistoryCard } from './HistoryCard';
 import { PaymentEstimate } from './PaymentEstimate';
 import { PhotoCarousel } from './PhotoCarousel';
 import { VehicleHeader } from './VehicleHeader';
@@ -40,11 +45,16 @@ export function VehicleScreen({ route }: ScreenProps<'Vehicle'>) {
 type Props = { vehicle: VehicleSummary; detail: VehicleDetail | undefined; error: unknown; onRefresh: () => unknown };
 
 function VehicleView({ vehicle, detail, error, onRefresh }: Props) {
+  const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const refreshProps = usePullToRefresh(onRefresh);
   const [isPastPhotos, setIsPastPhotos] = useState(false);
   const photoHeight = width / PHOTO_ASPECT_RATIO;
+  const isListed = vehicle.status === 'listed';
+  const tradePrices = useTradePrices([vehicle.price_cents]);
+  const tradePrice = isListed ? tradePrices?.prices[0] : undefined;
+  const dueCents = tradePrice?.due_cents ?? vehicle.price_cents;
 
   return (
     <View style={styles.screen}>
@@ -58,11 +68,24 @@ function VehicleView({ vehicle, detail, error, onRefresh }: Props) {
         <PhotoCarousel vehicle={vehicle} width={width} height={photoHeight} />
         <VehicleOverview vehicle={vehicle} detail={detail} error={error} onRetry={onRefresh} />
         <View style={styles.cards}>
-          {vehicle.status === 'listed' && <PaymentEstimate priceCents={vehicle.price_cents} />}
+          {tradePrices && tradePrice && (
+            <Card title={t('shop.trade.title')}>
+              <PriceLines price={tradePrice} trade={tradePrices.trade} totalLabel={t('shop.trade.total')} />
+            </Card>
+          )}
+          {isListed && dueCents > 0 && (
+            <PaymentEstimate principalCents={dueCents} tradeCreditCents={tradePrice?.trade_credit_cents} />
+          )}
+          {detail && (
+            <>
+              <ConditionReportCard report={detail.condition_report} />
+              <HistoryCard vehicle={detail} />
+            </>
+          )}
         </View>
       </ScrollView>
       <OfflineBanner />
-      <BuyBar vehicle={vehicle} />
+      <BuyBar vehicle={vehicle} tradePrice={tradePrice} />
     </View>
   );
 }

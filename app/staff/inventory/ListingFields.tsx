@@ -14,6 +14,7 @@ import { VehicleIdentityFields } from '@/components/vehicle/VehicleIdentityField
 import { formatCents } from '@/utils/money';
 import { formatVehicleTitle } from '@/utils/vehicles';
 
+import { ConditionReportFields } from './ConditionReportFields';
 import type { ListingValues } from './listingSchema';
 
 type Props = {
@@ -54,6 +55,7 @@ export function ListingFields({ orderedVehicle }: Props) {
         hint={t('staff.inventory.descriptionHint')}
         multiline
       />
+      {!orderedVehicle && <ConditionReportFields />}
     </Stack>
   );
 }

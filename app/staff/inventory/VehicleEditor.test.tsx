@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
+import { createConditionReport } from '@/e2e/factories/shop';
 import { createListedVehicle } from '@/e2e/factories/vehicles';
 import { fillField, press, renderApp, testApi } from '@/e2e/support/renderApp';
 import { uploadTestPhoto } from '@/e2e/support/testApi';
@@ -96,4 +97,80 @@ test('is closed to a user who is not staff', async () => {
   await renderApp({ path: 'staff/vehicles/new', user: await testApi.signIn() });
 
   expect(await screen.findByText('Staff only')).toBeOnTheScreen();
+});
+
+describe('condition report', () => {
+  async function addBrakeFlaw() {
+    await press('Add a condition report');
+    await userEvent.press(within(screen.getByLabelText('Brakes')).getByRole('button', { name: 'Add a flaw' }));
+    await fillField('Brakes flaw 1', 'Scored front disc');
+  }
+
+  test('saves the title status', async () => {
+    const { fetchVehicle } = await openEditor();
+
+    await press('Rebuilt', 'radio');
+    await saveChanges();
+
+    expect(await fetchVehicle()).toMatchObject({ title_status: 'rebuilt', condition_report: null });
+  });
+
+  test('saves a flaw with its photo', async () => {
+    const { fetchVehicle } = await openEditor();
+    await addBrakeFlaw();
+
+    await press('Add a photo');
+    await press('Choose from library');
+    await screen.findByRole('button', { name: 'Remove Photo 1' });
+    await waitFor(() => expect(screen.queryByLabelText('Uploading Photo 1')).toBeNull());
+    await saveChanges();
+
+    const flaws = [{ description: 'Scored front disc', photo_key: expect.any(String) }];
+    expect(await fetchVehicle()).toMatchObject({ condition_report: { brakes: { flaws }, tires: { flaws: [] } } });
+  });
+
+  test('refuses a flaw without a photo', async () => {
+    await openEditor();
+    await addBrakeFlaw();
+
+    await press('Save changes');
+
+    expect(await screen.findByText('Add a photo of this flaw.')).toBeOnTheScreen();
+  });
+
+  async function openInspectedVehicle() {
+    const staff = await testApi.signInAsStaff();
+    const report = await createConditionReport(staff);
+    const { id } = await createListedVehicle(staff, { condition_report: report });
+    await renderApp({ path: `staff/vehicles/${id}`, user: staff });
+    return { report, fetchVehicle: () => staff.client.get(`/staff/vehicles/${id}`) };
+  }
+
+  test('keeps the report when another field changes', async () => {
+    const { report, fetchVehicle } = await openInspectedVehicle();
+
+    await fillField('Price', '7,900');
+    await saveChanges();
+
+    expect(await fetchVehicle()).toMatchObject({ price_cents: 790_000, condition_report: report });
+  });
+
+  test('removes a flaw', async () => {
+    const { fetchVehicle } = await openInspectedVehicle();
+
+    await press('Remove this flaw');
+    await saveChanges();
+
+    expect(await fetchVehicle()).toMatchObject({ condition_report: { chassis: { flaws: [] } } });
+  });
+
+  test('removes the report', async () => {
+    const { fetchVehicle } = await openInspectedVehicle();
+
+    await press('Remove the report');
+    await press('Remove report');
+    await saveChanges();
+
+    expect(await fetchVehicle()).toMatchObject({ condition_report: null });
+  });
 });
