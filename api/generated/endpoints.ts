@@ -11,6 +11,7 @@ export const addTagTypes = [
   "finance_applications",
   "notifications",
   "messages",
+  "alerts",
   "content",
   "events",
   "places",
@@ -792,6 +793,18 @@ const injectedRtkApi = api
         }),
         providesTags: ["offers"],
       }),
+      getPricesAfterTrade: build.query<
+        GetPricesAfterTradeApiResponse,
+        GetPricesAfterTradeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/offers/${encodeURIComponent(String(queryArg.offerId))}/prices-after-trade`,
+          params: {
+            price_cents: queryArg.priceCents,
+          },
+        }),
+        providesTags: ["offers"],
+      }),
       getLatestFinanceApplication: build.query<
         GetLatestFinanceApplicationApiResponse,
         GetLatestFinanceApplicationApiArg
@@ -903,6 +916,69 @@ const injectedRtkApi = api
           method: "POST",
         }),
         invalidatesTags: ["messages"],
+      }),
+      listSavedSearches: build.query<
+        ListSavedSearchesApiResponse,
+        ListSavedSearchesApiArg
+      >({
+        query: () => ({ url: `/saved-searches` }),
+        providesTags: ["alerts"],
+      }),
+      saveSearch: build.mutation<SaveSearchApiResponse, SaveSearchApiArg>({
+        query: (queryArg) => ({
+          url: `/saved-searches`,
+          method: "POST",
+          body: queryArg.savedSearchCreate,
+        }),
+        invalidatesTags: ["alerts"],
+      }),
+      getSavedSearch: build.query<
+        GetSavedSearchApiResponse,
+        GetSavedSearchApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/saved-searches/${encodeURIComponent(String(queryArg.savedSearchId))}`,
+        }),
+        providesTags: ["alerts"],
+      }),
+      deleteSavedSearch: build.mutation<
+        DeleteSavedSearchApiResponse,
+        DeleteSavedSearchApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/saved-searches/${encodeURIComponent(String(queryArg.savedSearchId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["alerts"],
+      }),
+      setSavedSearchAlert: build.mutation<
+        SetSavedSearchAlertApiResponse,
+        SetSavedSearchAlertApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/saved-searches/${encodeURIComponent(String(queryArg.savedSearchId))}/alert`,
+          method: "PUT",
+          body: queryArg.alertSetting,
+        }),
+        invalidatesTags: ["alerts"],
+      }),
+      getSavedVehicleAlerts: build.query<
+        GetSavedVehicleAlertsApiResponse,
+        GetSavedVehicleAlertsApiArg
+      >({
+        query: () => ({ url: `/saved-vehicle-alerts` }),
+        providesTags: ["alerts"],
+      }),
+      setSavedVehicleAlert: build.mutation<
+        SetSavedVehicleAlertApiResponse,
+        SetSavedVehicleAlertApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/saved-vehicle-alerts/${encodeURIComponent(String(queryArg.kind))}`,
+          method: "PUT",
+          body: queryArg.alertSetting,
+        }),
+        invalidatesTags: ["alerts"],
       }),
       listStaffContent: build.query<
         ListStaffContentApiResponse,
@@ -1726,6 +1802,12 @@ export type DownloadOfferBillOfSaleApiResponse = unknown;
 export type DownloadOfferBillOfSaleApiArg = {
   offerId: string;
 };
+export type GetPricesAfterTradeApiResponse =
+  /** status 200 Successful Response */ PricesAfterTrade;
+export type GetPricesAfterTradeApiArg = {
+  offerId: string;
+  priceCents: number[];
+};
 export type GetLatestFinanceApplicationApiResponse =
   /** status 200 Successful Response */ LatestApplication;
 export type GetLatestFinanceApplicationApiArg = void;
@@ -1782,6 +1864,36 @@ export type ListStaffThreadsApiArg = {
 export type ResolveThreadApiResponse = unknown;
 export type ResolveThreadApiArg = {
   threadRef: string;
+};
+export type ListSavedSearchesApiResponse =
+  /** status 200 Successful Response */ SavedSearchDetail[];
+export type ListSavedSearchesApiArg = void;
+export type SaveSearchApiResponse =
+  /** status 200 Successful Response */ SavedSearchDetail;
+export type SaveSearchApiArg = {
+  savedSearchCreate: SavedSearchCreate;
+};
+export type GetSavedSearchApiResponse =
+  /** status 200 Successful Response */ SavedSearchDetail;
+export type GetSavedSearchApiArg = {
+  savedSearchId: string;
+};
+export type DeleteSavedSearchApiResponse = unknown;
+export type DeleteSavedSearchApiArg = {
+  savedSearchId: string;
+};
+export type SetSavedSearchAlertApiResponse = unknown;
+export type SetSavedSearchAlertApiArg = {
+  savedSearchId: string;
+  alertSetting: AlertSetting;
+};
+export type GetSavedVehicleAlertsApiResponse =
+  /** status 200 Successful Response */ SavedVehicleAlertSettings;
+export type GetSavedVehicleAlertsApiArg = void;
+export type SetSavedVehicleAlertApiResponse = unknown;
+export type SetSavedVehicleAlertApiArg = {
+  kind: "price_drop" | "available_again";
+  alertSetting: AlertSetting;
 };
 export type ListStaffContentApiResponse =
   /** status 200 Successful Response */ PageContentSummary;
@@ -3034,10 +3146,15 @@ export type OfferRevisionInput = {
 export type PayoutRecordInput = {
   reference: string;
 };
+export type PricesAfterTrade = {
+  trade: TradeIn;
+  prices: OrderPrice[];
+};
 export type LatestApplication = {
   application: ApplicationDetail | null;
 };
-export type TargetType = "order" | "offer" | "thread";
+export type TargetType =
+  "order" | "offer" | "thread" | "vehicle" | "saved_search" | "saved_vehicles";
 export type NotificationDetail = {
   id: string;
   title: string;
@@ -3099,6 +3216,36 @@ export type MessageInput = {
   /** Chosen by the client, so that a retry does not post the message twice. */
   id: string;
   body: string;
+};
+export type SavedSearchDetail = {
+  id: string;
+  title: string;
+  search_query: string;
+  type: VehicleType[];
+  make: string[];
+  year_min: number | null;
+  year_max: number | null;
+  price_min_cents: number | null;
+  price_max_cents: number | null;
+  mileage_max: number | null;
+  is_alert_enabled: boolean;
+};
+export type SavedSearchCreate = {
+  search_query?: string;
+  type?: VehicleType[];
+  make?: string[];
+  year_min?: number | null;
+  year_max?: number | null;
+  price_min_cents?: number | null;
+  price_max_cents?: number | null;
+  mileage_max?: number | null;
+};
+export type AlertSetting = {
+  is_enabled: boolean;
+};
+export type SavedVehicleAlertSettings = {
+  price_drop: boolean;
+  available_again: boolean;
 };
 export type ContentFormat =
   "article" | "video" | "infographic" | "quiz" | "slideshow" | "diy";
@@ -3711,6 +3858,7 @@ export const {
   useRejectOfferMutation,
   useRecordOfferPayoutMutation,
   useDownloadOfferBillOfSaleQuery,
+  useGetPricesAfterTradeQuery,
   useGetLatestFinanceApplicationQuery,
   useListNotificationsQuery,
   useCountUnreadNotificationsQuery,
@@ -3723,6 +3871,13 @@ export const {
   useMarkThreadReadMutation,
   useListStaffThreadsQuery,
   useResolveThreadMutation,
+  useListSavedSearchesQuery,
+  useSaveSearchMutation,
+  useGetSavedSearchQuery,
+  useDeleteSavedSearchMutation,
+  useSetSavedSearchAlertMutation,
+  useGetSavedVehicleAlertsQuery,
+  useSetSavedVehicleAlertMutation,
   useListStaffContentQuery,
   useCreateContentItemMutation,
   useGetStaffContentItemQuery,

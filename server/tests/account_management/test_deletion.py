@@ -73,6 +73,7 @@ async def account_history(guest, rider, staff, finished_order):
     """Put the rider's personal values in every kind of record that takes them."""
     read_json(await guest.post("/auth/code", json={"email": rider.email}))
     read_json(await rider.patch("/profile", json={"name": "Profile Name", "home_zip": "28801"}))
+    read_json(await rider.post("/saved-searches", json={"search_query": "8285550142"}))
     await create_finance_application(rider, await create_listed_vehicle(staff))
     await send_message(rider, finished_order["id"], "Call me on 8285550142")
     await send_message(staff, finished_order["id"], "Is 418 Ridge Rd right?")
