@@ -50,8 +50,9 @@ def render_bill_of_sale(bill: BillOfSale) -> bytes:
     document = _create_document(f"Bill of sale {bill.reference}")
     _write_title(document, bill)
     _write_parties(document, bill)
-    _write_vehicle(document, bill)
-    _write_price_lines(document, bill)
+    _write_rows(document, "Vehicle", bill.vehicle_rows)
+    price_rows = [(label, format_cents(amount_cents)) for label, amount_cents in bill.price_lines]
+    _write_rows(document, "Price", price_rows, has_total=True)
     _write_terms(document, bill)
     _write_signature_lines(document)
     return bytes(document.output())
@@ -111,34 +112,18 @@ def _write_parties(document: FPDF, bill: BillOfSale) -> None:
         table.row(["\n".join(party.address_lines) for party in parties])
 
 
-def _write_vehicle(document: FPDF, bill: BillOfSale) -> None:
-    _write_heading(document, "Vehicle")
+def _write_rows(document: FPDF, heading: str, rows: list[tuple[str, str]], *, has_total: bool = False) -> None:
+    total_style = FontFace(emphasis="B", size_pt=13, fill_color=HIGHLIGHT_COLOR)
+    _write_heading(document, heading)
     with document.table(
         borders_layout="HORIZONTAL_LINES",
-        col_widths=(1, 2),
         first_row_as_headings=False,
         line_height=LINE_HEIGHT_POINTS,
         padding=(4, 8),
         text_align=("LEFT", "RIGHT"),
     ) as table:
-        for row in bill.vehicle_rows:
-            table.row(row)
-
-
-def _write_price_lines(document: FPDF, bill: BillOfSale) -> None:
-    *rows, total_row = [(label, format_cents(amount_cents)) for label, amount_cents in bill.price_lines]
-    _write_heading(document, "Price")
-    with document.table(
-        borders_layout="HORIZONTAL_LINES",
-        col_widths=(3, 1),
-        first_row_as_headings=False,
-        line_height=LINE_HEIGHT_POINTS,
-        padding=(4, 8),
-        text_align=("LEFT", "RIGHT"),
-    ) as table:
-        for row in rows:
-            table.row(row)
-        table.row(total_row, style=FontFace(emphasis="B", size_pt=13, fill_color=HIGHLIGHT_COLOR))
+        for index, row in enumerate(rows):
+            table.row(row, style=total_style if has_total and index == len(rows) - 1 else None)
 
 
 def _write_terms(document: FPDF, bill: BillOfSale) -> None:
