@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useGetOrderQuery } from '@/api/generated/endpoints';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
-import { IconButton } from '@/components/IconButton';
 import { countDocuments, DocumentRows } from '@/components/order/DocumentRows';
 import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
@@ -20,16 +19,7 @@ export function DocumentsScreen({ route }: ScreenProps<'OrderDocuments'>) {
         <Screen title={title} onRefresh={query.refetch}>
           {countDocuments(order) > 0 ? (
             <Card>
-              <DocumentRows
-                order={order}
-                renderAccessory={(document, share) => (
-                  <IconButton
-                    icon="share-variant-outline"
-                    label={t('orders.documents.share', { title: document.title })}
-                    onPress={share}
-                  />
-                )}
-              />
+              <DocumentRows order={order} />
             </Card>
           ) : (
             <EmptyState

@@ -17,16 +17,18 @@ export function OrderDetailsCard({ order }: { order: OrderDetail }) {
 
   return (
     <Card>
-      <InfoRow
-        icon="file-document-outline"
-        title={t('orders.documents.title')}
-        description={
-          documentCount > 0
-            ? t('orders.documents.readyCount', { count: documentCount })
-            : t('orders.documents.noneReady')
-        }
-        onPress={() => navigation.navigate('OrderDocuments', { orderId: order.id })}
-      />
+      {(documentCount > 0 || order.status !== 'cancelled') && (
+        <InfoRow
+          icon="file-document-outline"
+          title={t('orders.documents.title')}
+          description={
+            documentCount > 0
+              ? t('orders.documents.readyCount', { count: documentCount })
+              : t('orders.documents.noneReady')
+          }
+          onPress={() => navigation.navigate('OrderDocuments', { orderId: order.id })}
+        />
+      )}
       {trade && (
         <InfoRow
           icon="swap-horizontal"

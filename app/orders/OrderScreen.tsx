@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { type OrderDetail, useGetOrderQuery } from '@/api/generated/endpoints';
@@ -35,7 +36,9 @@ export function OrderScreen({ route }: ScreenProps<'Order'>) {
 
 function LoadedOrder({ order, onRefresh }: { order: OrderDetail; onRefresh: () => unknown }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isBuyersTurn = hasNextStepAction(order);
+  const openListing = () => navigation.navigate('Vehicle', { vehicleId: order.vehicle_id });
 
   return (
     <Screen
@@ -47,7 +50,11 @@ function LoadedOrder({ order, onRefresh }: { order: OrderDetail; onRefresh: () =
       <NextStepPanel order={order} onReservationEnd={onRefresh} />
       <OrderNotice order={order} />
       <TransferCard order={order} />
-      <OrderRow order={order} description={joinDetails(formatCents(order.due_cents), formatPaymentState(order))} />
+      <OrderRow
+        order={order}
+        description={joinDetails(formatCents(order.due_cents), formatPaymentState(order))}
+        onPress={order.status === 'cancelled' ? openListing : undefined}
+      />
       <GuaranteeCard order={order} />
       {order.status === 'refund_requested' && (
         <Card title={t('orders.refund.figures')}>

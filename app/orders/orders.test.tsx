@@ -92,7 +92,7 @@ test('the bill of sale opens in the share sheet', async () => {
   const device = await openOrder(order);
 
   await press(/Documents/);
-  await press(/Bill of sale/);
+  await press('Open Bill of sale');
 
   expect(device.sharing.shareFile).toHaveBeenCalledWith(
     expect.objectContaining({ url: `${testApi.url}/orders/${order.id}/bill-of-sale`, mimeType: 'application/pdf' }),

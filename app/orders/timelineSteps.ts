@@ -21,6 +21,7 @@ function buildPurchaseMilestones(order: OrderDetail): Milestone[] {
   const currentAttempt = { ...order, events: order.events.slice(declineIndex + 1) };
   const payment = findLastEvent(currentAttempt, ...FIRST_PAYMENT_KINDS);
   const paperwork = findLastEvent(currentAttempt, 'paperwork_started');
+  const paymentHintKey = order.next_step?.kind === 'confirm_payment' ? 'confirmingHint' : 'paymentHint';
 
   return [
     {
@@ -28,7 +29,7 @@ function buildPurchaseMilestones(order: OrderDetail): Milestone[] {
       icon: 'credit-card-outline',
       isReached: Boolean(payment),
       title: t(`orders.timeline.${payment?.kind ?? 'payment'}`),
-      description: payment ? formatDateTime(payment.created_at) : t('orders.timeline.paymentHint'),
+      description: payment ? formatDateTime(payment.created_at) : t(`orders.timeline.${paymentHintKey}`),
     },
     {
       key: 'paperwork',

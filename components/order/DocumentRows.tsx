@@ -1,57 +1,94 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import type { OrderDetail, OrderDocument } from '@/api/generated/endpoints';
+import type { ContentType, OrderDetail, OrderDocument } from '@/api/generated/endpoints';
+import { IconButton } from '@/components/IconButton';
 import { InfoRow } from '@/components/InfoRow';
-import { Row, Stack } from '@/components/Stack';
+import { Row } from '@/components/Stack';
+import { Touchable } from '@/components/Touchable';
+import { useIsOffline } from '@/hooks/useIsOffline';
 import { useSharing } from '@/hooks/useSharing';
 
-const PDF_TYPE = 'application/pdf';
+const FILE_TYPES = {
+  'application/pdf': { extension: 'pdf', icon: 'file-document-outline', labelKey: 'pdf' },
+  'image/jpeg': { extension: 'jpg', icon: 'image-outline', labelKey: 'photo' },
+} as const;
 
 export function countDocuments(order: OrderDetail): number {
   return order.documents.length + Number(order.has_bill_of_sale);
 }
 
-type Props = { order: OrderDetail; renderAccessory: (document: OrderDocument, share: () => void) => ReactNode };
+type Props = { order: OrderDetail; onRemove?: (document: OrderDocument) => void };
 
-/** A photo opens in the viewer. A PDF opens in the share sheet, which previews, saves and prints it. */
-export function DocumentRows({ order, renderAccessory }: Props) {
+export function DocumentRows({ order, onRemove }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { shareFile } = useSharing();
-  const billOfSale = t('orders.documents.billOfSale');
-
-  function renderDocument(document: OrderDocument) {
-    const { key, title, content_type: contentType } = document;
-    const isPdf = contentType === PDF_TYPE;
-    const share = () => shareFile(`/media/${key}`, `${order.number} ${title}.${isPdf ? 'pdf' : 'jpg'}`, contentType);
-    return (
-      <Row key={key}>
-        <Stack isFlexible>
-          <InfoRow
-            icon={isPdf ? 'file-document-outline' : 'image-outline'}
-            title={title}
-            description={t(isPdf ? 'orders.documents.pdf' : 'orders.documents.photo')}
-            onPress={isPdf ? share : () => navigation.navigate('PhotoViewer', { photoKeys: [key], isPrivate: true })}
-          />
-        </Stack>
-        {renderAccessory(document, share)}
-      </Row>
-    );
-  }
 
   return (
     <>
       {order.has_bill_of_sale && (
-        <InfoRow
-          icon="file-sign"
-          title={billOfSale}
-          description={t('orders.documents.pdf')}
-          onPress={() => shareFile(`/orders/${order.id}/bill-of-sale`, `${order.number} ${billOfSale}.pdf`, PDF_TYPE)}
+        <DocumentRow
+          orderNumber={order.number}
+          title={t('orders.documents.billOfSale')}
+          path={`/orders/${order.id}/bill-of-sale`}
+          contentType="application/pdf"
         />
       )}
-      {order.documents.map(renderDocument)}
+      {order.documents.map((document) => (
+        <DocumentRow
+          key={document.key}
+          orderNumber={order.number}
+          title={document.title}
+          path={`/media/${document.key}`}
+          contentType={document.content_type}
+          onViewPhoto={() => navigation.navigate('PhotoViewer', { photoKeys: [document.key], isPrivate: true })}
+          onRemove={onRemove && (() => onRemove(document))}
+        />
+      ))}
     </>
   );
 }
+
+type RowProps = {
+  orderNumber: string;
+  title: string;
+  path: string;
+  contentType: ContentType;
+  onViewPhoto?: () => void;
+  onRemove?: () => void;
+};
+
+/** A photo opens in the viewer. A PDF opens in the share sheet, which previews, saves and prints it. */
+function DocumentRow({ orderNumber, title, path, contentType, onViewPhoto, onRemove }: RowProps) {
+  const { t } = useTranslation();
+  const { shareFile } = useSharing();
+  const isOffline = useIsOffline();
+  const { extension, icon, labelKey } = FILE_TYPES[contentType];
+  const share = () => shareFile(path, `${orderNumber} ${title}.${extension}`, contentType);
+
+  return (
+    <Row>
+      <Touchable
+        aria-label={t('orders.documents.open', { title })}
+        onPress={contentType === 'image/jpeg' ? onViewPhoto : share}
+        style={styles.document}
+      >
+        <InfoRow icon={icon} title={title} description={t(`orders.documents.${labelKey}`)} />
+      </Touchable>
+      {onRemove && (
+        <IconButton
+          icon="trash-can-outline"
+          label={t('common.removeItem', { item: title })}
+          onPress={onRemove}
+          isDisabled={isOffline}
+        />
+      )}
+      <IconButton icon="share-variant-outline" label={t('orders.documents.share', { title })} onPress={share} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  document: { flex: 1 },
+});

@@ -93,7 +93,7 @@ test('orders that end early, and the list', async ({ page, testApi, openApp, cap
     await capture(`order-${name}`);
   }
   await openApp('orders', { user: rider });
-  await expect(page.getByText('Payment needed')).toBeVisible();
+  await expect(page.getByText('Payment pending')).toBeVisible();
   await capture('orders');
 });
 

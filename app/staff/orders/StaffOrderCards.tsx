@@ -5,7 +5,6 @@ import { Divider } from 'react-native-paper';
 import { type OrderDocument, type StaffOrderDetail, useRemoveOrderDocumentMutation } from '@/api/generated/endpoints';
 import { Card } from '@/components/Card';
 import { formatAddress, formatPhoneNumber } from '@/components/form/addressSchema';
-import { IconButton } from '@/components/IconButton';
 import { InfoRow } from '@/components/InfoRow';
 import { DocumentRows } from '@/components/order/DocumentRows';
 import { LoanRow } from '@/components/order/LoanRow';
@@ -16,7 +15,6 @@ import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { getErrorMessage } from '@/hooks/errorMessages';
 import { useFeedback } from '@/hooks/useFeedback';
-import { useIsOffline } from '@/hooks/useIsOffline';
 import { formatDateTime } from '@/utils/dates';
 import { formatCents } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
@@ -82,7 +80,6 @@ export function RefundCard({ order }: Props) {
 export function DocumentsCard({ order }: Props) {
   const { t } = useTranslation();
   const { confirm, showToast } = useFeedback();
-  const isOffline = useIsOffline();
   const [removeDocument] = useRemoveOrderDocumentMutation();
   if (!order.staff_actions.includes('edit_documents')) return null;
 
@@ -100,17 +97,7 @@ export function DocumentsCard({ order }: Props) {
 
   return (
     <Card title={t('orders.documents.title')}>
-      <DocumentRows
-        order={order}
-        renderAccessory={(document) => (
-          <IconButton
-            icon="trash-can-outline"
-            label={t('common.removeItem', { item: document.title })}
-            onPress={() => confirmRemoval(document)}
-            isDisabled={isOffline}
-          />
-        )}
-      />
+      <DocumentRows order={order} onRemove={confirmRemoval} />
       <OrderActionButton order={order} action="edit_documents" />
     </Card>
   );
