@@ -1,11 +1,9 @@
 import asyncio
 import tomllib
 from calendar import SATURDAY
-from concurrent.futures import ProcessPoolExecutor
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from itertools import pairwise
-from multiprocessing import get_context
 from pathlib import Path
 from typing import Any
 
@@ -39,8 +37,7 @@ def render_picture(picture: Picture) -> bytes:
 
 async def upload_pictures(staff: DemoUser, entries: list[Entry]) -> dict[Picture, str]:
     pictures = list({Picture(**entry["picture"]) for entry in entries})
-    with ProcessPoolExecutor(mp_context=get_context("spawn")) as executor:
-        photos = list(executor.map(render_picture, pictures))
+    photos = list(map(render_picture, pictures))
     keys = await asyncio.gather(*(staff.upload_media(photo, MediaPurpose.PLACE_IMAGE) for photo in photos))
     return dict(zip(pictures, keys, strict=True))
 

@@ -1,6 +1,7 @@
 import asyncio
 from concurrent.futures import ProcessPoolExecutor
 from dataclasses import asdict
+from math import ceil
 from multiprocessing import get_context
 from pathlib import Path
 from typing import Any
@@ -13,6 +14,7 @@ from dev.settings import STAFF_EMAIL
 from kickstand.auth.models import Role
 from kickstand.media.models import MediaPurpose
 
+VEHICLES_PER_PROCESS = 8
 PHOTO_SUFFIXES = {".jpg", ".jpeg", ".heic"}
 PHOTO_VIEWS = [View.SIDE, View.FRONT_DETAIL, View.ENGINE_DETAIL, View.OPPOSITE_SIDE]
 
@@ -25,7 +27,7 @@ def render_photos(vehicle: DemoVehicle) -> list[bytes]:
 
 
 def render_photo_sets(vehicles: list[DemoVehicle]) -> list[list[bytes]]:
-    with ProcessPoolExecutor(mp_context=get_context("spawn")) as executor:
+    with ProcessPoolExecutor(ceil(len(vehicles) / VEHICLES_PER_PROCESS), get_context("spawn")) as executor:
         return list(executor.map(render_photos, vehicles))
 
 

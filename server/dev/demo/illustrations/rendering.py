@@ -4,6 +4,8 @@ A scene is 1600 x 1200 units. A vehicle faces right, spans x=0..1000 and touches
 Templates reference the gradients and parts in `shared/` by id.
 """
 
+import os
+from hashlib import sha256
 from io import BytesIO
 from pathlib import Path
 from string import Template
@@ -11,10 +13,13 @@ from string import Template
 import resvg_py
 from PIL import Image
 
+from dev.settings import SERVER_DIRECTORY
+
 from .colors import build_palette
 from .enums import BodyStyle, Scene, View
 
 TEMPLATE_DIRECTORY = Path(__file__).parent
+CACHE_DIRECTORY = SERVER_DIRECTORY / ".data" / "illustrations"
 PHOTO_WIDTH = 1600
 PHOTO_HEIGHT = 1200
 JPEG_QUALITY = 88
@@ -59,6 +64,18 @@ def _read_templates(*template_names: str) -> str:
 
 
 def _rasterize_markup(markup: str) -> bytes:
+    """Rasterizing takes about 0.3 s, so each result is cached under the hash of its markup."""
+    cache_path = CACHE_DIRECTORY / f"{sha256(markup.encode()).hexdigest()}.jpg"
+    if not cache_path.exists():
+        CACHE_DIRECTORY.mkdir(parents=True, exist_ok=True)
+        # The rename keeps a concurrent process from reading a partial file.
+        partial_path = cache_path.with_suffix(f".{os.getpid()}")
+        partial_path.write_bytes(_encode_jpeg(markup))
+        partial_path.replace(cache_path)
+    return cache_path.read_bytes()
+
+
+def _encode_jpeg(markup: str) -> bytes:
     document = (
         f'<svg xmlns="http://www.w3.org/2000/svg" width="{PHOTO_WIDTH}" height="{PHOTO_HEIGHT}" '
         f'fill="none" stroke-linecap="round" stroke-linejoin="round">{markup}</svg>'
