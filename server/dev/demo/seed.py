@@ -5,6 +5,7 @@ from httpx2 import ASGITransport, AsyncClient
 from dev.demo.client import DemoEnvironment
 from dev.demo.console import seed_console
 from dev.demo.content import seed_content
+from dev.demo.messages import seed_messages
 from dev.demo.offers import seed_offers
 from dev.demo.orders import seed_orders
 from dev.demo.ride_guides import seed_ride_guides
@@ -28,6 +29,7 @@ async def seed_demo_data(settings: Settings, photo_directory: Path | None) -> No
         listings = await seed_vehicles(environment, photo_directory)
         await seed_offers(environment)
         await seed_orders(environment)
+        await seed_messages(environment)
         await seed_console(environment)
         await seed_alerts(environment, listings)
         await seed_content(environment)
