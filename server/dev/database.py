@@ -24,7 +24,7 @@ def prepare_database(database_url: str) -> None:
     with _connect_to_maintenance_database(database_url) as connection:
         if not connection.scalar(text("SELECT true FROM pg_database WHERE datname = :name"), {"name": name}):
             connection.exec_driver_sql(f"CREATE DATABASE {connection.dialect.identifier_preparer.quote(name)}")
-    command.upgrade(build_alembic_config(database_url), "heads")
+    command.upgrade(build_alembic_config(database_url), "head")
 
 
 def drop_database(database_url: str) -> None:

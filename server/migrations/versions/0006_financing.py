@@ -6,8 +6,8 @@ from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 
 from migrations.helpers import STAFF, USER, build_enum_column, build_record_columns, enable_row_security, grant_rows
 
-revision = "financing"
-down_revision = "0003"
+revision = "0006"
+down_revision = "0005"
 
 
 def upgrade() -> None:

@@ -16,8 +16,8 @@ from migrations.helpers import (
     grant_rows,
 )
 
-revision = "ride_guides"
-down_revision = "0003"
+revision = "0011"
+down_revision = "0010"
 
 IS_PUBLISHED = "published_at IS NOT NULL"
 PLACE_CATEGORIES = ["sight", "route", "bar"]

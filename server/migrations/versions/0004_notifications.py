@@ -5,7 +5,7 @@ from alembic import op
 
 from migrations.helpers import USER, build_enum_column, build_record_columns, enable_row_security, grant_rows
 
-revision = "notifications"
+revision = "0004"
 down_revision = "0003"
 
 IS_RECIPIENT = "user_id = get_current_user_id()"

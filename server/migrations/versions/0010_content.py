@@ -14,8 +14,8 @@ from migrations.helpers import (
     grant_rows,
 )
 
-revision = "content"
-down_revision = "0003"
+revision = "0010"
+down_revision = "0009"
 
 
 def upgrade() -> None:

@@ -6,8 +6,8 @@ from sqlalchemy.dialects.postgresql import ARRAY
 
 from migrations.helpers import STAFF, USER, build_enum_column, build_record_columns, enable_row_security, grant_rows
 
-revision = "alerts"
-down_revision = "0003"
+revision = "0013"
+down_revision = "0012"
 
 IS_OWNER = "user_id = get_current_user_id()"
 

@@ -5,8 +5,8 @@ from alembic import op
 
 from migrations.helpers import USER, build_record_columns, enable_row_security, grant_rows
 
-revision = "account_management"
-down_revision = "messages"
+revision = "0012"
+down_revision = "0011"
 
 
 def upgrade() -> None:

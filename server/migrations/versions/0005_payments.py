@@ -7,8 +7,8 @@ from alembic import op
 
 from migrations.helpers import STAFF, USER, build_enum_column, build_record_columns, enable_row_security, grant_rows
 
-revision = "payments"
-down_revision = "0003"
+revision = "0005"
+down_revision = "0004"
 
 PAYMENT_KINDS = [
     "card_deposit",

@@ -5,8 +5,8 @@ from alembic import op
 
 from migrations.helpers import STAFF, USER, build_enum_column, build_record_columns, enable_row_security, grant_rows
 
-revision = "messages"
-down_revision = "notifications"
+revision = "0009"
+down_revision = "0008"
 
 IS_SENDER = "sender_id = get_current_user_id()"
 # The subquery runs under the caller's row rules for message_threads.

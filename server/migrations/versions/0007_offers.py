@@ -6,8 +6,8 @@ from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 
 from migrations.helpers import STAFF, USER, build_enum_column, build_record_columns, enable_row_security, grant_rows
 
-revision = "offers"
-down_revision = "0003"
+revision = "0007"
+down_revision = "0006"
 
 STATUSES = ["submitted", "offered", "accepted", "declined", "expired", "inspecting", "paid", "applied", "cancelled"]
 IS_OPEN = sa.text("status IN ('submitted', 'offered', 'accepted', 'inspecting', 'applied') AND collected_at IS NULL")

@@ -6,8 +6,8 @@ from sqlalchemy.dialects.postgresql import JSONB
 
 from migrations.helpers import STAFF, USER, build_enum_column, build_record_columns, enable_row_security, grant_rows
 
-revision = "orders"
-down_revision = ("payments", "offers", "financing")
+revision = "0008"
+down_revision = "0007"
 
 STATUSES = [
     "pending_payment",
