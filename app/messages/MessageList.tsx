@@ -19,9 +19,6 @@ import { Text } from '@/components/Text';
 import { radii, spacing } from '@/constants/theme';
 import { formatDate } from '@/utils/dates';
 
-// Within this distance of the newest message, a new one scrolls into view.
-const AUTOSCROLL_THRESHOLD = 120;
-
 type Props = {
   query: PagedQuery<MessageDetail>;
   /** Newest first. */
@@ -77,7 +74,8 @@ export function MessageList({ query, messages, viewerParty, renderMessage }: Pro
         </View>
       }
       onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage()}
-      maintainVisibleContentPosition={{ autoscrollToTopThreshold: AUTOSCROLL_THRESHOLD }}
+      // A new message, or the error under a failed one, should come into view above the composer.
+      maintainVisibleContentPosition={{ disabled: true }}
       renderScrollComponent={ChatScrollView}
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"

@@ -13,7 +13,7 @@ import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { colors, spacing } from '@/constants/theme';
 
-const CURVE_PATH = 'M100 0 C97 62 66 94 5 100 H100 Z';
+const CURVE_PATH = 'M100 0 C99 72 72 97 8 100 H100 Z';
 
 type Props = {
   title: string;
@@ -59,7 +59,7 @@ export function StepLayout({ title, message, action, onSkip, onBack, children }:
         </Stack>
         {children}
       </ScrollView>
-      <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.xl }]}>
+      <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, spacing.lg) + spacing.xl }]}>
         <View aria-hidden style={styles.curve}>
           <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
             <Path d={CURVE_PATH} fill={colors.primary} />

@@ -22,3 +22,8 @@ async def erase_profile(session: DatabaseSession, profile: Profile) -> None:
 
 def is_profile_erased(profile: Profile) -> bool:
     return profile.email.endswith(ERASED_EMAIL_SUFFIX)
+
+
+def format_email_for_staff(email: str) -> str:
+    """Replace the placeholder address of an erased profile, which holds its id."""
+    return "Deleted account" if email.endswith(ERASED_EMAIL_SUFFIX) else email

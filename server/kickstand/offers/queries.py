@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy.sql import ColumnElement
 from sqlmodel import col, select
 
+from kickstand.auth.erasure import format_email_for_staff
 from kickstand.auth.models import Profile
 from kickstand.core.business_days import calculate_payout_date, find_next_opening
 from kickstand.core.database import DatabaseSession
@@ -101,8 +102,11 @@ async def load_staff_offer_detail(
         recordable_payout_ids=[payout.id for payout in state.payouts if is_recordable(payout)],
         has_bill_of_sale=SellerOfferAction.GET_BILL_OF_SALE in list_seller_actions(state),
         seller_name=seller.name,
-        seller_email=seller.email,
-        history=[OfferHistoryEntry(**event.model_dump(), actor_email=email) for event, email in events],
+        seller_email=format_email_for_staff(seller.email),
+        history=[
+            OfferHistoryEntry(**event.model_dump(), actor_email=email and format_email_for_staff(email))
+            for event, email in events
+        ],
     )
 
 

@@ -115,6 +115,14 @@ async def test_staff_can_still_open_the_anonymized_records(rider, staff, finishe
     assert [message["body"] for message in await list_messages(staff, finished_order["id"])] == [None, None]
 
 
+async def test_staff_see_the_seller_as_a_deleted_account(rider, staff):
+    offer = await offers.create_submitted_offer(rider)
+
+    await request_deletion(rider)
+
+    assert read_json(await staff.get(f"/staff/offers/{offer['id']}"))["seller_email"] == "Deleted account"
+
+
 async def test_private_files_are_deleted_and_others_remain(settings, rider, other_rider):
     await upload_media(rider, "document")
     other_key = await upload_media(other_rider, "document")
