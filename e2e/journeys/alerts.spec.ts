@@ -1,6 +1,6 @@
 import { createConditionReport } from '@/e2e/factories/shop';
 import { createListedVehicle } from '@/e2e/factories/vehicles';
-import { expect, expectNoAccessibilityViolations, fillFields, press, test } from '@/e2e/support/browserTest';
+import { expect, expectNoAccessibilityViolations, press, test } from '@/e2e/support/browserTest';
 
 test('a rider saves a search, follows its alert to the report, then turns it off', async ({
   page,
@@ -9,7 +9,7 @@ test('a rider saves a search, follows its alert to the report, then turns it off
 }) => {
   const [user, staff] = await Promise.all([testApi.signIn(), testApi.signInAsStaff()]);
   await openApp('shop', { user });
-  await fillFields(page, { 'Search make or model': 'mt09' });
+  await page.getByLabel('Search make or model').fill('mt09');
   await expect(page.getByText('No vehicles match')).toBeVisible();
   await press(page, 'Alert me');
   await expect(page.getByRole('button', { name: 'Alert is on' })).toBeVisible();

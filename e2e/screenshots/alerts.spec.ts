@@ -1,6 +1,6 @@
 import { createAcceptedOffer } from '@/e2e/factories/offers';
 import { setVehiclePrice } from '@/e2e/factories/shop';
-import { expect, fillFields, press, test } from '@/e2e/support/browserTest';
+import { expect, press, test } from '@/e2e/support/browserTest';
 
 test('a lowered price, a trade-in and the condition report', async ({ page, testApi, openApp, capture }) => {
   const [user, staff] = await Promise.all([testApi.signIn(), testApi.signInAsStaff()]);
@@ -9,7 +9,7 @@ test('a lowered price, a trade-in and the condition report', async ({ page, test
   await createAcceptedOffer(user, staff, { kind: 'trade', offer_cents: 300_000 });
 
   await openApp('shop', { user });
-  await fillFields(page, { 'Search make or model': 'harly' });
+  await page.getByLabel('Search make or model').fill('harly');
   await expect(page.getByText(/Showing results for/)).toBeVisible();
   await capture('shop-trade');
 
@@ -44,7 +44,7 @@ test('saved searches and their alerts', async ({ page, testApi, openApp, capture
   await openApp('notifications', { user });
   await capture('alert-inbox');
   await press(page, /2 new matches/);
-  await expect(page.getByText('2 vehicles')).toBeVisible();
+  await expect(page.getByText('2 vehicles', { exact: true })).toBeVisible();
   await capture('saved-search');
 
   await openApp('shop', { user });
