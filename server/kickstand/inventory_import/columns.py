@@ -6,9 +6,9 @@ from kickstand.inventory_import.schemas import ImportField
 
 # Each list is in order of preference, for a file that has several of its names.
 HEADERS_BY_FIELD = {
-    ImportField.VIN: ["vin", "vin number", "vin no", "vin/hin", "hin", "hull number", "serial number"],
+    ImportField.VIN: ["vin", "vin number", "vin no", "vin/hin", "hin", "hull number", "serial number", "vehicle id"],
     ImportField.VIN_FORMAT: ["vin format"],
-    ImportField.TYPE: ["vehicle type", "unit type", "product type", "category", "class", "body style", "type"],
+    ImportField.TYPE: ["vehicle type", "unit type", "product type", "category", "class", "type"],
     ImportField.YEAR: ["year", "model year", "yr"],
     ImportField.MAKE: ["make", "brand", "manufacturer"],
     ImportField.MODEL: ["model", "model name"],

@@ -1,7 +1,7 @@
 """The two steps of an import, which the API and the command line share."""
 
 from anyio import to_thread
-from sqlalchemy import String, any_, literal
+from sqlalchemy import String, any_, insert, literal
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.exc import IntegrityError
 from sqlmodel import col, select
@@ -13,7 +13,7 @@ from kickstand.inventory_import.rows import ParsedRow, parse_row
 from kickstand.inventory_import.schemas import ImportOutcome
 from kickstand.inventory_import.table import Table, read_table
 from kickstand.orders.stock import IN_STOCK_STATUSES
-from kickstand.vehicles.models import IN_STOCK_VIN_INDEX, Vehicle
+from kickstand.vehicles.models import IN_STOCK_VIN_INDEX, Vehicle, vehicles_table
 
 
 async def plan_import(session: DatabaseSession, content: bytes, *, for_update: bool = False) -> ImportPlan:
@@ -31,15 +31,17 @@ async def plan_import(session: DatabaseSession, content: bytes, *, for_update: b
 
 async def apply_import(session: DatabaseSession, plan: ImportPlan) -> None:
     """Write a plan made with `for_update`, whose locks keep an order from being placed on a vehicle in between."""
-    new_vehicles = []
     for row in plan.rows:
-        if row.outcome == ImportOutcome.CREATE:
-            new_vehicles.append(Vehicle(**row.values.model_dump()))
-        elif row.outcome == ImportOutcome.UPDATE and row.stored_vehicle:
+        if row.outcome == ImportOutcome.UPDATE and row.stored_vehicle:
             row.stored_vehicle.sqlmodel_update(row.changes)
-    session.add_all(new_vehicles)
+    await session.flush()
+
+    # A table-level insert avoids building an ORM object for each row, which takes longer than the write.
+    new_rows = [row.values.model_dump() for row in plan.rows if row.outcome == ImportOutcome.CREATE]
+    if not new_rows:
+        return
     try:
-        await session.flush()
+        await session.exec(insert(vehicles_table), params=new_rows)
     except IntegrityError as error:
         if is_unique_violation(error, IN_STOCK_VIN_INDEX):
             raise ConflictError("import_conflict", "another request added a vin of this file") from None

@@ -81,7 +81,8 @@ def parse_number(text: str) -> Decimal:
     match = US_NUMBER_PATTERN.fullmatch(text) or DECIMAL_COMMA_PATTERN.fullmatch(text)
     if match is None:
         raise CellError("import_not_a_number", "value is not a non-negative number such as 12345 or 12,345.00")
-    return Decimal(f"{re.sub(r'[^0-9]', '', match['whole'])}.{match['fraction'] or 0}")
+    whole_digits = re.sub(r"\D", "", match["whole"])
+    return Decimal(f"{whole_digits}.{match['fraction'] or 0}")
 
 
 def round_half_up(number: Decimal) -> int:

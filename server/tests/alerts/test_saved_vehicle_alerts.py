@@ -3,6 +3,7 @@ from datetime import timedelta
 from kickstand.alerts.models import Alert
 from tests.alerts.factories import create_saved_search, create_saved_vehicle, list_titles, relist_vehicle, set_price
 from tests.helpers import advance_time, read_json
+from tests.inventory_import.factories import import_rows
 from tests.orders.factories import post_cancellation, post_order
 from tests.vehicles.factories import create_listed_vehicle
 
@@ -147,3 +148,12 @@ async def test_alert_can_be_turned_back_on(rider):
     await rider.put("/saved-vehicle-alerts/available_again", json={"is_enabled": True})
 
     assert read_json(await rider.get("/saved-vehicle-alerts")) == {"price_drop": True, "available_again": True}
+
+
+async def test_price_lowered_by_an_import_is_reported(rider, staff, fetch_alerts):
+    vehicle = await create_saved_vehicle(rider, staff, price_cents=850_000)
+    await import_rows(staff, {"VIN": vehicle["vin"], "Price": "$7,900"})
+
+    [alert] = await fetch_alerts(rider)
+
+    assert alert["body"].endswith("$7,900 (was $8,500)")

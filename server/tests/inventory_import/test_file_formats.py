@@ -44,7 +44,9 @@ async def test_other_header_names_are_recognized(staff):
     assert [column["field"] for column in report["columns"]] == ["vin", "year", "make", "model", "price_cents", None]
 
 
-@pytest.mark.parametrize("text", ["$10,499 ", "10499 USD", "10,499.00 USD", "10499.0", "10\u00a0499", "10.499,00"])
+@pytest.mark.parametrize(
+    "text", ["$10,499 ", "10499 USD", "10,499.00 USD", "10499.0", "10\u00a0499", "10.499,00", "\uff110499"]
+)
 async def test_price_formats(staff, text):
     assert (await preview_row(staff, build_row(Price=text)))["price_cents"] == 1_049_900
 
