@@ -42,7 +42,7 @@ export function ImportPreview({ report }: { report: ImportReport }) {
           color={report.invalid_count > 0 ? 'error' : 'text'}
         />
       </CounterTiles>
-      {notes.length > 0 && <Notice message={notes.join(' ')} />}
+      {notes.length > 0 && <Notice message={notes.join('\n')} />}
       {report.errors.length > 0 && (
         <Card title={t('staff.import.errorsTitle')}>
           <Footnote>{t('staff.import.errorsMessage')}</Footnote>

@@ -44,7 +44,7 @@ export function ImportScreen({ navigation }: ScreenProps<'StaffImport'>) {
           icon="check"
           tone="success"
           title={t('staff.import.done.title')}
-          message={results.filter(Boolean).join(' ') || t('staff.import.upToDate')}
+          message={results.filter(Boolean).join('\n') || t('staff.import.upToDate')}
         />
       </Screen>
     );

@@ -108,11 +108,11 @@ export function PriceForm({ offer }: { offer: StaffOfferDetail }) {
           options={validityOptions}
         />
       )}
-      <Comparables offerId={offer.id} />
       <Stack gap="sm">
         <UsageFacts offer={offer} />
         <HistoryFacts offer={offer} />
       </Stack>
+      <Comparables offerId={offer.id} />
     </OfferFormScreen>
   );
 }
