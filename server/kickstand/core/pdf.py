@@ -1,13 +1,10 @@
-"""The bill of sale, for vehicles that the operator buys and for those that it sells."""
+"""The PDF layout of a bill of sale."""
 
-from dataclasses import dataclass
-from datetime import date
 from pathlib import Path
-from typing import Self
 
 from fpdf import FPDF, FontFace, XPos, YPos
 
-from kickstand.core.address import Address
+from kickstand.core.bill_of_sale import BillOfSale
 from kickstand.core.formatting import format_cents, format_date
 
 FONT_DIRECTORY = Path(__file__).parent / "fonts"
@@ -23,30 +20,7 @@ DIVIDER_COLOR = "#E4E7EC"
 HIGHLIGHT_COLOR = "#FFF3E2"
 
 
-@dataclass(frozen=True)
-class Party:
-    name: str
-    address_lines: tuple[str, ...] = ()
-
-    @classmethod
-    def from_address(cls, address: Address) -> Self:
-        return cls(address.name, (address.street, f"{address.city}, {address.state} {address.zip}"))
-
-
-@dataclass(frozen=True)
-class BillOfSale:
-    reference: str
-    sale_date: date
-    seller: Party
-    buyer: Party
-    vehicle_rows: list[tuple[str, str]]
-    price_lines: list[tuple[str, int]]
-    """Labels with amounts in cents. The last line is the total."""
-    terms: list[str]
-
-
 def render_bill_of_sale(bill: BillOfSale) -> bytes:
-    """Rendering is CPU-bound, so a request runs it in a thread."""
     document = _create_document(f"Bill of sale {bill.reference}")
     _write_title(document, bill)
     _write_parties(document, bill)

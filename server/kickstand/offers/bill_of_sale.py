@@ -1,13 +1,11 @@
 from uuid import UUID
 
-from anyio import to_thread
-
 from kickstand.auth.models import Profile
 from kickstand.core.address import Address
+from kickstand.core.bill_of_sale import BillOfSale, Party, create_pdf
 from kickstand.core.business_days import get_operator_date
 from kickstand.core.database import DatabaseSession
 from kickstand.core.models import get_current_time
-from kickstand.core.pdf import BillOfSale, Party, render_bill_of_sale
 from kickstand.core.settings import Settings
 from kickstand.offers.actions import check_action_allowed, load_offer_state
 from kickstand.offers.lifecycle import get_offer, get_offer_cents
@@ -28,7 +26,7 @@ async def render_offer_bill_of_sale(session: DatabaseSession, settings: Settings
     offer = await get_offer(session, offer_id)
     check_action_allowed(await load_offer_state(session, offer), SellerOfferAction.GET_BILL_OF_SALE)
     seller = await session.get_one(Profile, offer.user_id)
-    return await to_thread.run_sync(render_bill_of_sale, build_bill_of_sale(offer, seller, settings))
+    return await create_pdf(build_bill_of_sale(offer, seller, settings))
 
 
 def build_bill_of_sale(offer: OfferRequest, seller: Profile, settings: Settings) -> BillOfSale:

@@ -2,13 +2,11 @@
 
 from uuid import UUID
 
-from anyio import to_thread
-
 from kickstand.core.address import Address
+from kickstand.core.bill_of_sale import BillOfSale, Party, create_pdf
 from kickstand.core.business_days import get_operator_date
 from kickstand.core.database import DatabaseSession
 from kickstand.core.errors import InvalidFieldError, NotFoundError
-from kickstand.core.pdf import BillOfSale, Party, render_bill_of_sale
 from kickstand.core.settings import Settings
 from kickstand.media.models import MediaPurpose
 from kickstand.media.service import assign_media_owner, check_media_keys, get_media_file
@@ -32,7 +30,7 @@ async def create_bill_of_sale(session: DatabaseSession, settings: Settings, orde
     if not has_bill_of_sale(order):
         raise NotFoundError("document_not_found", f"order_id={order.id} in status '{order.status}' has no bill of sale")
     trade = await get_trade(session, order.trade_offer_id) if order.trade_offer_id else None
-    return await to_thread.run_sync(render_bill_of_sale, build_bill_of_sale(settings, order, trade))
+    return await create_pdf(build_bill_of_sale(settings, order, trade))
 
 
 def build_bill_of_sale(settings: Settings, order: Order, trade: TradeIn | None) -> BillOfSale:

@@ -5,7 +5,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from kickstand.auth.dependencies import CurrentUser
-from kickstand.core.dependencies import PublicSession, Session
+from kickstand.core.dependencies import Context, Session
 from kickstand.core.pagination import Page, PageQuery
 from kickstand.vehicles import saved, search, service, spelling, staff_router
 from kickstand.vehicles.schemas import VehicleDetail, VehiclePage, VehicleQuery, VehicleSummary
@@ -14,19 +14,23 @@ router = APIRouter()
 router.include_router(staff_router.router)
 
 
+# The three public routes take the most traffic, so they use a plain connection and skip the cost of an ORM session.
 @router.get("/vehicles", tags=["vehicles"])
-async def list_vehicles(query: Annotated[VehicleQuery, Query()], session: PublicSession) -> VehiclePage:
-    return await search.search_vehicles(session, query)
+async def list_vehicles(query: Annotated[VehicleQuery, Query()], context: Context) -> VehiclePage:
+    async with context.public_engine.connect() as connection:
+        return await search.search_vehicles(connection, query)
 
 
 @router.get("/vehicles/makes", tags=["vehicles"])
-async def list_vehicle_makes(session: PublicSession) -> list[str]:
-    return await spelling.list_makes(session)
+async def list_vehicle_makes(context: Context) -> list[str]:
+    async with context.public_engine.connect() as connection:
+        return await spelling.list_makes(connection)
 
 
 @router.get("/vehicles/{vehicle_id}", tags=["vehicles"])
-async def get_vehicle(vehicle_id: UUID, session: PublicSession) -> VehicleDetail:
-    return VehicleDetail.model_validate(await service.get_vehicle(session, vehicle_id))
+async def get_vehicle(vehicle_id: UUID, context: Context) -> VehicleDetail:
+    async with context.public_engine.connect() as connection:
+        return await service.get_vehicle_detail(connection, vehicle_id)
 
 
 @router.get("/saved-vehicles", tags=["saved_vehicles"])

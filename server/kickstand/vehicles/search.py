@@ -5,10 +5,10 @@ from functools import lru_cache
 from typing import Any
 
 from sqlalchemy import ColumnElement, bindparam, null, true
+from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlmodel import func, select
 from sqlmodel.sql.expression import Select
 
-from kickstand.core.database import DatabaseSession
 from kickstand.core.pagination import AnySelect, Keyset
 from kickstand.vehicles.models import listed_vehicles_view
 from kickstand.vehicles.schemas import VehiclePage, VehicleQuery, VehicleSort, VehicleSummary
@@ -35,11 +35,15 @@ FILTER_CONDITIONS: dict[str, ColumnElement[bool]] = {
 }
 
 
-async def search_vehicles(session: DatabaseSession, query: VehicleQuery) -> VehiclePage:
-    rows = await _fetch_rows(session, query)
+async def search_vehicles(connection: AsyncConnection, query: VehicleQuery) -> VehiclePage:
+    rows = await _fetch_rows(connection, query)
     corrected_query = None
-    if not rows and query.search_query and (corrected_query := await correct_search_query(session, query.search_query)):
-        rows = await _fetch_rows(session, query.model_copy(update={"search_query": corrected_query}))
+    if (
+        not rows
+        and query.search_query
+        and (corrected_query := await correct_search_query(connection, query.search_query))
+    ):
+        rows = await _fetch_rows(connection, query.model_copy(update={"search_query": corrected_query}))
     return VehiclePage(
         items=[dict(zip(SUMMARY_FIELDS, row, strict=False)) for row in rows[: query.limit]],
         next_cursor=KEYSETS[query.sort].build_next_cursor(rows, query),
@@ -58,11 +62,11 @@ def build_text_conditions(search_text: ColumnElement[str], search_query: str) ->
     return [search_text.like(pattern) for pattern in _build_term_patterns(search_query)]
 
 
-async def _fetch_rows(session: DatabaseSession, query: VehicleQuery) -> Sequence[Any]:
+async def _fetch_rows(connection: AsyncConnection, query: VehicleQuery) -> Sequence[Any]:
     values = _build_filter_values(query)
     statement = _build_statement(tuple(values), query.sort, has_cursor=bool(query.cursor))
     parameters = values | KEYSETS[query.sort].build_parameters(query) | {"count_limit": MAX_TOTAL_COUNT}
-    return (await session.exec(statement, params=parameters)).all()
+    return (await connection.execute(statement, parameters)).all()
 
 
 def _build_term_patterns(search_query: str) -> list[str]:
