@@ -19,6 +19,12 @@ export function hasErrorCode(error: unknown, code: string): error is ApiError {
   return isApiError(error) && error.code === code;
 }
 
+/** Whether a failed write may have taken effect: no reply arrived, or the server or a proxy failed part-way. */
+export function isOutcomeUnknown(error: unknown): boolean {
+  if (!isApiError(error)) return false;
+  return error.status === null || error.code === 'internal_error' || error.code.startsWith('http_5');
+}
+
 export function getFieldErrors(error: unknown): FieldError[] {
   return hasErrorCode(error, 'invalid_input') ? (error.details.fields as FieldError[]) : [];
 }

@@ -1,10 +1,14 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+
 import { Stack } from './Stack';
 import { Text } from './Text';
 
 /** The question that opens a step of a wizard. */
 export function StepHeading({ title, message }: { title: string; message?: string }) {
   return (
-    <Stack gap="xs">
+    <Stack gap="xs" style={styles.heading}>
       <Text variant="screenTitle" role="heading">
         {title}
       </Text>
@@ -12,3 +16,7 @@ export function StepHeading({ title, message }: { title: string; message?: strin
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: { paddingVertical: spacing.xs },
+});

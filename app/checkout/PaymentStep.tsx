@@ -52,7 +52,10 @@ export function PaymentStep({ checkout, preview, progress }: StepProps) {
 
   return (
     <Screen {...screenProps} footer={footers[paymentMethod]}>
-      <StepHeading title={t('checkout.payment.heading', { amount: formatCents(dueCents) })} />
+      <StepHeading
+        title={t('checkout.payment.heading')}
+        message={t('checkout.payment.message', { amount: formatCents(dueCents) })}
+      />
       <Stack gap="sm" role="radiogroup" aria-label={t('checkout.payment.title')}>
         <RadioCard
           label={t('checkout.payment.card')}

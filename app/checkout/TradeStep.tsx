@@ -108,16 +108,16 @@ type OptionProps = { offer: OfferSummary; isSelected: boolean; onSelect: () => v
 function TradeOption({ offer, ...radioProps }: OptionProps) {
   const { t } = useTranslation();
   const payoffCents = offer.proceeds?.lien_payoff_cents ?? 0;
-  const description = joinDetails(
+  const amounts = joinDetails(
     offer.offer_cents !== null && t('checkout.trade.offer', { amount: formatCents(offer.offer_cents) }),
     payoffCents > 0 && t('checkout.trade.payoff', { amount: formatCents(payoffCents) }),
-    offer.deadline && t('checkout.trade.validUntil', { date: formatDate(offer.deadline) }),
   );
+  const validity = offer.deadline && t('checkout.trade.validUntil', { date: formatDate(offer.deadline) });
   return (
     <RadioCard
       {...radioProps}
       label={formatVehicleTitle(offer)}
-      description={description}
+      description={validity ? `${amounts}\n${validity}` : amounts}
       trailing={<MediaImage mediaKey={offer.photo_keys[0]} isPrivate style={styles.thumbnail} />}
     />
   );

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -38,6 +38,8 @@ export function useCheckout({ route, navigation }: ScreenProps<'Checkout'>) {
     { orderPreviewRequest: { vehicle_id: vehicleId, trade_offer_id: tradeOfferId } },
     { refetchOnMountOrArgChange: true },
   );
+  // The price or the stock can change while the buyer is on the financing screens.
+  useEffect(() => navigation.addListener('focus', previewQuery.refetch), [navigation, previewQuery.refetch]);
   const applicationQuery = useGetLatestFinanceApplicationQuery(undefined, { skip: !financeQuoteId });
   const quote = applicationQuery.data?.application?.quotes.find(({ id }) => id === financeQuoteId);
 

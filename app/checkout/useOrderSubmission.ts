@@ -3,8 +3,8 @@ import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useState } from 'react';
 
+import { isOutcomeUnknown } from '@/api/errors';
 import { type CardInput, type OrderCreate, type OrderDetail, useCreateOrderMutation } from '@/api/generated/endpoints';
-import { isOutcomeUnknown } from '@/api/outcome';
 import { useAppDispatch } from '@/store/hooks';
 import { payDeposit } from '@/store/sensitiveRequests';
 

@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { HttpStatusCode } from 'axios';
 import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { getFieldErrors } from '@/api/errors';
+import { getFieldErrors, isApiError } from '@/api/errors';
 import type { Address, ApplicationDetail, FinanceApplicationCreate } from '@/api/generated/endpoints';
 import { Button } from '@/components/Button';
 import { EMPTY_ADDRESS, formatPhoneNumber } from '@/components/form/addressSchema';
@@ -40,12 +41,17 @@ export type Purchase = {
   address?: Address | null;
 };
 
-type Props = {
+export type FlowExits = {
+  onPayByCard: () => void;
+  /** Returns to the screen that can explain why the vehicle, trade-in or order is no longer available. */
+  onPurchaseChanged: () => void;
+};
+
+type Props = FlowExits & {
   purchase: Purchase;
   /** Why earlier quotes cannot be used. */
   notice?: string;
   onQuoted: (application: ApplicationDetail) => void;
-  onPayByCard: () => void;
 };
 
 export function ApplicationWizard({
@@ -53,6 +59,7 @@ export function ApplicationWizard({
   notice,
   onQuoted,
   onPayByCard,
+  onPurchaseChanged,
 }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -97,15 +104,20 @@ export function ApplicationWizard({
       if (application.quotes.length > 0) onQuoted(application);
       else setRouting({ status: 'no_quotes' });
     } catch (error) {
-      const [fieldError] = getFieldErrors(error);
-      if (!fieldError) return setRouting({ status: 'failed', error });
-      setRouting(undefined);
-      showSubmitError(form, error);
-      const invalidStepIndex = APPLICATION_STEPS.findIndex(({ fields }) =>
-        fields.some((field) => fieldError.field.startsWith(field)),
-      );
-      setStepIndex(Math.max(invalidStepIndex, 0));
+      showFailure(error);
     }
+  }
+
+  function showFailure(error: unknown) {
+    if (isApiError(error) && error.status === HttpStatusCode.Conflict) return onPurchaseChanged();
+    const [fieldError] = getFieldErrors(error);
+    if (!fieldError) return setRouting({ status: 'failed', error });
+    setRouting(undefined);
+    showSubmitError(form, error);
+    const invalidStepIndex = APPLICATION_STEPS.findIndex(({ fields }) =>
+      fields.some((field) => fieldError.field.startsWith(field)),
+    );
+    setStepIndex(Math.max(invalidStepIndex, 0));
   }
 
   if (routing) return <RoutingStatus routing={routing} onRetry={goBack} onPayByCard={onPayByCard} />;
@@ -117,7 +129,7 @@ export function ApplicationWizard({
       background="surface"
       footer={
         <>
-          <SubmitError control={form.control} />
+          <SubmitError control={form.control} mentionsFieldErrors />
           {step.name === 'consent' ? (
             <Button
               label={t('financing.consent.submit')}

@@ -17,6 +17,9 @@ export function CheckoutFinancingScreen({ route, navigation }: ScreenProps<'Chec
         onSelect: ({ id }) =>
           navigation.popTo('Checkout', { ...choices, step: 'review', paymentMethod: 'financing', financeQuoteId: id }),
       }}
+      onPurchaseChanged={() =>
+        navigation.popTo('Checkout', { ...choices, step: 'payment', paymentMethod: 'financing' })
+      }
       onPayByCard={() => navigation.popTo('Checkout', { ...choices, step: 'payment', paymentMethod: 'card' })}
     />
   );

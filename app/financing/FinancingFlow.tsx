@@ -6,13 +6,13 @@ import { QueryScreen } from '@/components/QueryScreen';
 import { useAppDispatch } from '@/store/hooks';
 import { formatCents } from '@/utils/money';
 
-import { ApplicationWizard, type Purchase } from './ApplicationWizard';
+import { ApplicationWizard, type FlowExits, type Purchase } from './ApplicationWizard';
 import { QuoteComparison, type QuoteSelection } from './QuoteComparison';
 
-type Props = { purchase: Purchase; selection: QuoteSelection; onPayByCard: () => void };
+type Props = FlowExits & { purchase: Purchase; selection: QuoteSelection };
 
 /** Shows the buyer's quotes if they still apply to this purchase, and the application otherwise. */
-export function FinancingFlow({ purchase, selection, onPayByCard }: Props) {
+export function FinancingFlow({ purchase, selection, ...exits }: Props) {
   const dispatch = useAppDispatch();
   const query = useGetLatestFinanceApplicationQuery(undefined, { refetchOnMountOrArgChange: true });
   // The server calculates the amount to finance, which differs if the price changed while the buyer applied.
@@ -34,7 +34,7 @@ export function FinancingFlow({ purchase, selection, onPayByCard }: Props) {
             purchase={purchase}
             notice={application ? explainUnusableQuotes(application, amountCents) : undefined}
             onQuoted={showQuotes}
-            onPayByCard={onPayByCard}
+            {...exits}
           />
         )
       }

@@ -39,6 +39,7 @@ export function OrderFinancingScreen({ route, navigation }: ScreenProps<'Financi
             purchase={{ reference: { order_id: orderId }, amountCents: order.due_cents, address: order.address }}
             selection={{ isSaving: isLoading || isSuccess, error, onSelect: attachQuote }}
             onPayByCard={returnToOrder}
+            onPurchaseChanged={returnToOrder}
           />
         ) : (
           <Screen title={t('financing.title')}>

@@ -12,6 +12,7 @@ import { getErrorMessage } from '@/hooks/errorMessages';
 import { useCountdown } from '@/hooks/useCountdown';
 
 const SLOW_AFTER_MS = 4_000;
+const REFUSAL_CODES = ['lender_refused', 'too_many_applications'];
 const SKELETON_QUOTE_COUNT = 3;
 
 export type Routing = { status: 'pending' } | { status: 'no_quotes' } | { status: 'failed'; error: unknown };
@@ -36,7 +37,7 @@ export function RoutingStatus({ routing, onRetry, onPayByCard }: Props) {
     );
   }
 
-  const isRefused = hasErrorCode(routing.error, 'lender_refused');
+  const isRefused = REFUSAL_CODES.some((code) => hasErrorCode(routing.error, code));
   return (
     <Screen
       title={t('financing.quotes.title')}

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasErrorCode } from '@/api/errors';
+import { hasErrorCode, isOutcomeUnknown } from '@/api/errors';
 import type { CardInput, OrderDetail } from '@/api/generated/endpoints';
-import { isOutcomeUnknown } from '@/api/outcome';
 import { Button } from '@/components/Button';
 import { ErrorNotice, Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';

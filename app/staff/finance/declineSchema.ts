@@ -14,11 +14,10 @@ export const COMMON_REASONS = [
   'collateral',
 ] as const;
 
-const MAX_REASON_LENGTH = 200;
-const { minItems, maxItems } = limits.LoanDecline.reasons;
+const { minItems, maxItems, items } = limits.LoanDecline.reasons;
 
 export const declineSchema = z
-  .object({ reasons: z.array(z.string()), otherReason: createTextSchema({ maxLength: MAX_REASON_LENGTH }) })
+  .object({ reasons: z.array(z.string()), otherReason: createTextSchema({ maxLength: items.maxLength }) })
   .transform(({ reasons, otherReason }) => (otherReason ? [...reasons, otherReason] : reasons))
   .refine(({ length }) => length >= minItems && length <= maxItems, {
     path: ['reasons'],

@@ -43,7 +43,7 @@ async def submit_application(
     quotes = [
         LenderQuote(application_id=application.id, **asdict(terms))
         for terms in loan_terms
-        if terms.term_months in ALLOWED_TERM_MONTHS and terms.amount_financed_cents == amount_cents
+        if _are_terms_usable(terms, amount_cents)
     ]
     async with use_system_role(session):
         session.add_all(quotes)
@@ -107,6 +107,11 @@ async def _check_daily_limit(session: DatabaseSession, user_id: UUID) -> None:
             f"user_id={user_id} reached the limit of {MAX_APPLICATIONS_PER_DAY} applications in 24 hours",
             limit=MAX_APPLICATIONS_PER_DAY,
         )
+
+
+def _are_terms_usable(terms: LoanTerms, amount_cents: int) -> bool:
+    is_unexpired = terms.expires_at > get_current_time()
+    return is_unexpired and terms.term_months in ALLOWED_TERM_MONTHS and terms.amount_financed_cents == amount_cents
 
 
 def _build_credit_application(application: FinanceApplication, applicant: Applicant, vin: str) -> CreditApplication:
