@@ -24,8 +24,8 @@ export type MapViewProps = {
   markers: MapMarker[];
   segments?: Coordinates[][];
   origin?: Coordinates;
-  /** The height of whatever covers the bottom of the map. */
-  bottomInset?: number;
+  /** The heights of whatever covers the top and the bottom of the map. */
+  insets?: { top: number; bottom: number };
   isInteractive?: boolean;
   onMarkerPress?: (id: string) => void;
   onPress?: (coordinates: Coordinates) => void;
@@ -44,7 +44,7 @@ function MapView({
   markers,
   segments = [],
   origin,
-  bottomInset = 0,
+  insets,
   isInteractive = true,
   onMarkerPress,
   onPress,
@@ -75,7 +75,7 @@ function MapView({
       aria-label={label}
       initialRegion={nativeRegion}
       // Google Maps cannot take padding until it has loaded.
-      mapPadding={isReady ? { top: 0, right: 0, bottom: bottomInset, left: 0 } : undefined}
+      mapPadding={isReady && insets ? { ...insets, left: 0, right: 0 } : undefined}
       onMapReady={() => setIsReady(true)}
       onPress={handlePress}
       scrollEnabled={isInteractive}

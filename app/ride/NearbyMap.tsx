@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useGetPlaceQuery } from '@/api/generated/endpoints';
 import { Button } from '@/components/Button';
@@ -9,6 +9,7 @@ import { Card } from '@/components/Card';
 import { ErrorNotice } from '@/components/Notice';
 import type { PagedQuery } from '@/components/PagedList';
 import { Row } from '@/components/Stack';
+import { Touchable } from '@/components/Touchable';
 import { radii, spacing } from '@/constants/theme';
 import { useDevice } from '@/device';
 import { useIsOffline } from '@/hooks/useIsOffline';
@@ -17,6 +18,9 @@ import { calculateRegion, convertToSegments, type Coordinates } from '@/utils/ge
 import { GuideSummary } from './GuideSummary';
 import type { NearbyGuide } from './nearbyGuides';
 import { OpenInMapsButton } from './OpenInMapsButton';
+
+// Below this width the buttons would wrap and cover the map, so the card only opens the details.
+const MIN_WIDTH_FOR_BUTTONS = 340;
 
 type Props = {
   guides: NearbyGuide[];
@@ -30,12 +34,14 @@ export function NearbyMap({ guides, origin, query, onOpen }: Props) {
   const { t } = useTranslation();
   const { MapView } = useDevice().map;
   const isOffline = useIsOffline();
+  const { width, fontScale } = useWindowDimensions();
   const [tappedId, setTappedId] = useState<string>();
   const [cardHeight, setCardHeight] = useState(0);
   const selectedGuide = guides.find(({ id }) => id === tappedId) ?? guides[0];
   const routeQuery = useGetPlaceQuery(selectedGuide?.guideKind === 'route' ? { placeId: selectedGuide.id } : skipToken);
   if (!MapView || !selectedGuide) return null;
 
+  const hasRoomForButtons = width / fontScale >= MIN_WIDTH_FOR_BUTTONS;
   const segments = convertToSegments(routeQuery.currentData?.route_points ?? []);
   const markers = guides.map(({ id, guideKind, title, nearestPoint }) => ({
     id,
@@ -53,7 +59,7 @@ export function NearbyMap({ guides, origin, query, onOpen }: Props) {
         markers={markers}
         segments={segments}
         origin={origin}
-        bottomInset={cardHeight}
+        insets={{ top: radii.header + spacing.sm, bottom: cardHeight }}
         onMarkerPress={setTappedId}
       />
       {query.hasNextPage && (
@@ -67,12 +73,16 @@ export function NearbyMap({ guides, origin, query, onOpen }: Props) {
       )}
       <View onLayout={(event) => setCardHeight(event.nativeEvent.layout.height)} style={styles.footer}>
         <Card style={styles.card}>
-          <GuideSummary guide={selectedGuide} />
+          <Touchable onPress={() => onOpen(selectedGuide)}>
+            <GuideSummary guide={selectedGuide} />
+          </Touchable>
           <ErrorNotice error={query.isFetchNextPageError ? query.error : routeQuery.error} />
-          <Row isWrapping>
-            <Button variant="outline" label={t('ride.details')} onPress={() => onOpen(selectedGuide)} />
-            <OpenInMapsButton guide={selectedGuide} />
-          </Row>
+          {hasRoomForButtons && (
+            <Row>
+              <Button variant="outline" label={t('ride.details')} onPress={() => onOpen(selectedGuide)} />
+              <OpenInMapsButton guide={selectedGuide} />
+            </Row>
+          )}
         </Card>
       </View>
     </View>

@@ -9,16 +9,23 @@ import type { Coordinates, Region } from '@/utils/geo';
 const MARKER_SIZE = 44;
 const ORIGIN_SIZE = 26;
 
-function createProjection({ center, latSpan, lngSpan }: Region, width: number, height: number) {
+function createProjection(
+  { center, latSpan, lngSpan }: Region,
+  width: number,
+  visibleTop: number,
+  visibleBottom: number,
+) {
+  const height = visibleBottom - visibleTop;
+  const centerTop = visibleTop + height / 2;
   const lngScale = Math.cos((center.lat * Math.PI) / 180);
   const pixelsPerDegree = Math.min(height / latSpan, width / (lngSpan * lngScale)) / REGION_MARGIN_FACTOR;
   return {
     convertToPixels: ({ lat, lng }: Coordinates) => ({
       left: width / 2 + (lng - center.lng) * lngScale * pixelsPerDegree,
-      top: height / 2 - (lat - center.lat) * pixelsPerDegree,
+      top: centerTop - (lat - center.lat) * pixelsPerDegree,
     }),
     convertToCoordinates: (left: number, top: number): Coordinates => ({
-      lat: center.lat - (top - height / 2) / pixelsPerDegree,
+      lat: center.lat - (top - centerTop) / pixelsPerDegree,
       lng: center.lng + (left - width / 2) / (lngScale * pixelsPerDegree),
     }),
   };
@@ -54,12 +61,17 @@ function MapView({
   markers,
   segments = [],
   origin,
-  bottomInset = 0,
+  insets = { top: 0, bottom: 0 },
   onMarkerPress,
   onPress,
 }: MapViewProps) {
   const [size, setSize] = useState({ width: 0, height: 0 });
-  const { convertToPixels, convertToCoordinates } = createProjection(region, size.width, size.height - bottomInset);
+  const { convertToPixels, convertToCoordinates } = createProjection(
+    region,
+    size.width,
+    insets.top,
+    size.height - insets.bottom,
+  );
   const lines = segments.map((segment) => segment.map(convertToPixels).map(({ left, top }) => `${left},${top}`));
 
   function handleClick({ clientX, clientY, currentTarget }: MouseEvent) {

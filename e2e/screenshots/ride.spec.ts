@@ -41,7 +41,7 @@ test('browsing the demo guides', async ({ page, context, testApi, openApp, captu
   await capture('ride-routes');
   await press(page, 'Show map');
   await capture('ride-map-routes');
-  await press(page, 'Details');
+  await press(page, /4 mi away/i);
   await capture('ride-route');
   await press(page, 'Expand map');
   await capture('ride-route-map-expanded');
