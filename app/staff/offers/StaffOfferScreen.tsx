@@ -14,11 +14,11 @@ import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
 import type { ScreenProps } from '@/utils/routes';
 
-import { ListingCard } from '../acquisitions/ListingCard';
 import { HistoryCard } from './HistoryCard';
 import { SellerCard } from './SellerCard';
 import { listFooterActions, StaffOfferFooter } from './StaffOfferFooter';
 import { StaffOfferRow } from './StaffOfferRow';
+import { ListingCard } from '../acquisitions/ListingCard';
 
 export function StaffOfferScreen({ navigation, route }: ScreenProps<'StaffOffer'>) {
   const { t } = useTranslation();
