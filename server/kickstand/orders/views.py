@@ -5,6 +5,7 @@ from uuid import UUID
 
 from sqlmodel import col, select
 
+from kickstand.auth.erasure import format_email_for_staff
 from kickstand.auth.models import Profile
 from kickstand.core.database import DatabaseSession
 from kickstand.core.pagination import Keyset, Page, PageQuery, fetch_page
@@ -61,7 +62,7 @@ async def load_staff_order_detail(session: DatabaseSession, settings: Settings, 
     return StaffOrderDetail(
         **dict(build_order_detail(state, events, settings)),
         staff_actions=list_staff_actions(state),
-        emails_by_user_id=dict(emails.all()),
+        emails_by_user_id={user_id: format_email_for_staff(email) for user_id, email in emails},
     )
 
 
