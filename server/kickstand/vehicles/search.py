@@ -1,6 +1,6 @@
 """The public vehicle list. Building a statement costs more than running it, so each shape is built once."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from functools import lru_cache
 from typing import Any
 
@@ -52,12 +52,6 @@ async def search_vehicles(connection: AsyncConnection, query: VehicleQuery) -> V
     )
 
 
-def build_filter_conditions(query: VehicleQuery) -> list[ColumnElement[bool]]:
-    """Return the conditions of `query` on `listed_vehicles_view`, with their values, for use in another statement."""
-    values = _build_filter_values(query)
-    return [condition.unique_params(values) for condition in _list_conditions(values)]
-
-
 def build_text_conditions(search_text: ColumnElement[str], search_query: str) -> list[ColumnElement[bool]]:
     return [search_text.like(pattern) for pattern in _build_term_patterns(search_query)]
 
@@ -81,13 +75,9 @@ def _build_filter_values(query: VehicleQuery) -> dict[str, Any]:
     return {name: value for name, value in values.items() if value not in (None, [])}
 
 
-def _list_conditions(value_names: Iterable[str]) -> list[ColumnElement[bool]]:
-    return [FILTER_CONDITIONS.get(name, listed.search_text.like(bindparam(name))) for name in value_names]
-
-
 @lru_cache(maxsize=256)
 def _build_statement(value_names: tuple[str, ...], sort: VehicleSort, *, has_cursor: bool) -> AnySelect:
-    conditions = _list_conditions(value_names)
+    conditions = [FILTER_CONDITIONS.get(name, listed.search_text.like(bindparam(name))) for name in value_names]
     matches = select(true()).select_from(listed_vehicles_view).where(*conditions)
     match_count = select(func.count()).select_from(matches.limit(bindparam("count_limit")).subquery()).scalar_subquery()
     total_count = (null() if has_cursor else match_count).label("total_count")
