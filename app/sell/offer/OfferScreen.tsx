@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useGetOfferQuery } from '@/api/generated/endpoints';
+import { MessageButton } from '@/components/MessageButton';
 import { DeductionsCard } from '@/components/offer/DeductionsCard';
 import { isOfferClosed } from '@/components/offer/offerStage';
 import { PayoutsCard } from '@/components/offer/PayoutsCard';
@@ -36,6 +37,7 @@ export function OfferScreen({ route }: ScreenProps<'Offer'>) {
         return (
           <Screen
             title={title}
+            headerAction={<MessageButton threadRef={offer.id} isCompact />}
             onRefresh={query.refetch}
             footer={primaryAction && <OfferFooter offer={offer} action={primaryAction} />}
           >

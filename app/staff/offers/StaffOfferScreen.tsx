@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useGetStaffOfferQuery } from '@/api/generated/endpoints';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { MessageButton } from '@/components/MessageButton';
 import { Notice } from '@/components/Notice';
 import { DeductionsCard } from '@/components/offer/DeductionsCard';
 import { HistoryFacts, IdentityFacts, UsageFacts } from '@/components/offer/OfferFacts';
@@ -36,6 +37,7 @@ export function StaffOfferScreen({ navigation, route }: ScreenProps<'StaffOffer'
         return (
           <Screen
             title={title}
+            headerAction={<MessageButton threadRef={offer.id} recipient="customer" isCompact />}
             onRefresh={query.refetch}
             footer={listFooterActions(offer).length > 0 && <StaffOfferFooter offer={offer} />}
           >
