@@ -34,5 +34,6 @@ module.exports = defineConfig([
     settings: { 'import/internal-regex': '^@/', 'import/resolver': { typescript: true } },
   },
   { ignores: TEST_FILES, rules: { 'import/no-restricted-paths': ['error', { zones: importZones }] } },
+  { files: ['**/*.mts'], languageOptions: { parser: require('@typescript-eslint/parser') } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);

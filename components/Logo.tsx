@@ -9,7 +9,7 @@ export function Logo() {
   const { t } = useTranslation();
   return (
     <Row>
-      <Image source={require('@/assets/logo.png')} alt="" style={styles.mark} />
+      <Image source={require('@/assets/logo.png')} accessibilityLabel="" style={styles.mark} />
       <Text variant="price" role="heading" maxFontSizeMultiplier={1.2}>
         {t('common.appName')}
       </Text>

@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { networkInterfaces } from 'node:os';
 
-import concurrently from 'concurrently';
+import { concurrently } from 'concurrently';
 
 const PORTS = { api: 8000, mailSink: 8025, metro: 8081, preview: 8082 };
 const SERVER_COMMAND = 'poetry -C server run python -m dev';
