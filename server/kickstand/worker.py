@@ -14,6 +14,7 @@ from kickstand.core.context import open_context
 from kickstand.core.logs import configure_logging
 from kickstand.core.providers import Providers, load_providers
 from kickstand.core.settings import Settings
+from kickstand.media import tasks as media_tasks
 from kickstand.notifications import tasks as notifications_tasks
 from kickstand.offers import tasks as offers_tasks
 from kickstand.orders import tasks as orders_tasks
@@ -24,6 +25,7 @@ PERIODIC_JOBS = {
     job.name: job
     for job in [
         *auth_tasks.PERIODIC_JOBS,
+        *media_tasks.PERIODIC_JOBS,
         *notifications_tasks.PERIODIC_JOBS,
         *offers_tasks.PERIODIC_JOBS,
         *orders_tasks.PERIODIC_JOBS,

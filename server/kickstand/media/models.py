@@ -1,3 +1,4 @@
+from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
@@ -34,3 +35,4 @@ class MediaFile(Record, table=True):
     owner_id: UUID = Field(foreign_key="profiles.id", index=True)
     purpose: MediaPurpose = Field(sa_type=build_enum_type(MediaPurpose))
     content_type: ContentType = Field(sa_type=build_enum_type(ContentType))
+    unreferenced_since: datetime | None = None

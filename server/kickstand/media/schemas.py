@@ -5,7 +5,9 @@ from pydantic import StringConstraints
 from kickstand.core.schemas import ResponseModel
 from kickstand.media.models import ContentType
 
-MediaKey = Annotated[str, StringConstraints(pattern=r"^[0-9a-f]{32}$")]
+KEY_PATTERN = "[0-9a-f]{32}"
+
+MediaKey = Annotated[str, StringConstraints(pattern=f"^{KEY_PATTERN}$")]
 
 
 class UploadedMedia(ResponseModel):

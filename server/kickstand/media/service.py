@@ -8,7 +8,7 @@ from sqlmodel import col, func, select, update
 from kickstand.auth.models import Role
 from kickstand.auth.sessions import AuthenticatedUser
 from kickstand.core.context import AppContext
-from kickstand.core.database import DatabaseSession
+from kickstand.core.database import DatabaseSession, use_system_role
 from kickstand.core.errors import ForbiddenError, InvalidFieldError, NotFoundError, RateLimitError, TooLargeError
 from kickstand.core.models import get_current_time
 from kickstand.media.images import encode_renditions
@@ -69,9 +69,14 @@ async def check_media_keys(
     session: DatabaseSession, keys: Collection[str], purpose: MediaPurpose, *, field: str
 ) -> None:
     """Refuse a key uploaded for another purpose, or one that the row rules hide from the caller."""
-    statement = select(MediaFile.key).where(col(MediaFile.key).in_(keys), MediaFile.purpose == purpose)
-    unknown_keys = set(keys) - set(await session.exec(statement))
-    if unknown_keys:
+    statement = select(MediaFile.key, MediaFile.unreferenced_since).where(
+        col(MediaFile.key).in_(keys), MediaFile.purpose == purpose
+    )
+    rows = (await session.exec(statement)).all()
+    usable_keys = {key for key, unreferenced_since in rows if unreferenced_since is None}
+    if marked_keys := {key for key, _ in rows} - usable_keys:
+        usable_keys |= await _cancel_deletion(session, marked_keys)
+    if unknown_keys := set(keys) - usable_keys:
         raise InvalidFieldError(field, "unknown_media", f"keys={sorted(unknown_keys)} are not uploads of '{purpose}'")
 
 
@@ -88,3 +93,10 @@ def get_storage_path(media_file: MediaFile, rendition: Rendition) -> str:
     if media_file.content_type == ContentType.PDF:
         return f"{media_file.key}.pdf"
     return f"{media_file.key}-{rendition}.jpg"
+
+
+async def _cancel_deletion(session: DatabaseSession, keys: Collection[str]) -> set[str]:
+    """Clear `unreferenced_since`, and return those of `keys` that a concurrent job has not deleted."""
+    statement = update(MediaFile).where(col(MediaFile.key).in_(keys)).values(unreferenced_since=None)
+    async with use_system_role(session):
+        return set((await session.exec(statement.returning(col(MediaFile.key)))).scalars())

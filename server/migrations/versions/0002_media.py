@@ -28,6 +28,7 @@ def upgrade() -> None:
         sa.Column("owner_id", sa.Uuid, sa.ForeignKey("profiles.id"), nullable=False, index=True),
         build_enum_column("purpose", ["vehicle_photo", "content_image", "place_image", "offer_photo", "document"]),
         build_enum_column("content_type", ["image/jpeg", "application/pdf"]),
+        sa.Column("unreferenced_since", sa.DateTime(timezone=True)),
     )
     enable_row_security("media_files")
     grant_rows("media_files", [GUEST], ["SELECT"], where=IS_PUBLIC)
