@@ -79,6 +79,9 @@ def _resolve_reading(fields: dict[str, Any]) -> None:
     if "mileage" not in fields:
         return
     number, cell_unit = fields.pop("mileage")
+    # Feeds whose mileage column is mandatory write 0 for a vehicle that has only an hour meter.
+    if number == 0 and fields.get("engine_hours"):
+        return
     match cell_unit or column_unit:
         case ReadingUnit.MILES:
             fields["mileage"] = values.round_half_up(number)

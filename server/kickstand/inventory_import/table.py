@@ -1,6 +1,7 @@
 """Reading a CSV file: its delimiter, its header row and its data rows."""
 
 import csv
+from codecs import BOM_UTF16_BE, BOM_UTF16_LE
 from collections.abc import Iterator
 from contextlib import suppress
 from dataclasses import dataclass
@@ -40,11 +41,7 @@ class HeaderCandidate:
 
 
 def read_table(content: bytes) -> Table:
-    try:
-        text = content.decode("utf-8-sig")
-    except UnicodeDecodeError as error:
-        raise InvalidInputError("import_not_utf8", f"byte {error.start} is not UTF-8; save as 'CSV UTF-8'") from None
-
+    text = _decode_file(content)
     header = _find_header(text)
     column_indexes = find_column_indexes(header.cells)
     _check_header(header.cells, column_indexes)
@@ -61,6 +58,16 @@ def read_table(content: bytes) -> Table:
         for number, cells in cells_by_row_number.items()
     ]
     return Table(header.cells, column_indexes, rows)
+
+
+def _decode_file(content: bytes) -> str:
+    """A legacy encoding is refused, because a wrong guess between Windows' and the Mac's would corrupt the text."""
+    encoding = "utf-16" if content.startswith((BOM_UTF16_LE, BOM_UTF16_BE)) else "utf-8-sig"
+    try:
+        return content.decode(encoding)
+    except UnicodeDecodeError as error:
+        message = f"byte {error.start} is not {error.encoding}; save the file as 'CSV UTF-8'"
+        raise InvalidInputError("import_not_utf8", message) from None
 
 
 def _generate_rows(text: str, delimiter: str, *, is_strict: bool) -> Iterator[list[str]]:

@@ -29,6 +29,12 @@ async def test_content_above_the_header_is_skipped(staff, prefix):
     assert (await preview_file(staff, prefix + build_csv(build_row())))["create_count"] == 1
 
 
+async def test_unicode_text_export_of_a_spreadsheet_is_read(staff):
+    content = build_csv(build_row(Model="Ténéré 700"), delimiter="\t").decode().encode("utf-16")
+
+    assert (await preview_file(staff, content))["rows"][0]["model"] == "Ténéré 700"
+
+
 async def test_error_counts_rows_as_a_spreadsheet_does(staff):
     empty_row = dict.fromkeys(build_row(), "")
     content = b"Stock list\n" + build_csv(build_row(Description="Two\nlines"), empty_row, build_row(Price="cheap"))
@@ -57,6 +63,7 @@ async def test_price_formats(staff, text):
         ({"Mileage": "28 miles"}, (28, None)),
         ({"odometer": "9,999 mi."}, (9_999, None)),
         ({"Mileage": "0"}, (0, None)),
+        ({"Mileage": "0", "Hours": "85"}, (None, 85)),
         ({"Mileage": ""}, (None, None)),
         ({"Mileage": "N/A"}, (None, None)),
         ({"Mileage": "120 hrs"}, (None, 120)),
