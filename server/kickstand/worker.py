@@ -10,6 +10,7 @@ from celery.signals import setup_logging
 from kickstand.account_management import tasks as account_management_tasks
 from kickstand.alerts import tasks as alerts_tasks
 from kickstand.auth import tasks as auth_tasks
+from kickstand.core import tasks as core_tasks
 from kickstand.core.context import open_context
 from kickstand.core.logs import configure_logging
 from kickstand.core.providers import Providers, load_providers
@@ -24,6 +25,7 @@ logger = logging.getLogger(__name__)
 PERIODIC_JOBS = {
     job.name: job
     for job in [
+        *core_tasks.PERIODIC_JOBS,
         *auth_tasks.PERIODIC_JOBS,
         *media_tasks.PERIODIC_JOBS,
         *notifications_tasks.PERIODIC_JOBS,

@@ -1,10 +1,10 @@
-from typing import Annotated, Literal, Self
+from typing import Literal, Self
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, model_validator
+from pydantic import model_validator
 
 from kickstand.core.errors import InvalidFieldError
-from kickstand.core.schemas import RequestModel, ResponseModel, collapse_whitespace
+from kickstand.core.schemas import OptionalShortText, RequestModel, ResponseModel
 from kickstand.vehicles.models import VehicleType
 from kickstand.vehicles.schemas import SearchCriteria
 
@@ -12,7 +12,7 @@ SavedVehicleAlertKind = Literal["price_drop", "available_again"]
 
 
 class SavedSearchCreate(SearchCriteria):
-    search_query: Annotated[str, Field(max_length=100), AfterValidator(collapse_whitespace)] = ""
+    search_query: OptionalShortText = ""
 
     @model_validator(mode="after")
     def validate_ranges(self) -> Self:

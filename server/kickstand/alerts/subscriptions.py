@@ -2,17 +2,15 @@
 
 from uuid import UUID
 
-import jwt
 from pydantic import BaseModel, ConfigDict
 from sqlmodel import col, update
 
 from kickstand.alerts.models import AlertKind, SavedSearch
 from kickstand.alerts.opt_outs import set_alert_enabled
-from kickstand.auth.sessions import SIGNING_ALGORITHM
 from kickstand.core.database import DatabaseRole, DatabaseSession, Identity
 from kickstand.core.settings import Settings
+from kickstand.core.tokens import sign_token, verify_token
 
-# Sessions accept no token with an audience, so this one cannot sign anybody in.
 UNSUBSCRIBE_AUDIENCE = "unsubscribe"
 
 
@@ -27,17 +25,13 @@ class Subscription(BaseModel):
 
 
 def build_unsubscribe_url(settings: Settings, subscription: Subscription) -> str:
-    claims = subscription.model_dump(mode="json") | {"aud": UNSUBSCRIBE_AUDIENCE}
-    token = jwt.encode(claims, _load_signing_key(settings), SIGNING_ALGORITHM)
-    return f"{settings.public_url.rstrip('/')}/unsubscribe/{token}"
+    token = sign_token(settings, subscription.model_dump(mode="json"), audience=UNSUBSCRIBE_AUDIENCE)
+    return f"{settings.public_url}/unsubscribe/{token}"
 
 
 def parse_unsubscribe_token(settings: Settings, token: str) -> Subscription | None:
-    try:
-        claims = jwt.decode(token, _load_signing_key(settings), [SIGNING_ALGORITHM], audience=UNSUBSCRIBE_AUDIENCE)
-    except jwt.InvalidTokenError:
-        return None
-    return Subscription.model_validate(claims)
+    claims = verify_token(settings, token, audience=UNSUBSCRIBE_AUDIENCE)
+    return Subscription.model_validate(claims) if claims else None
 
 
 async def cancel_subscription(session: DatabaseSession, subscription: Subscription) -> None:
@@ -47,7 +41,3 @@ async def cancel_subscription(session: DatabaseSession, subscription: Subscripti
         await session.exec(update(SavedSearch).where(is_subscribed_search).values(is_alert_enabled=False))
     else:
         await set_alert_enabled(session, subscription.user_id, subscription.kind, is_enabled=False)
-
-
-def _load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.signing_secret.get_secret_value(), SIGNING_ALGORITHM)

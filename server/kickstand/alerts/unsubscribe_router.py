@@ -5,11 +5,11 @@ from typing import Literal
 
 from fastapi import APIRouter
 from fastapi.responses import HTMLResponse
-from jinja2 import ChoiceLoader, Environment, PackageLoader, StrictUndefined
 
 from kickstand.alerts.models import AlertKind
 from kickstand.alerts.subscriptions import Subscription, cancel_subscription, parse_unsubscribe_token
 from kickstand.core.dependencies import Context, Session
+from kickstand.core.pages import load_page_template
 
 PAGE_HEADERS = {
     "Cache-Control": "no-store",
@@ -22,9 +22,7 @@ ALERT_NAMES = {
     AlertKind.AVAILABLE_AGAIN: "saved vehicles that are available again",
 }
 
-# The page takes its stylesheet from the share pages.
-loader = ChoiceLoader([PackageLoader("kickstand.alerts"), PackageLoader("kickstand.sharing")])
-templates = Environment(loader=loader, autoescape=True, undefined=StrictUndefined)
+page_template = load_page_template("kickstand.alerts", "unsubscribe.html")
 router = APIRouter(prefix="/unsubscribe", include_in_schema=False)
 
 
@@ -44,5 +42,5 @@ async def unsubscribe_from_alert(token: str, context: Context, session: Session)
 
 def _render_page(subscription: Subscription | None, step: Literal["confirmation", "result"]) -> HTMLResponse:
     alert_name = ALERT_NAMES[subscription.kind] if subscription else None
-    page = templates.get_template("unsubscribe.html").render(alert_name=alert_name, step=step)
+    page = page_template.render(alert_name=alert_name, step=step)
     return HTMLResponse(page, HTTPStatus.OK if subscription else HTTPStatus.NOT_FOUND, PAGE_HEADERS)

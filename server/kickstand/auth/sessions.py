@@ -4,7 +4,6 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-import jwt
 from sqlalchemy import bindparam
 from sqlmodel import col, delete, func, select
 
@@ -13,8 +12,9 @@ from kickstand.core.database import DatabaseSession
 from kickstand.core.errors import UnauthorizedError
 from kickstand.core.models import get_current_time
 from kickstand.core.settings import Settings
+from kickstand.core.tokens import sign_token, verify_token
 
-SIGNING_ALGORITHM = "HS256"
+SESSION_AUDIENCE = "session"
 
 _session_user = func.find_session_user(bindparam("session_id")).table_valued("id", "role")
 FIND_SESSION_USER_STATEMENT = select(_session_user.c.id, _session_user.c.role)
@@ -31,15 +31,13 @@ def create_session_token(session: DatabaseSession, settings: Settings, user_id: 
     expires_at = get_current_time() + timedelta(days=settings.session_lifetime_days)
     user_session = UserSession(user_id=user_id, expires_at=expires_at)
     session.add(user_session)
-    claims = {"sid": str(user_session.id), "exp": expires_at}
-    return jwt.encode(claims, _load_signing_key(settings), SIGNING_ALGORITHM)
+    return sign_token(settings, {"sid": str(user_session.id), "exp": expires_at}, audience=SESSION_AUDIENCE)
 
 
 async def authenticate_token(session: DatabaseSession, settings: Settings, token: str) -> AuthenticatedUser:
-    try:
-        claims = jwt.decode(token, _load_signing_key(settings), [SIGNING_ALGORITHM])
-    except jwt.InvalidTokenError as error:
-        raise UnauthorizedError("unauthorized", f"token is invalid: {type(error).__name__}") from None
+    claims = verify_token(settings, token, audience=SESSION_AUDIENCE)
+    if claims is None:
+        raise UnauthorizedError("unauthorized", "token is invalid or expired")
 
     session_id = UUID(claims["sid"])
     row = (await session.exec(FIND_SESSION_USER_STATEMENT, params={"session_id": session_id})).first()
@@ -51,7 +49,3 @@ async def authenticate_token(session: DatabaseSession, settings: Settings, token
 
 async def revoke_session(session: DatabaseSession, session_id: UUID) -> None:
     await session.exec(delete(UserSession).where(col(UserSession.id) == session_id))
-
-
-def _load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.signing_secret.get_secret_value(), SIGNING_ALGORITHM)

@@ -19,6 +19,7 @@ def collapse_whitespace(value: str) -> str:
 
 
 ShortText = Annotated[str, StringConstraints(min_length=1, max_length=100), AfterValidator(collapse_whitespace)]
+OptionalShortText = Annotated[str, StringConstraints(max_length=100), AfterValidator(collapse_whitespace)]
 LongText = Annotated[str, StringConstraints(max_length=5_000), AfterValidator(reject_nul_character)]
 Cents = Annotated[int, Field(ge=0, le=MAX_AMOUNT_CENTS)]
 PositiveCents = Annotated[int, Field(ge=1, le=MAX_AMOUNT_CENTS)]

@@ -65,3 +65,10 @@ class Settings(DatabaseSettings):
         if any(marker in signing_secret.get_secret_value().lower() for marker in PLACEHOLDER_SECRET_MARKERS):
             raise ValueError("SIGNING_SECRET is a placeholder; generate one with `openssl rand -hex 32`")
         return signing_secret
+
+    @field_validator("public_url")
+    @classmethod
+    def normalize_public_url(cls, public_url: str) -> str:
+        if not public_url.startswith(("https://", "http://")):
+            raise ValueError("PUBLIC_URL has no scheme; write it as https://host")
+        return public_url.rstrip("/")

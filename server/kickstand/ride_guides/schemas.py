@@ -7,7 +7,7 @@ from pydantic_core import PydanticCustomError
 
 from kickstand.core.pagination import PageQuery
 from kickstand.core.publication import PublicationStatus
-from kickstand.core.schemas import LongText, RequestModel, ResponseModel, ShortText, collapse_whitespace
+from kickstand.core.schemas import LongText, OptionalShortText, RequestModel, ResponseModel, ShortText
 from kickstand.media.schemas import MediaKey
 from kickstand.ride_guides.geometry import Segment, calculate_length_miles, count_points
 from kickstand.ride_guides.models import EventKind, EventTimeZone, PlaceCategory
@@ -35,7 +35,6 @@ def check_event_year(value: datetime) -> datetime:
 
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
-OptionalText = Annotated[str, Field(max_length=100), AfterValidator(collapse_whitespace)]
 EventTime = Annotated[
     datetime,
     Field(description="A value without a UTC offset is a local time in `time_zone`."),
@@ -59,7 +58,7 @@ class NearbyPlaceQuery(NearbyQuery):
 
 
 class StaffGuideQuery(PageQuery):
-    search_query: OptionalText = ""
+    search_query: OptionalShortText = ""
     status: PublicationStatus | None = None
 
 
@@ -70,7 +69,7 @@ class StaffPlaceQuery(StaffGuideQuery):
 class GuideInput(RequestModel):
     title: ShortText
     description: LongText = ""
-    location_name: OptionalText = ""
+    location_name: OptionalShortText = ""
     lat: Latitude
     lng: Longitude
     photo_key: MediaKey | None = None

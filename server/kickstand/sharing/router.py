@@ -6,12 +6,12 @@ from uuid import UUID
 
 from fastapi import APIRouter
 from fastapi.responses import HTMLResponse
-from jinja2 import Environment, PackageLoader, StrictUndefined
 
 from kickstand.content.service import get_content_item
 from kickstand.core.database import DatabaseSession
 from kickstand.core.dependencies import Context, PublicSession
 from kickstand.core.errors import NotFoundError
+from kickstand.core.pages import load_page_template
 from kickstand.core.settings import Settings
 from kickstand.ride_guides.service import get_event, get_place
 from kickstand.sharing import app_links, previews
@@ -24,7 +24,7 @@ PAGE_HEADERS = {
     "Content-Security-Policy": "default-src 'none'; img-src 'self'; style-src 'unsafe-inline'; frame-ancestors 'none'",
 }
 
-templates = Environment(loader=PackageLoader("kickstand.sharing"), autoescape=True, undefined=StrictUndefined)
+page_template = load_page_template("kickstand.sharing", "preview.html")
 router = APIRouter(include_in_schema=False)
 router.include_router(app_links.router)
 
@@ -60,11 +60,11 @@ async def _fetch_preview(session: DatabaseSession, collection: SharedCollection,
 
 
 def _render_page(settings: Settings, preview: Preview, link_path: str, status: HTTPStatus) -> HTMLResponse:
-    page = templates.get_template("preview.html").render(
+    page = page_template.render(
         preview=preview,
         link_path=link_path,
         app_url=APP_URL_PREFIX + link_path,
-        public_url=settings.public_url.rstrip("/"),
+        public_url=settings.public_url,
         app_store_url=settings.app_store_url,
         play_store_url=settings.play_store_url,
     )

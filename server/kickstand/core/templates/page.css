@@ -81,11 +81,15 @@ p {
 }
 
 .button {
+  box-sizing: border-box;
+  width: 100%;
   margin-top: 12px;
   padding: 15px;
+  border: 0;
   border-radius: 26px;
   background: var(--primary);
   color: var(--text);
+  font: inherit;
   font-weight: 700;
   text-align: center;
   text-decoration: none;

@@ -2,7 +2,7 @@ import pytest
 from kombu import Connection
 from sqlalchemy import text
 
-from kickstand.notifications.tasks import purge_consumed_broker_messages
+from kickstand.core.tasks import purge_consumed_broker_messages
 
 # Kombu's models use a loader strategy that SQLAlchemy 2.1 deprecates.
 pytestmark = pytest.mark.filterwarnings("ignore:The ``noload`` loader strategy")
