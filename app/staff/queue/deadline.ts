@@ -8,9 +8,9 @@ import type { Tone } from '@/constants/theme';
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
-/** "2 pm" or "2:30 pm" */
+/** "2 pm" or "2:30 pm", with a no-break space */
 export function formatShortTime(date: Date): string {
-  return format(date, date.getMinutes() === 0 ? 'h aaa' : 'h:mm aaa');
+  return format(date, date.getMinutes() === 0 ? 'h\u00a0aaa' : 'h:mm\u00a0aaa');
 }
 
 function formatLateness(minuteCount: number): string {
