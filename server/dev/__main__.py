@@ -58,8 +58,8 @@ def run_worker() -> None:
     celery_app.worker_main(["--quiet", "worker", "--beat", "--pool=solo", f"--schedule={schedule_path}"])
 
 
-@app.command()
-def seed(photo_directory: Path | None = None) -> None:
+@app.command("seed")
+def load_demo_data(photo_directory: Path | None = None) -> None:
     """Load demo data. --photo-directory replaces the drawn vehicle pictures with its JPEG and HEIC files."""
     prepare_database()
     asyncio.run(seed_demo_data(build_dev_settings(get_database_url()), photo_directory))

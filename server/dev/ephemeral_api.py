@@ -3,11 +3,13 @@
 import os
 import socket
 import sys
+from collections.abc import AsyncIterator
 from http import HTTPStatus
 from threading import Thread
-from typing import Any
+from typing import Annotated, Any
 
 import uvicorn
+from fastapi import APIRouter, Depends, Request
 from httpx2 import ASGITransport, AsyncClient
 from sqlalchemy import NullPool, create_engine
 
@@ -21,6 +23,38 @@ from dev.demo.vehicles import seed_vehicles
 from kickstand.core.database import parse_database_url
 from kickstand.core.dependencies import Context
 
+# These routes empty or fill the database, so only the temporary one has them.
+router = APIRouter(prefix="/dev")
+
+
+async def open_demo_environment(request: Request, context: Context) -> AsyncIterator[DemoEnvironment]:
+    async with AsyncClient(transport=ASGITransport(request.app), base_url=context.settings.public_url) as client:
+        yield DemoEnvironment(context, client)
+
+
+Environment = Annotated[DemoEnvironment, Depends(open_demo_environment)]
+
+
+@router.delete("/rows", status_code=HTTPStatus.NO_CONTENT)
+def delete_rows(context: Context) -> None:
+    with create_engine(parse_database_url(context.settings.database_url), poolclass=NullPool).begin() as connection:
+        delete_all_rows(connection)
+
+
+@router.post("/demo-vehicles")
+async def list_demo_vehicles(vehicle_count: int, environment: Environment) -> list[dict[str, Any]]:
+    return await seed_vehicles(environment, vehicles=DEMO_VEHICLES[:vehicle_count])
+
+
+@router.post("/demo-ride-guides")
+async def publish_demo_ride_guides(environment: Environment) -> None:
+    await seed_ride_guides(environment)
+
+
+@router.post("/demo-content", status_code=HTTPStatus.NO_CONTENT)
+async def publish_demo_content(environment: Environment) -> None:
+    await seed_content(environment)
+
 
 def run_ephemeral_api() -> None:
     """Print the API's URL, then serve until standard input closes."""
@@ -28,26 +62,7 @@ def run_ephemeral_api() -> None:
         api_url = f"http://127.0.0.1:{listener.getsockname()[1]}"
         os.environ.update(DATABASE_URL=database_url, DATABASE_POOL_SIZE="4", PUBLIC_URL=api_url, SMTP_PORT="0")
         app = create_dev_app()
-
-        @app.delete("/dev/rows", status_code=HTTPStatus.NO_CONTENT)
-        def delete_rows() -> None:
-            with create_engine(parse_database_url(database_url), poolclass=NullPool).begin() as connection:
-                delete_all_rows(connection)
-
-        @app.post("/dev/demo-vehicles")
-        async def list_demo_vehicles(vehicle_count: int, context: Context) -> list[dict[str, Any]]:
-            async with AsyncClient(transport=ASGITransport(app), base_url=api_url) as client:
-                return await seed_vehicles(DemoEnvironment(context, client), vehicles=DEMO_VEHICLES[:vehicle_count])
-
-        @app.post("/dev/demo-ride-guides")
-        async def add_demo_ride_guides(context: Context) -> None:
-            async with AsyncClient(transport=ASGITransport(app), base_url=api_url) as client:
-                await seed_ride_guides(DemoEnvironment(context, client))
-
-        @app.post("/dev/demo-content", status_code=HTTPStatus.NO_CONTENT)
-        async def publish_demo_content(context: Context) -> None:
-            async with AsyncClient(transport=ASGITransport(app), base_url=api_url) as client:
-                await seed_content(DemoEnvironment(context, client))
+        app.include_router(router)
 
         server = uvicorn.Server(uvicorn.Config(app, log_level="warning", timeout_graceful_shutdown=2))
         server_thread = Thread(target=server.run, args=([listener],))

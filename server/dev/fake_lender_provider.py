@@ -1,17 +1,13 @@
-"""A lender network with fixed rates, and the dev route that sets its behaviour."""
+"""A lender network with fixed rates."""
 
 from datetime import timedelta
 from decimal import ROUND_HALF_UP, Decimal
 from enum import StrEnum
-from http import HTTPStatus
 
 import anyio
-from fastapi import APIRouter
 
-from kickstand.core.dependencies import Context
 from kickstand.core.lender_provider import ApplicationRefusedError, CreditApplication, LoanTerms
 from kickstand.core.models import get_current_time
-from kickstand.core.schemas import RequestModel
 
 QUOTE_LIFETIME = timedelta(days=30)
 # Lender label, APR in basis points and term in months.
@@ -32,7 +28,7 @@ class FakeLenderProvider:
         self.slow_delay_seconds = 8.0
 
     async def route_application(self, application: CreditApplication) -> list[LoanTerms]:
-        # Like a careless real client, the errors quote the SSN, so that tests detect a leak of their text.
+        # The errors quote the SSN, as a real client's can, so that tests detect a leak of their text.
         match self.mode:
             case LenderMode.SLOW:
                 await anyio.sleep(self.slow_delay_seconds)
@@ -69,18 +65,3 @@ def calculate_loan_terms(lender_label: str, principal_cents: int, apr_bp: int, t
         total_of_payments_cents=principal_cents + finance_charge_cents,
         expires_at=get_current_time() + QUOTE_LIFETIME,
     )
-
-
-class LenderModeRequest(RequestModel):
-    mode: LenderMode
-
-
-router = APIRouter()
-
-
-@router.put("/lender-provider", status_code=HTTPStatus.NO_CONTENT)
-async def set_lender_mode(body: LenderModeRequest, context: Context) -> None:
-    provider = context.providers.lenders
-    if not isinstance(provider, FakeLenderProvider):
-        raise TypeError(f"providers.lenders is a {type(provider).__name__}, not a FakeLenderProvider")
-    provider.mode = body.mode

@@ -6,11 +6,10 @@ from ipaddress import ip_address
 from uuid import UUID
 
 from fastapi import APIRouter, Depends, Request
-from sqlalchemy import update
-from sqlmodel import SQLModel, UTCDateTime
 
-from dev import fake_lender_provider
 from dev.accounts import create_test_login
+from dev.backdating import backdate_row
+from dev.fake_lender_provider import FakeLenderProvider, LenderMode
 from dev.fake_payment_provider import FakePaymentProvider, PaymentBehavior
 from dev.settings import get_data_directory
 from kickstand.auth.models import Role
@@ -28,7 +27,6 @@ async def require_loopback_client(request: Request) -> None:
 
 
 router = APIRouter(prefix="/dev", dependencies=[Depends(require_loopback_client)], include_in_schema=False)
-router.include_router(fake_lender_provider.router)
 
 
 class LoginRequest(RequestModel):
@@ -44,6 +42,10 @@ class BackdateRequest(RequestModel):
 
 class PaymentBehaviorRequest(RequestModel):
     behavior: PaymentBehavior
+
+
+class LenderModeRequest(RequestModel):
+    mode: LenderMode
 
 
 @router.get("/sign-in-code")
@@ -65,15 +67,19 @@ async def run_job(job_name: str, context: Context) -> None:
 
 
 @router.post("/backdate", status_code=HTTPStatus.NO_CONTENT)
-async def backdate_row(body: BackdateRequest, context: Context) -> None:
+async def backdate_timestamps(body: BackdateRequest, context: Context) -> None:
     """Move every timestamp of one row into the past, as if `seconds` had elapsed."""
-    table = SQLModel.metadata.tables[body.table]
-    elapsed = timedelta(seconds=body.seconds)
-    values = {column: column - elapsed for column in table.columns if isinstance(column.type, UTCDateTime)}
-    async with context.open_system_session() as session:
-        await session.exec(update(table).where(table.c.id == body.id).values(values))
+    await backdate_row(context, body.table, body.id, timedelta(seconds=body.seconds))
 
 
 @router.put("/payment-behavior", status_code=HTTPStatus.NO_CONTENT)
 async def set_payment_behavior(body: PaymentBehaviorRequest, context: Context) -> None:
     FakePaymentProvider(get_data_directory(context.settings.database_url)).set_behavior(body.behavior)
+
+
+@router.put("/lender-provider", status_code=HTTPStatus.NO_CONTENT)
+async def set_lender_mode(body: LenderModeRequest, context: Context) -> None:
+    provider = context.providers.lenders
+    if not isinstance(provider, FakeLenderProvider):
+        raise TypeError(f"providers.lenders is a {type(provider).__name__}, not a FakeLenderProvider")
+    provider.mode = body.mode

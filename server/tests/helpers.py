@@ -1,7 +1,8 @@
 from contextlib import contextmanager
 
-from sqlalchemy import text, update
-from sqlmodel import UTCDateTime
+from sqlalchemy import text
+
+from dev.backdating import build_backdate_statement
 
 
 def read_json(response):
@@ -21,8 +22,7 @@ def read_field_errors(response):
 
 def advance_time(database, model, elapsed):
     """Move every timestamp in the table of `model` into the past, as if `elapsed` had passed."""
-    columns = [column for column in model.__table__.columns if isinstance(column.type, UTCDateTime)]
-    database.execute(update(model).values({column: column - elapsed for column in columns}))
+    database.execute(build_backdate_statement(model.__table__, elapsed))
 
 
 @contextmanager

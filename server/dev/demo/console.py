@@ -2,7 +2,9 @@
 
 from datetime import timedelta
 from pathlib import Path
+from uuid import UUID
 
+from dev.backdating import backdate_row
 from dev.demo.client import DemoEnvironment, DemoUser
 from dev.demo.offers import (
     PICKUP_ADDRESS,
@@ -13,7 +15,6 @@ from dev.demo.offers import (
     submit_offer,
 )
 from dev.demo.orders import DemoSale
-from dev.router import BackdateRequest, backdate_row
 from dev.settings import STAFF_EMAIL
 from kickstand.auth.models import Role
 
@@ -33,13 +34,12 @@ async def seed_console(environment: DemoEnvironment) -> None:
     late_title = await sale.create_delivered_order(sale_index)
     overdue_balance = await sale.create_paid_order(21)
     late_request = await submit_offer(customer, 22, kind="trade")
-    for table, record, elapsed in [
+    for table_name, record, elapsed in [
         ("orders", late_title, timedelta(days=32)),
         ("orders", overdue_balance, timedelta(days=7)),
         ("offer_requests", late_request, timedelta(hours=15)),
     ]:
-        request = BackdateRequest(table=table, id=record["id"], seconds=int(elapsed.total_seconds()))
-        await backdate_row(request, environment.context)
+        await backdate_row(environment.context, table_name, UUID(record["id"]), elapsed)
 
     await staff.send_request("POST", "/staff/inventory-imports", files={"file": INVENTORY_FILE.read_bytes()})
     print("Created late work, comparables and imported drafts for the staff console.")

@@ -9,11 +9,12 @@ from pathlib import Path
 from typing import Any
 
 from dev.demo.client import DemoEnvironment, DemoUser
-from dev.demo.content_images import DATA_DIRECTORY, DemoImage, render_image
+from dev.demo.images import DemoImage, upload_image
 from dev.settings import STAFF_EMAIL
 from kickstand.auth.models import Role
 from kickstand.media.models import MediaPurpose
 
+DATA_DIRECTORY = Path(__file__).with_name("content_data")
 VIDEO_DIRECTORY = DATA_DIRECTORY / "videos"
 
 
@@ -25,18 +26,17 @@ def read_item(path: Path) -> dict[str, Any]:
     return item
 
 
-async def upload_image(staff: DemoUser, table: dict[str, Any], field: str) -> None:
+async def replace_image(staff: DemoUser, table: dict[str, Any], field: str) -> None:
     """Replace the `DemoImage` at `table[field]` with the key of its upload."""
-    content = await asyncio.to_thread(render_image, DemoImage(**table[field]))
-    table[field] = await staff.upload_media(content, MediaPurpose.CONTENT_IMAGE)
+    table[field] = await upload_image(staff, DemoImage(**table[field]), MediaPurpose.CONTENT_IMAGE)
 
 
 async def upload_images(staff: DemoUser, item: dict[str, Any]) -> None:
     body = item["body"]
     tables = [body, *body.get("blocks", []), *body.get("slides", []), *body.get("steps", [])]
     await asyncio.gather(
-        upload_image(staff, item, "cover_key"),
-        *(upload_image(staff, table, "image_key") for table in tables if table.get("image_key")),
+        replace_image(staff, item, "cover_key"),
+        *(replace_image(staff, table, "image_key") for table in tables if table.get("image_key")),
     )
 
 

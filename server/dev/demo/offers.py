@@ -3,7 +3,6 @@
 import asyncio
 from dataclasses import asdict, replace
 from datetime import timedelta
-from io import BytesIO
 from typing import Any
 from uuid import UUID
 
@@ -11,6 +10,7 @@ from PIL import Image, ImageDraw
 from sqlmodel import col, update
 
 from dev.demo.client import DemoEnvironment, DemoUser
+from dev.demo.illustrations import encode_jpeg
 from dev.demo.vehicle_catalog import DEMO_VEHICLES, DemoVehicle
 from dev.demo.vehicles import render_photos
 from dev.settings import RIDER_EMAIL, STAFF_EMAIL
@@ -47,9 +47,7 @@ def render_document(label: str) -> bytes:
     drawing = ImageDraw.Draw(image)
     drawing.rounded_rectangle((40, 40, 1160, 760), radius=32, outline="steelblue", width=12)
     drawing.text((600, 400), label, fill="steelblue", anchor="mm", font_size=110)
-    output = BytesIO()
-    image.save(output, "JPEG")
-    return output.getvalue()
+    return encode_jpeg(image)
 
 
 async def submit_offer(seller: DemoUser, vehicle_index: int, **fields: object) -> Offer:

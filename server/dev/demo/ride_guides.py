@@ -1,14 +1,13 @@
 import asyncio
 import tomllib
 from calendar import SATURDAY
-from dataclasses import dataclass
 from datetime import date, datetime, timedelta
 from itertools import pairwise
 from pathlib import Path
 from typing import Any
 
 from dev.demo.client import DemoEnvironment, DemoUser
-from dev.demo.illustrations import BodyStyle, Scene, render_scene_photo, render_vehicle_photo
+from dev.demo.images import DemoImage, upload_image
 from dev.settings import STAFF_EMAIL
 from kickstand.auth.models import Role
 from kickstand.core.models import get_current_time
@@ -16,30 +15,15 @@ from kickstand.media.models import MediaPurpose
 from kickstand.ride_guides.geometry import Point, Segment
 
 AREA_DIRECTORY = Path(__file__).with_name("ride_guide_areas")
-ACCENT_COLOR = "#F2F2F2"
 SMOOTHING_PASSES = 3
 
 Entry = dict[str, Any]
 
 
-@dataclass(frozen=True)
-class Picture:
-    scene: Scene
-    body_style: BodyStyle | None = None
-    paint_color: str = "#FF9401"
-
-
-def render_picture(picture: Picture) -> bytes:
-    if picture.body_style is None:
-        return render_scene_photo(picture.scene)
-    return render_vehicle_photo(picture.body_style, picture.scene, picture.paint_color, ACCENT_COLOR)
-
-
-async def upload_pictures(staff: DemoUser, entries: list[Entry]) -> dict[Picture, str]:
-    pictures = list({Picture(**entry["picture"]) for entry in entries})
-    photos = list(map(render_picture, pictures))
-    keys = await asyncio.gather(*(staff.upload_media(photo, MediaPurpose.PLACE_IMAGE) for photo in photos))
-    return dict(zip(pictures, keys, strict=True))
+async def upload_images(staff: DemoUser, entries: list[Entry]) -> dict[DemoImage, str]:
+    images = {DemoImage(**entry["image"]) for entry in entries}
+    keys = await asyncio.gather(*(upload_image(staff, image, MediaPurpose.PLACE_IMAGE) for image in images))
+    return dict(zip(images, keys, strict=True))
 
 
 def interpolate_point(start: Point, end: Point, fraction: float) -> Point:
@@ -78,11 +62,11 @@ async def seed_ride_guides(environment: DemoEnvironment) -> None:
     next_saturday = today + timedelta(days=(SATURDAY - today.weekday()) % 7 or 7)
     places = [build_place_body(place) for area in areas for place in area["places"]]
     events = [build_event_body(event, area["time_zone"], next_saturday) for area in areas for event in area["events"]]
-    photo_keys = await upload_pictures(staff, places + events)
+    photo_keys = await upload_images(staff, places + events)
 
     for path, entries in {"/staff/places": places, "/staff/events": events}.items():
         for entry in entries:
-            body = entry | {"photo_key": photo_keys[Picture(**entry["picture"])]}
+            body = entry | {"photo_key": photo_keys[DemoImage(**entry["image"])]}
             draft = await staff.send_request("POST", path, json=body)
             if not entry.get("is_draft"):
                 await staff.send_request("POST", f"{path}/{draft['id']}/publish")

@@ -6,7 +6,8 @@ from typing import Any
 from PIL import Image, ImageDraw, ImageOps
 
 from dev.demo.client import DemoUser
-from dev.demo.illustrations.rendering import JPEG_QUALITY, PHOTO_HEIGHT, PHOTO_WIDTH
+from dev.demo.illustrations import encode_jpeg
+from dev.demo.illustrations.rendering import PHOTO_HEIGHT, PHOTO_WIDTH
 from dev.demo.vehicle_catalog import DemoVehicle
 from kickstand.media.models import MediaPurpose
 from kickstand.vehicles.condition_report import ConditionReport
@@ -32,9 +33,7 @@ def render_flaw_photo(side_photo: bytes, location: str) -> bytes:
     image = ImageOps.fit(Image.open(BytesIO(side_photo)).convert("RGB"), (PHOTO_WIDTH, PHOTO_HEIGHT))
     ImageDraw.Draw(image).circle((x, y), MARKER_RADIUS, outline=MARKER_COLOR, width=10)
     left, top = x - CLOSE_UP_WIDTH // 2, y - CLOSE_UP_HEIGHT // 2
-    output = BytesIO()
-    image.crop((left, top, left + CLOSE_UP_WIDTH, top + CLOSE_UP_HEIGHT)).save(output, "JPEG", quality=JPEG_QUALITY)
-    return output.getvalue()
+    return encode_jpeg(image.crop((left, top, left + CLOSE_UP_WIDTH, top + CLOSE_UP_HEIGHT)))
 
 
 async def create_condition_report(staff: DemoUser, vehicle: DemoVehicle, *, side_photo: bytes) -> dict[str, Any]:

@@ -4,25 +4,21 @@ A scene is 1600 x 1200 units. A vehicle faces right, spans x=0..1000 and touches
 Templates reference the gradients and parts in `shared/` by id.
 """
 
-import os
 from hashlib import sha256
-from io import BytesIO
 from pathlib import Path
 from string import Template
-
-import resvg_py
-from PIL import Image
+from uuid import uuid4
 
 from dev.settings import SERVER_DIRECTORY
 
 from .colors import build_palette
+from .encoding import convert_svg_to_jpeg
 from .enums import BodyStyle, Scene, View
 
 TEMPLATE_DIRECTORY = Path(__file__).parent
 CACHE_DIRECTORY = SERVER_DIRECTORY / ".data" / "illustrations"
 PHOTO_WIDTH = 1600
 PHOTO_HEIGHT = 1200
-JPEG_QUALITY = 88
 
 # Centers the vehicle at 75% of the photo width, inside both a 5:3 and a 5:4 center crop.
 VEHICLE_TRANSFORM = "translate(200 260) scale(1.2)"
@@ -68,21 +64,15 @@ def _rasterize_markup(markup: str) -> bytes:
     cache_path = CACHE_DIRECTORY / f"{sha256(markup.encode()).hexdigest()}.jpg"
     if not cache_path.exists():
         CACHE_DIRECTORY.mkdir(parents=True, exist_ok=True)
-        # The rename keeps a concurrent process from reading a partial file.
-        partial_path = cache_path.with_suffix(f".{os.getpid()}")
-        partial_path.write_bytes(_encode_jpeg(markup))
+        # The rename keeps a concurrent caller from reading a partial file.
+        partial_path = cache_path.with_suffix(f".{uuid4().hex}")
+        partial_path.write_bytes(convert_svg_to_jpeg(_build_document(markup)))
         partial_path.replace(cache_path)
     return cache_path.read_bytes()
 
 
-def _encode_jpeg(markup: str) -> bytes:
-    document = (
+def _build_document(markup: str) -> str:
+    return (
         f'<svg xmlns="http://www.w3.org/2000/svg" width="{PHOTO_WIDTH}" height="{PHOTO_HEIGHT}" '
         f'fill="none" stroke-linecap="round" stroke-linejoin="round">{markup}</svg>'
     )
-    png_bytes = resvg_py.svg_to_bytes(svg_string=document, skip_system_fonts=True)
-    jpeg_buffer = BytesIO()
-    with Image.open(BytesIO(png_bytes)) as image:
-        # Chroma subsampling would blur the edges between saturated flat colors.
-        image.convert("RGB").save(jpeg_buffer, format="JPEG", quality=JPEG_QUALITY, subsampling=0)
-    return jpeg_buffer.getvalue()
