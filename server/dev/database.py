@@ -18,33 +18,44 @@ def build_alembic_config(database_url: str) -> Config:
     return Config(toml_file=SERVER_DIRECTORY / "pyproject.toml", attributes={"database_url": database_url})
 
 
-def prepare_database(database_url: str) -> None:
-    """Create the database if it is absent, and apply the migrations."""
+def prepare_database(database_url: str, revision: str = "head") -> None:
+    """Create the database if it is absent, and apply the migrations up to `revision`."""
     name = str(parse_database_url(database_url).database)
     with _connect_to_maintenance_database(database_url) as connection:
         if not connection.scalar(text("SELECT true FROM pg_database WHERE datname = :name"), {"name": name}):
             connection.exec_driver_sql(f"CREATE DATABASE {connection.dialect.identifier_preparer.quote(name)}")
-    command.upgrade(build_alembic_config(database_url), "head")
+    command.upgrade(build_alembic_config(database_url), revision)
 
 
 def drop_database(database_url: str) -> None:
     name = str(parse_database_url(database_url).database)
     with _connect_to_maintenance_database(database_url) as connection:
         quoted_name = connection.dialect.identifier_preparer.quote(name)
-        connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {quoted_name} WITH (FORCE)")
+        # WITH (FORCE) fails for a non-superuser whenever an autovacuum worker is connected.
+        terminate_connections(connection, name)
+        connection.exec_driver_sql(f"DROP DATABASE IF EXISTS {quoted_name}")
     shutil.rmtree(get_data_directory(database_url))
 
 
 @contextmanager
-def create_temporary_database() -> Iterator[str]:
+def create_temporary_database(revision: str = "head") -> Iterator[str]:
     """Yield the URL of a new, migrated database on the server at DATABASE_URL, and drop it afterwards."""
     url = parse_database_url(get_database_url()).set(database=f"kickstand_test_{uuid4().hex}")
     database_url = url.render_as_string(hide_password=False)
     try:
-        prepare_database(database_url)
+        prepare_database(database_url, revision)
         yield database_url
     finally:
         drop_database(database_url)
+
+
+def terminate_connections(connection: Connection, database_name: str) -> None:
+    """End every client connection to `database_name`, except `connection`, and wait for each to exit."""
+    statement = text("""
+        SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
+        WHERE datname = :name AND backend_type = 'client backend' AND pid <> pg_backend_pid()
+    """)
+    connection.execute(statement, {"name": database_name})
 
 
 def delete_all_rows(connection: Connection) -> None:

@@ -1,11 +1,5 @@
-from sqlalchemy import text
-
+from dev.database import terminate_connections
 from tests.helpers import read_error
-
-TERMINATE_OTHER_CONNECTIONS = text("""
-    SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
-    WHERE datname = current_database() AND pid <> pg_backend_pid()
-""")
 
 
 async def test_readiness_passes_while_the_database_answers(guest):
@@ -13,13 +7,13 @@ async def test_readiness_passes_while_the_database_answers(guest):
 
 
 async def test_dropped_connection_fails_one_request_as_unavailable(rider, database):
-    database.execute(TERMINATE_OTHER_CONNECTIONS)
+    terminate_connections(database, database.engine.url.database)
 
     assert read_error(await rider.get("/profile")) == (503, "database_unavailable")
 
 
 async def test_api_reconnects_after_its_connections_are_dropped(rider, database):
-    database.execute(TERMINATE_OTHER_CONNECTIONS)
+    terminate_connections(database, database.engine.url.database)
     await rider.get("/profile")
 
     assert (await rider.get("/profile")).status_code == 200
