@@ -15,6 +15,7 @@ DELIVERY_ADDRESS = {
     "zip": "28801",
 }
 DELIVERY_READING = 8_210
+APPROVED_CARD = {"number": APPROVED_CARD_NUMBER, "expiry_month": 12, "expiry_year": 2099, "security_code": "123"}
 
 
 def build_idempotency_header(idempotency_key=None):
@@ -31,9 +32,8 @@ async def post_order(rider, vehicle, idempotency_key=None, **overrides):
 
 
 async def post_deposit(rider, order, idempotency_key=None, **overrides):
-    card = {"number": APPROVED_CARD_NUMBER, "expiry_month": 12, "expiry_year": 2099, "security_code": "123"}
     headers = build_idempotency_header(idempotency_key)
-    return await rider.post(f"/orders/{order['id']}/deposit", json=card | overrides, headers=headers)
+    return await rider.post(f"/orders/{order['id']}/deposit", json=APPROVED_CARD | overrides, headers=headers)
 
 
 async def post_staff_action(staff, order, action, idempotency_key=None, **body):
