@@ -24,11 +24,15 @@ async def update_refund_due(session: DatabaseSession, order: Order) -> None:
 
 
 async def send_card_refund(session: DatabaseSession, provider: PaymentProvider, order_id: UUID) -> None:
-    """Commit, then return any deposit that is owed. The `retry_card_refunds` job repeats a refund that fails."""
+    """Commit, then return any deposit that is owed. The `retry_card_refunds` job repeats a refund that never arrived.
+
+    A declined refund is not repeated: staff send it another way, and a retry that succeeded would pay it twice.
+    """
     async with lock_order(session, order_id) as order:
         state = await load_order_state(session, order)
         amount_cents = calculate_outstanding_refunds(order, state.totals)[PaymentKind.CARD_REFUND]
-        if amount_cents == 0 or order.payment_ref is None or state.card_refund_status == PaymentStatus.PENDING:
+        is_sendable = state.card_refund_status not in {PaymentStatus.PENDING, PaymentStatus.DECLINED}
+        if amount_cents == 0 or order.payment_ref is None or not is_sendable:
             return
         payment_ref = order.payment_ref
         attempt = PaymentAttempt(

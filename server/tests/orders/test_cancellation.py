@@ -85,9 +85,18 @@ async def test_transfer_that_arrives_after_cancellation_goes_back(rider, staff, 
     assert await get_vehicle_status(staff, order) == "listed"
 
 
-@pytest.mark.parametrize("behavior", [PaymentBehavior.UNREACHABLE, PaymentBehavior.REFUSING])
-async def test_job_retries_a_failed_card_refund(rider, order, providers, context, behavior):
-    providers.payments.set_behavior(behavior)
+async def test_job_leaves_a_declined_card_refund_to_staff(rider, order, providers, context):
+    providers.payments.set_behavior(PaymentBehavior.REFUSING)
+    await post_cancellation(rider, order)
+    providers.payments.set_behavior(PaymentBehavior.NORMAL)
+
+    await retry_card_refunds(context)
+
+    assert [payment.operation for payment in providers.payments.list_succeeded_payments()] == ["charge"]
+
+
+async def test_job_retries_a_card_refund_that_never_arrived(rider, order, providers, context):
+    providers.payments.set_behavior(PaymentBehavior.UNREACHABLE)
     await post_cancellation(rider, order)
     providers.payments.set_behavior(PaymentBehavior.NORMAL)
 
