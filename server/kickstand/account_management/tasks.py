@@ -1,4 +1,3 @@
-import logging
 from datetime import timedelta
 from uuid import UUID
 
@@ -8,21 +7,16 @@ from kickstand.account_management.deletion import attempt_deletion
 from kickstand.account_management.models import DeletionRequest
 from kickstand.account_management.outstanding import list_outstanding_items
 from kickstand.auth.models import Profile
-from kickstand.core.context import AppContext, PeriodicJob
+from kickstand.core.context import AppContext, PeriodicJob, isolate_failure
 from kickstand.core.mail import send_mail
-
-logger = logging.getLogger(__name__)
 
 
 async def complete_account_deletions(context: AppContext) -> None:
     async with context.open_system_session() as session:
         user_ids = (await session.exec(select(DeletionRequest.user_id))).all()
     for user_id in user_ids:
-        try:
+        with isolate_failure(user_id):
             await _complete_account_deletion(context, user_id)
-        except Exception:
-            # One failing account must not block the others.
-            logger.exception("Completing the deletion of user_id=%s failed", user_id)
 
 
 async def _complete_account_deletion(context: AppContext, user_id: UUID) -> None:

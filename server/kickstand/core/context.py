@@ -1,7 +1,9 @@
-from collections.abc import AsyncIterator, Awaitable, Callable
-from contextlib import asynccontextmanager
+import logging
+from collections.abc import AsyncIterator, Awaitable, Callable, Iterator
+from contextlib import asynccontextmanager, contextmanager
 from dataclasses import dataclass
 from datetime import timedelta
+from uuid import UUID
 
 from obstore.store import LocalStore, ObjectStore, from_url
 from sqlalchemy.ext.asyncio import AsyncEngine
@@ -9,6 +11,8 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 from kickstand.core.database import SYSTEM_IDENTITY, DatabaseSession, create_database_engine
 from kickstand.core.providers import Providers
 from kickstand.core.settings import Settings
+
+logger = logging.getLogger(__name__)
 
 
 @dataclass(frozen=True)
@@ -40,6 +44,15 @@ class PeriodicJob:
     @property
     def name(self) -> str:
         return self.run.__name__
+
+
+@contextmanager
+def isolate_failure(record_id: UUID) -> Iterator[None]:
+    """Log an exception in a job's work on one record, so that the job goes on to the other records."""
+    try:
+        yield
+    except Exception:
+        logger.exception("job failed on record_id=%s; its next run retries the record", record_id)
 
 
 @asynccontextmanager
