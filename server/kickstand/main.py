@@ -72,7 +72,7 @@ def create_app(settings: Settings, providers: Providers) -> FastAPI:
         responses={"4XX": {"model": ErrorBody}, "5XX": {"model": ErrorBody}},
     )
     add_error_handlers(app)
-    app.add_middleware(BodyLimitMiddleware, max_body_size=MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES)
+    app.add_middleware(BodyLimitMiddleware, max_upload_bytes=MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES)
     app.add_middleware(RequestLogMiddleware)
     for router in ROUTERS:
         app.include_router(router)

@@ -1,4 +1,5 @@
 import pytest
+import uvicorn
 from httpx2 import ASGITransport, AsyncClient
 from hypothesis import settings as hypothesis_settings
 from sqlalchemy import NullPool, create_engine
@@ -58,6 +59,17 @@ async def app(database, settings, providers, mail_sink):
     app = create_app(settings, providers)
     async with app.router.lifespan_context(app):
         yield app
+
+
+@pytest.fixture
+async def api_url(app):
+    """`app` on a loopback port, for the clients that need a socket."""
+    server = uvicorn.Server(uvicorn.Config(app, port=0, lifespan="off", log_config=None))
+    server.config.load()
+    server.lifespan = server.config.lifespan_class(server.config)
+    await server.startup()
+    yield f"http://127.0.0.1:{server.servers[0].sockets[0].getsockname()[1]}"
+    await server.shutdown()
 
 
 @pytest.fixture

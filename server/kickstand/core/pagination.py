@@ -2,6 +2,7 @@
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Callable, Sequence
+from datetime import UTC, datetime
 from types import GenericAlias
 from typing import Annotated, Any, Generic, TypeVar
 from uuid import UUID
@@ -20,7 +21,14 @@ from kickstand.core.schemas import RequestModel, ResponseModel
 ItemT = TypeVar("ItemT")
 AnySelect = Select[*tuple[Any, ...]] | SelectOfScalar[Any]
 
-CURSOR_VALUE_TYPES = {Integer: Annotated[int, Field(ge=0, lt=2**31)], UTCDateTime: AwareDatetime, Uuid: UUID}
+CURSOR_VALUE_TYPES = {
+    Integer: Annotated[int, Field(ge=0, lt=2**31)],
+    # Near the ends of datetime's range, conversion to UTC overflows.
+    UTCDateTime: Annotated[
+        AwareDatetime, Field(gt=datetime(1000, 1, 1, tzinfo=UTC), lt=datetime(9000, 1, 1, tzinfo=UTC))
+    ],
+    Uuid: UUID,
+}
 
 
 class PageQuery(RequestModel):

@@ -35,6 +35,8 @@ def render_bill_of_sale(bill: BillOfSale) -> bytes:
 def _create_document(title: str) -> FPDF:
     document = FPDF(unit="pt", format="letter")
     document.set_title(title)
+    # By default, "{nb}" in a name would be replaced with the page count.
+    document.alias_nb_pages("")
     document.add_font(FONT_FAMILY, "", FONT_DIRECTORY / "Barlow-Regular.ttf")
     document.add_font(FONT_FAMILY, "B", FONT_DIRECTORY / "Barlow-Bold.ttf")
     document.set_margin(MARGIN_POINTS)

@@ -1,11 +1,11 @@
 from datetime import time
-from typing import Literal
+from typing import Annotated, Literal
 
 from fastapi import APIRouter
 from sqlmodel import select
 
 from kickstand.core.dependencies import Context, PublicSession
-from kickstand.core.schemas import ResponseModel
+from kickstand.core.schemas import WITHOUT_UTC_OFFSET, ResponseModel
 
 router = APIRouter(tags=["service"])
 
@@ -24,7 +24,7 @@ class StorePolicy(ResponseModel):
     guarantee_engine_hours: int
     offer_validity_days: int
     trade_credit_validity_days: int
-    payout_cutoff: time
+    payout_cutoff: Annotated[time, WITHOUT_UTC_OFFSET]
 
 
 @router.get("/health")

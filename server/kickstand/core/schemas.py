@@ -2,10 +2,12 @@
 
 from typing import Annotated
 
-from pydantic import AfterValidator, BaseModel, ConfigDict, Field, StringConstraints
+from pydantic import AfterValidator, BaseModel, ConfigDict, Field, StringConstraints, WithJsonSchema
 from pydantic_core import PydanticCustomError
 
 MAX_AMOUNT_CENTS = 100_000_000
+# For a local time in a reply. The "time" and "date-time" formats of JSON Schema require an offset.
+WITHOUT_UTC_OFFSET = WithJsonSchema({"type": "string"})
 
 
 def reject_nul_character(value: str) -> str:

@@ -9,6 +9,8 @@ from kickstand.core.errors import InvalidInputError, TooLargeError
 from kickstand.media.models import Rendition
 
 MAX_PIXEL_COUNT = 210_000_000
+# A HEIC or progressive JPEG is held at full scale while it is decoded, at several bytes a pixel.
+MAX_FULL_SCALE_PIXEL_COUNT = 60_000_000
 JPEG_QUALITY = 80
 MAX_EDGE_PIXELS = {Rendition.FULL: 2_560, Rendition.SMALL: 960}
 
@@ -29,8 +31,10 @@ def encode_renditions(content: bytes) -> dict[Rendition, bytes]:
 
 def _decode_upright_image(content: bytes) -> Image.Image:
     with Image.open(BytesIO(content), formats=["JPEG", "HEIF"]) as image:
-        if image.width * image.height > MAX_PIXEL_COUNT:
-            raise TooLargeError("image_too_large", f"size={image.size} exceeds {MAX_PIXEL_COUNT} pixels")
+        is_full_scale = image.format == "HEIF" or image.info.get("progressive")
+        max_pixel_count = MAX_FULL_SCALE_PIXEL_COUNT if is_full_scale else MAX_PIXEL_COUNT
+        if image.width * image.height > max_pixel_count:
+            raise TooLargeError("image_too_large", f"size={image.size} exceeds {max_pixel_count} pixels")
         # thumbnail() decodes a JPEG at a reduced scale, which bounds memory for very large photos.
         image.thumbnail((MAX_EDGE_PIXELS[Rendition.FULL],) * 2)
         return ImageOps.exif_transpose(image)

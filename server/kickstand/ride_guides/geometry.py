@@ -10,6 +10,8 @@ Segment = list[Point]
 
 EARTH_RADIUS_MILES = 3958.8
 MILES_PER_DEGREE = math.radians(EARTH_RADIUS_MILES)
+# About a centimetre. Splitting a straight line at its rounding errors would take quadratic time.
+MIN_DEVIATION_DEGREES = 1e-7
 
 
 def calculate_distance_miles(start: Point, end: Point) -> float:
@@ -57,7 +59,7 @@ def simplify_segments(segments: list[Segment], max_point_count: int) -> list[Seg
     def push_span(segment_index: int, first_index: int, last_index: int) -> None:
         if last_index - first_index > 1:
             deviation, index = _find_largest_deviation(segments[segment_index], first_index, last_index)
-            if deviation > 0:
+            if deviation > MIN_DEVIATION_DEGREES:
                 heapq.heappush(spans, (-deviation, segment_index, first_index, index, last_index))
 
     for segment_index, segment in enumerate(segments):

@@ -7,7 +7,14 @@ from pydantic_core import PydanticCustomError
 
 from kickstand.core.pagination import PageQuery
 from kickstand.core.publication import PublicationStatus
-from kickstand.core.schemas import LongText, OptionalShortText, RequestModel, ResponseModel, ShortText
+from kickstand.core.schemas import (
+    WITHOUT_UTC_OFFSET,
+    LongText,
+    OptionalShortText,
+    RequestModel,
+    ResponseModel,
+    ShortText,
+)
 from kickstand.media.schemas import MediaKey
 from kickstand.ride_guides.geometry import Segment, calculate_length_miles, count_points
 from kickstand.ride_guides.models import EventKind, EventTimeZone, PlaceCategory
@@ -103,8 +110,8 @@ class EventSummary(GuideSummary):
     ends_at: datetime
     time_zone: EventTimeZone
     # The phone's JavaScript engine cannot be relied on to convert between time zones.
-    local_starts_at: NaiveDatetime
-    local_ends_at: NaiveDatetime
+    local_starts_at: Annotated[NaiveDatetime, WITHOUT_UTC_OFFSET]
+    local_ends_at: Annotated[NaiveDatetime, WITHOUT_UTC_OFFSET]
     time_zone_abbreviation: str
     has_ended: bool
 

@@ -15,6 +15,8 @@ async def test_validation_error_does_not_echo_the_input(guest):
 
 
 async def test_oversized_body_is_refused_before_authentication(guest):
-    response = await guest.post("/media", content=b"", headers={"Content-Length": str(2 * 1024**3)})
+    headers = {"Content-Type": "multipart/form-data; boundary=boundary", "Content-Length": str(2 * 1024**3)}
+
+    response = await guest.post("/media", content=b"", headers=headers)
 
     assert read_error(response) == (413, "file_too_large")

@@ -4,7 +4,6 @@ from contextlib import asynccontextmanager
 from uuid import uuid4
 
 import pytest
-import uvicorn
 from sqlalchemy import text, update
 from websockets import ConnectionClosed
 from websockets.asyncio.client import connect
@@ -18,13 +17,8 @@ TIMEOUT_SECONDS = 10
 
 
 @pytest.fixture
-async def events_url(app):
-    server = uvicorn.Server(uvicorn.Config(app, port=0, lifespan="off", log_config=None))
-    server.config.load()
-    server.lifespan = server.config.lifespan_class(server.config)
-    await server.startup()
-    yield f"ws://127.0.0.1:{server.servers[0].sockets[0].getsockname()[1]}/events"
-    await server.shutdown()
+def events_url(api_url):
+    return f"{api_url.replace('http:', 'ws:')}/events"
 
 
 @asynccontextmanager
