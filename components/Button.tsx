@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { ActivityIndicator, StyleSheet, type ViewProps } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
@@ -19,12 +20,15 @@ const VARIANTS = {
 
 type Props = Pick<ViewProps, 'style'> & {
   label: string;
-  onPress: () => void;
+  onPress: () => unknown;
   variant?: keyof typeof VARIANTS;
   icon?: IconName;
   isDisabled?: boolean;
   isLoading?: boolean;
-  /** Disables the button while offline. Set it on every button that submits. */
+  /**
+   * Set it on every button that submits. It disables the button while offline, and ignores further presses until the
+   * promise that `onPress` returns has settled.
+   */
   requiresNetwork?: boolean;
 };
 
@@ -43,13 +47,25 @@ export function Button({
   const { fill, content, border } = VARIANTS[variant];
   const isTextOnly = fill === 'transparent';
   const contentColor = isUnavailable ? 'textSecondary' : content;
+  // `isLoading` arrives a render after the press, which is too late to stop a double tap.
+  const isSubmittingRef = useRef(false);
+
+  async function submitOnce() {
+    if (isSubmittingRef.current) return;
+    isSubmittingRef.current = true;
+    try {
+      await onPress();
+    } finally {
+      isSubmittingRef.current = false;
+    }
+  }
 
   return (
     <Touchable
       aria-label={label}
       aria-busy={isLoading}
       disabled={isUnavailable || isLoading}
-      onPress={() => onPress()}
+      onPress={() => void (requiresNetwork ? submitOnce() : onPress())}
       style={[
         styles.button,
         isTextOnly ? styles.textOnly : { backgroundColor: colors[fill], borderColor: colors[border] },

@@ -22,7 +22,14 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<string | null>(null);
 
   const feedback = useMemo<Feedback>(() => {
-    const choose: Feedback['choose'] = (options) => new Promise((resolve) => setDialog({ ...options, resolve }));
+    const choose: Feedback['choose'] = (options) =>
+      new Promise((resolve) =>
+        setDialog((replacedDialog) => {
+          // Its caller, and the button that opened it, would otherwise wait forever.
+          replacedDialog?.resolve(null as never);
+          return { ...options, resolve };
+        }),
+      );
     return {
       showToast: setToast,
       choose,

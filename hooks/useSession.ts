@@ -14,7 +14,7 @@ export function useProfile(): ProfileDetail | undefined {
 }
 
 /** Returns a function that runs `action` now, or after a guest has signed in and come back to this screen. */
-export function useRequireSignIn(): (action: () => void) => void {
+export function useRequireSignIn(): (action: () => unknown) => unknown {
   const navigation = useNavigation();
   const store = useAppStore();
 
