@@ -5,7 +5,8 @@ import type { AxiosInstance } from 'axios';
 import { type ApiError, convertToApiError } from './errors';
 
 const REVALIDATE_AFTER_SECONDS = 15;
-const KEEP_UNUSED_DATA_SECONDS = 60 * 60;
+// A reply that leaves the store also leaves the offline cache, so it has to outlast the days between two uses.
+const KEEP_UNUSED_DATA_SECONDS = 7 * 24 * 60 * 60;
 
 export type ApiRequest = {
   url: string;

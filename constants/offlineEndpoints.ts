@@ -1,12 +1,18 @@
 /** The endpoints whose replies are stored for offline reading. Staff and financial data are never listed here. */
-export const OFFLINE_ENDPOINTS = [
+export const PUBLIC_OFFLINE_ENDPOINTS = [
   'contentPages',
+  'devicePosition',
+  'eventPages',
   'getContentItem',
-  'getProfile',
+  'getEvent',
+  'getPlace',
   'getStorePolicy',
   'getVehicle',
-  'listSavedVehicleIds',
   'listVehicleMakes',
-  'savedVehiclePages',
+  'placePages',
   'vehiclePages',
 ];
+
+const USER_OFFLINE_ENDPOINTS = ['getProfile', 'listSavedVehicleIds', 'savedVehiclePages'];
+
+export const OFFLINE_ENDPOINTS = [...PUBLIC_OFFLINE_ENDPOINTS, ...USER_OFFLINE_ENDPOINTS];

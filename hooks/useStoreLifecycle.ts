@@ -17,8 +17,7 @@ export function useStoreLifecycle(store: AppStore, device: DeviceAdapters): bool
     // Unreadable storage leaves the user signed out or uncached, and must not block the launch.
     void Promise.allSettled([
       new Promise<void>((resolve) => persistStore(store, null, resolve)),
-      store.dispatch(restoreSession()),
-      store.dispatch(restoreOfflineCache()),
+      store.dispatch(restoreSession()).finally(() => store.dispatch(restoreOfflineCache())),
     ]).then(() => setIsRestored(true));
   }, [store]);
 

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { useIsOffline } from '@/hooks/useIsOffline';
 import { usePreferences } from '@/hooks/usePreferences';
 import { useAppSelector } from '@/store/hooks';
 import { selectRideSettings } from '@/store/rideSlice';
@@ -18,7 +19,12 @@ function findZipOrigin(zip: string | null): Origin | null {
 
 /** Returns the device's position, else the entered ZIP, else the home ZIP. */
 export function useOrigin(): { origin: Origin | null; isLoading: boolean } {
-  const { data: position, isLoading } = useDevicePositionQuery();
+  const isOffline = useIsOffline();
+  // Offline, the stored position is kept, because the stored results are the ones for that position.
+  const { data: position, isLoading } = useDevicePositionQuery(
+    undefined,
+    isOffline ? { refetchOnMountOrArgChange: false, refetchOnFocus: false } : undefined,
+  );
   const { enteredZip, isZipPreferred } = useAppSelector(selectRideSettings);
   const { homeZip, isLoading: isHomeZipLoading } = usePreferences();
 
