@@ -33,7 +33,7 @@ async def valid_requests(rider, other_rider, staff):
     order = await create_unpaid_order(rider, staff)
     new_offer, accepted_offer = await create_submitted_offer(rider), await create_accepted_offer(rider, staff)
     order_body = {"vehicle_id": vehicle["id"], "expected_due_cents": 850_000, "address": DELIVERY_ADDRESS}
-    price_body = {"offer_cents": 400_000, "expires_at": "2099-01-01T00:00:00Z"}
+    price_body = {"offer_cents": 400_000, "offer_expires_at": "2099-01-01T00:00:00Z"}
     return [
         (rider, "POST", "/auth/verify", {"email": rider.email, "code": "123456"}),
         (rider, "PATCH", "/profile", {"name": "Test Rider", "home_zip": "28801"}),
