@@ -95,10 +95,14 @@ def _build_similarity_conditions(
         _normalize_name(table.make) == _normalize_name(offer.make),
     ]
     if scope == ComparableScope.MODEL:
-        # A trim level extends the name, as in "Ninja 400" and "Ninja 400 ABS".
         past_model, model = _normalize_name(table.model), _normalize_name(offer.model)
-        conditions.append(or_(func.starts_with(past_model, model), func.starts_with(model, past_model)))
+        conditions.append(or_(_build_trim_condition(past_model, model), _build_trim_condition(model, past_model)))
     return conditions
+
+
+def _build_trim_condition(name: ColumnElement[str], base_name: ColumnElement[str]) -> ColumnElement[bool]:
+    """A trim level extends the base name, as in "Ninja 400 ABS". More digits make another model: "R1" and "R125"."""
+    return name.regexp_match(func.concat("^", base_name, "($|[a-z])"))
 
 
 def _normalize_name(name: str) -> ColumnElement[str]:

@@ -30,6 +30,13 @@ async def test_offers_and_sales_of_the_model_are_listed(rider, staff):
     assert [(item["kind"], item["amount_cents"]) for item in items] == [("accepted_offer", 400_000), ("sale", 600_000)]
 
 
+async def test_model_with_a_longer_number_is_another_model(rider, staff):
+    await create_priced_offer(rider, staff, model="YZF-R125")
+    offer = await create_submitted_offer(rider, model="YZF-R1")
+
+    assert read_json(await staff.get(f"/staff/offers/{offer['id']}/comparables"))["scope"] == "make"
+
+
 async def test_estimate_is_the_median_with_a_quarter_on_each_side(rider, staff):
     for offer_cents in (380_000, 400_000, 2_000_000):
         await create_priced_offer(rider, staff, offer_cents=offer_cents)
