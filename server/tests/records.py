@@ -1,7 +1,7 @@
 """One customer's records of every kind, for the tests that cover all routes or all tables."""
 
 from kickstand.alerts.tasks import send_vehicle_alerts
-from tests.alerts.factories import create_saved_search, create_saved_vehicle, set_price
+from tests.alerts.factories import create_saved_search, set_price
 from tests.content.factories import create_published_content
 from tests.financing.factories import create_loan
 from tests.helpers import read_json

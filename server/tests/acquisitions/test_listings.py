@@ -4,19 +4,19 @@ import pytest
 
 from kickstand.media.deletion import delete_private_media
 from tests.helpers import read_error, read_json
-from tests.offers.factories import complete_paperwork, create_accepted_trade, create_inspecting_offer, post_staff_action
+from tests.offers.factories import (
+    complete_paperwork,
+    create_accepted_trade,
+    create_collected_offer,
+    create_inspecting_offer,
+)
 from tests.orders.factories import create_delivered_order
 from tests.vehicles.factories import create_draft_vehicle
 
 
-async def collect_vehicle(rider, staff, **overrides):
-    offer = await create_inspecting_offer(rider, staff, **overrides)
-    return read_json(await post_staff_action(staff, offer, "pass-inspection"))
-
-
 @pytest.fixture
 async def collected_offer(rider, staff):
-    return await collect_vehicle(rider, staff, offer_cents=400_000)
+    return await create_collected_offer(rider, staff, offer_cents=400_000)
 
 
 async def create_listing(staff, offer):
@@ -73,7 +73,7 @@ async def test_vehicle_that_staff_entered_counts_as_the_listing(staff, collected
 
 async def test_vehicle_that_was_sold_and_bought_back_gets_a_new_draft(rider, staff):
     order = await create_delivered_order(rider, staff)
-    offer = await collect_vehicle(rider, staff, vin=order["vehicle"]["vin"])
+    offer = await create_collected_offer(rider, staff, vin=order["vehicle"]["vin"])
 
     assert (await create_listing(staff, offer))["id"] != order["vehicle_id"]
 

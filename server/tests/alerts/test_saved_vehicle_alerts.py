@@ -1,11 +1,11 @@
 from datetime import timedelta
 
 from kickstand.alerts.models import Alert
-from tests.alerts.factories import create_saved_search, create_saved_vehicle, list_titles, relist_vehicle, set_price
+from tests.alerts.factories import create_saved_search, list_titles, relist_vehicle, set_price
 from tests.helpers import advance_time, read_json
 from tests.inventory_import.factories import import_rows
 from tests.orders.factories import post_cancellation, post_order
-from tests.vehicles.factories import create_listed_vehicle
+from tests.vehicles.factories import create_listed_vehicle, create_saved_vehicle
 
 
 async def place_and_cancel_order(buyer, vehicle):

@@ -2,9 +2,9 @@ import pytest
 
 from kickstand.alerts.tasks import send_vehicle_alerts
 from kickstand.notifications.outbox import send_outbox_emails
-from tests.alerts.factories import create_saved_search, create_saved_vehicle, set_price
+from tests.alerts.factories import create_saved_search, set_price
 from tests.helpers import read_error, read_json
-from tests.vehicles.factories import create_listed_vehicle
+from tests.vehicles.factories import create_listed_vehicle, create_saved_vehicle
 
 
 @pytest.fixture

@@ -53,5 +53,5 @@ async def create_published_content(staff, **overrides):
     return read_json(await staff.post(f"/staff/content/{draft['id']}/publish"))
 
 
-async def list_titles(client, path, **params):
+async def fetch_titles(client, path, **params):
     return [item["title"] for item in read_json(await client.get(path, params=params))["items"]]

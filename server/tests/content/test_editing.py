@@ -12,7 +12,7 @@ from tests.content.factories import (
     build_video_body,
     create_draft_content,
     create_published_content,
-    list_titles,
+    fetch_titles,
     post_content,
 )
 from tests.helpers import read_error, read_field_errors, read_json, use_database_role
@@ -100,7 +100,7 @@ async def test_unpublish_removes_the_item_from_the_feed(staff, guest):
 
     await staff.post(f"/staff/content/{item['id']}/unpublish")
 
-    assert await list_titles(guest, "/content") == []
+    assert await fetch_titles(guest, "/content") == []
 
 
 async def test_draft_can_be_deleted(staff):
@@ -108,7 +108,7 @@ async def test_draft_can_be_deleted(staff):
 
     await staff.delete(f"/staff/content/{draft['id']}")
 
-    assert await list_titles(staff, "/staff/content") == []
+    assert await fetch_titles(staff, "/staff/content") == []
 
 
 async def test_published_item_cannot_be_deleted(staff):
@@ -122,14 +122,14 @@ async def test_staff_list_filters_by_status(staff, status, expected_title):
     await create_draft_content(staff, title="Unfinished")
     await create_published_content(staff, title="Live")
 
-    assert await list_titles(staff, "/staff/content", status=status) == [expected_title]
+    assert await fetch_titles(staff, "/staff/content", status=status) == [expected_title]
 
 
 async def test_staff_search_matches_the_title_literally_without_case(staff):
     await create_draft_content(staff, title="Brake at 100% grip")
     await create_draft_content(staff, title="100 miles of grip")
 
-    assert await list_titles(staff, "/staff/content", search_query="100% GRIP") == ["Brake at 100% grip"]
+    assert await fetch_titles(staff, "/staff/content", search_query="100% GRIP") == ["Brake at 100% grip"]
 
 
 async def test_rider_cannot_create_content(rider):

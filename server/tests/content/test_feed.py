@@ -4,7 +4,7 @@ from tests.content.factories import (
     build_quiz_body,
     create_draft_content,
     create_published_content,
-    list_titles,
+    fetch_titles,
 )
 from tests.helpers import read_error, read_json
 
@@ -14,7 +14,7 @@ async def test_feed_is_ordered_by_publication_time(staff, guest):
     await create_published_content(staff, title="Published first")
     await staff.post(f"/staff/content/{draft['id']}/publish")
 
-    assert await list_titles(guest, "/content") == ["Written first", "Published first"]
+    assert await fetch_titles(guest, "/content") == ["Written first", "Published first"]
 
 
 async def test_feed_matches_any_requested_topic(staff, guest):
@@ -22,20 +22,20 @@ async def test_feed_matches_any_requested_topic(staff, guest):
     await create_published_content(staff, title="Packing", topics=["touring"])
     await create_published_content(staff, title="Track days", topics=["sport"])
 
-    assert await list_titles(guest, "/content", topic=["gear", "touring"]) == ["Packing", "Helmets"]
+    assert await fetch_titles(guest, "/content", topic=["gear", "touring"]) == ["Packing", "Helmets"]
 
 
 async def test_diy_guide_always_has_the_diy_topic(staff, guest):
     await create_published_content(staff, title="Chain care", topics=["sport"], body=build_diy_body())
 
-    assert await list_titles(guest, "/content", topic="diy") == ["Chain care"]
+    assert await fetch_titles(guest, "/content", topic="diy") == ["Chain care"]
 
 
 async def test_feed_filters_by_format(staff, guest):
     await create_published_content(staff, title="An article")
     await create_published_content(staff, title="A quiz", body=build_quiz_body())
 
-    assert await list_titles(guest, "/content", format="quiz") == ["A quiz"]
+    assert await fetch_titles(guest, "/content", format="quiz") == ["A quiz"]
 
 
 async def test_cursor_continues_after_the_previous_page(staff, guest):
@@ -44,13 +44,13 @@ async def test_cursor_continues_after_the_previous_page(staff, guest):
 
     cursor = read_json(await guest.get("/content", params={"limit": 2}))["next_cursor"]
 
-    assert await list_titles(guest, "/content", cursor=cursor) == ["First"]
+    assert await fetch_titles(guest, "/content", cursor=cursor) == ["First"]
 
 
 async def test_feed_omits_drafts_even_for_staff(staff):
     await create_draft_content(staff)
 
-    assert await list_titles(staff, "/content") == []
+    assert await fetch_titles(staff, "/content") == []
 
 
 async def test_draft_is_not_found_by_id(staff, rider):

@@ -61,6 +61,11 @@ async def create_accepted_offer(seller, staff, **overrides):
     return read_json(await seller.post(f"/offers/{offer['id']}/accept"))
 
 
+async def create_collected_offer(seller, staff, **overrides):
+    offer = await create_inspecting_offer(seller, staff, **overrides)
+    return read_json(await post_staff_action(staff, offer, "pass-inspection"))
+
+
 async def create_accepted_trade(seller, staff, *, offer_cents=300_000, **overrides):
     return await create_accepted_offer(seller, staff, kind="trade", offer_cents=offer_cents, **overrides)
 

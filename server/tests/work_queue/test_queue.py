@@ -20,11 +20,6 @@ async def list_kinds(staff, **params):
     return [item["kind"] for item in (await fetch_queue(staff, **params))["items"]]
 
 
-async def create_collected_offer(rider, staff, **overrides):
-    offer = await offers.create_inspecting_offer(rider, staff, **overrides)
-    return read_json(await offers.post_staff_action(staff, offer, "pass-inspection"))
-
-
 @pytest.mark.parametrize("path", ["/staff/work-queue", "/staff/search?search_query=rider"])
 async def test_console_is_refused_to_a_rider(rider, path):
     assert read_error(await rider.get(path)) == (403, "staff_only")
@@ -105,7 +100,7 @@ async def test_inspection_is_due_at_the_next_payout_cutoff(rider, staff, setting
 
 
 async def test_collected_sale_with_a_lien_needs_its_payoff_sent(rider, staff):
-    await create_collected_offer(rider, staff, offer_cents=600_000, lien_payoff_cents=520_000)
+    await offers.create_collected_offer(rider, staff, offer_cents=600_000, lien_payoff_cents=520_000)
 
     [item] = (await fetch_queue(staff, category="payouts"))["items"]
 
@@ -113,14 +108,14 @@ async def test_collected_sale_with_a_lien_needs_its_payoff_sent(rider, staff):
 
 
 async def test_failed_deposit_is_a_payout_item(rider, staff, database):
-    await create_collected_offer(rider, staff)
+    await offers.create_collected_offer(rider, staff)
     database.execute(update(Payout).values(status="failed"))
 
     assert await list_kinds(staff, category="payouts") == ["resolve_failed_payout"]
 
 
 async def test_collected_vehicle_is_an_item_until_it_has_a_listing(rider, staff):
-    offer = await create_collected_offer(rider, staff)
+    offer = await offers.create_collected_offer(rider, staff)
     assert await list_kinds(staff) == ["create_listing"]
 
     read_json(await staff.put(f"/staff/offers/{offer['id']}/listing"))
