@@ -14,15 +14,17 @@ const config: ExpoConfig = {
   version: '0.1.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
-  userInterfaceStyle: 'light',
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    userInterfaceStyle: 'light',
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APPLICATION_ID,
+    // Libraries add these, and the system pickers need neither. The camera needs WRITE_EXTERNAL_STORAGE before Android 10.
+    blockedPermissions: ['android.permission.READ_EXTERNAL_STORAGE', 'android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#FF9401' },
     intentFilters: linkHost
       ? [
@@ -54,6 +56,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: 'Kickstand uses your location to find events, routes and stops near you.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
+        locationFullAccuracyPermission: false,
         motionUsagePermission: false,
       },
     ],
