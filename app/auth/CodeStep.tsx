@@ -20,10 +20,9 @@ type Props = {
   sentCode: SentCode;
   onCodeSent: (sentCode: SentCode) => void;
   onEditEmail: () => void;
-  onSignedIn: () => void;
 };
 
-export function CodeStep({ sentCode: { email, resendAtMs }, onCodeSent, onEditEmail, onSignedIn }: Props) {
+export function CodeStep({ sentCode: { email, resendAtMs }, onCodeSent, onEditEmail }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const sendCode = useSendCode();
@@ -37,7 +36,6 @@ export function CodeStep({ sentCode: { email, resendAtMs }, onCodeSent, onEditEm
     try {
       const result = await verifyCode({ codeVerification: { email, code: completeCode } }).unwrap();
       await dispatch(startSession(result));
-      onSignedIn();
     } catch (verificationError) {
       setError(verificationError);
       // A refused code is cleared for retyping; one that did not reach the server is kept for a retry.
@@ -62,7 +60,7 @@ export function CodeStep({ sentCode: { email, resendAtMs }, onCodeSent, onEditEm
     <Screen
       title={t('auth.signIn')}
       background="surface"
-      onBack={onEditEmail}
+
       footer={
         isComplete && (
           <Button

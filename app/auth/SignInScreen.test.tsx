@@ -71,6 +71,15 @@ test('returns to the code already sent when the same email is entered again', as
   expect(await screen.findByText(/Send a new code in/)).toBeOnTheScreen();
 });
 
+test('goes back from the code to the email that was entered', async () => {
+  await openSignIn();
+  await requestCode();
+
+  await press('Back');
+
+  expect(await screen.findByLabelText('Email')).toHaveDisplayValue(EMAIL);
+});
+
 test('signs the user out when the server has revoked the session', async () => {
   const rider = await testApi.signIn();
   await rider.client.delete('/auth/session');
