@@ -10,11 +10,17 @@ export type FilesAdapter = {
   createFormData: (file: LocalFile) => Promise<FormData>;
   /** Copies `file` out of the cache, which the system may clear, so that a draft can keep it. */
   saveDraftFile: (file: LocalFile) => Promise<LocalFile>;
+  /** Returns a saved file at its current URI. iOS moves the app's directories when the app is updated. */
+  resolveDraftFile: (file: LocalFile) => LocalFile;
   deleteDraftFiles: () => void;
 };
 
 function getDraftDirectory(): Directory {
   return new Directory(Paths.document, 'drafts');
+}
+
+function getDraftFile({ uri }: LocalFile): File {
+  return new File(getDraftDirectory(), Paths.basename(uri));
 }
 
 export const files: FilesAdapter = {
@@ -30,12 +36,13 @@ export const files: FilesAdapter = {
     return formData;
   },
   async saveDraftFile(file) {
-    const directory = getDraftDirectory();
-    directory.create({ idempotent: true });
-    const copy = new File(directory, Paths.basename(file.uri));
+    getDraftDirectory().create({ idempotent: true });
+    const copy = getDraftFile(file);
     await new File(file.uri).copy(copy);
     return { ...file, uri: copy.uri };
   },
+  resolveDraftFile: (file) => ({ ...file, uri: getDraftFile(file).uri }),
+
   deleteDraftFiles() {
     const directory = getDraftDirectory();
     if (directory.exists) directory.delete();

@@ -9,6 +9,7 @@ import type { DeviceAdapters } from '@/device';
 
 import { apiUrlConfigured, connectionSlice } from './connectionSlice';
 import { updateConnectivity } from './connectivity';
+import { createDraftFilesTransform } from './draftFilesTransform';
 import { preferencesSlice } from './preferencesSlice';
 import { rideSlice } from './rideSlice';
 import { sellDraftSlice } from './sellDraftSlice';
@@ -51,7 +52,10 @@ export function createAppStore(apiUrl: string, device: DeviceAdapters) {
   });
 
   const store = configureStore({
-    reducer: persistReducer(persistConfig, rootReducer),
+    reducer: persistReducer<RootState>(
+      { ...persistConfig, transforms: [createDraftFilesTransform(device.files)] },
+      rootReducer,
+    ),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: { httpClient, device } },

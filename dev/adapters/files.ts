@@ -39,5 +39,6 @@ export const files: FilesAdapter = {
     canvas.getContext('2d')?.drawImage(bitmap, 0, 0);
     return { ...file, uri: canvas.toDataURL('image/jpeg') };
   },
+  resolveDraftFile: (file) => file,
   deleteDraftFiles() {},
 };

@@ -42,6 +42,7 @@ export function createTestDevice() {
         return formData;
       },
       saveDraftFile: async (file) => file,
+      resolveDraftFile: jest.fn((file: LocalFile) => file),
       deleteDraftFiles: jest.fn(),
     },
     photos: {
