@@ -1,10 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useOfferPagesInfiniteQuery } from '@/api/offers';
-import { useOrderPagesInfiniteQuery } from '@/api/orders';
 import { Button } from '@/components/Button';
-import { Chip, ChipRow } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { OfferRow } from '@/components/offer/OfferRow';
 import { OrderRow, OrderStatusChips } from '@/components/order/OrderRow';
@@ -14,87 +10,45 @@ import { formatCents } from '@/utils/money';
 import type { ScreenProps } from '@/utils/routes';
 import { joinDetails } from '@/utils/text';
 
-const LISTS = ['orders', 'offers'] as const;
+import { type OrderOrOffer, useOrdersAndOffers } from './useOrdersAndOffers';
 
-export function OrdersScreen({ navigation, route }: ScreenProps<'Orders'>) {
+export function OrdersScreen({ navigation }: ScreenProps<'Orders'>) {
   const { t } = useTranslation();
-  const selectedList = route.params?.list === 'offers' ? 'offers' : 'orders';
+  const query = useOrdersAndOffers();
+
+  function renderRow(item: OrderOrOffer) {
+    return 'number' in item ? (
+      <OrderRow
+        order={item}
+        description={joinDetails(t('orders.numberedTitle', { number: item.number }), formatCents(item.due_cents))}
+        status={<OrderStatusChips order={item} />}
+        onPress={() => navigation.navigate('Order', { orderId: item.id })}
+      />
+    ) : (
+      <OfferRow offer={item} onPress={() => navigation.navigate('Offer', { offerId: item.id })} />
+    );
+  }
 
   return (
-    <Screen
-      title={t('orders.list.title')}
-      isScrollable={false}
-      headerContent={
-        <ChipRow>
-          {LISTS.map((list) => (
-            <Chip
-              key={list}
-              label={t(`orders.list.${list}`)}
-              isSelected={list === selectedList}
-              onPress={() => navigation.setParams({ list })}
+    <Screen title={t('orders.list.title')} isScrollable={false}>
+      <PagedList
+        query={query}
+        renderItem={renderRow}
+        emptyState={
+          <EmptyState
+            icon="package-variant-closed"
+            title={t('orders.list.empty.title')}
+            message={t('orders.list.empty.message')}
+          >
+            <Button label={t('shop.browse')} onPress={() => navigation.popTo('Home', { screen: 'Shop' })} />
+            <Button
+              variant="outline"
+              label={t('orders.list.empty.getOffer')}
+              onPress={() => navigation.popTo('Home', { screen: 'Sell' })}
             />
-          ))}
-        </ChipRow>
-      }
-    >
-      {selectedList === 'orders' ? <OrderList /> : <OfferList />}
+          </EmptyState>
+        }
+      />
     </Screen>
-  );
-}
-
-function OrderList() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-
-  return (
-    <PagedList
-      query={useOrderPagesInfiniteQuery()}
-      renderItem={(order) => (
-        <OrderRow
-          order={order}
-          description={joinDetails(order.number, formatCents(order.due_cents))}
-          status={<OrderStatusChips order={order} />}
-          onPress={() => navigation.navigate('Order', { orderId: order.id })}
-        />
-      )}
-      emptyState={
-        <EmptyState
-          icon="package-variant-closed"
-          title={t('orders.list.noOrders.title')}
-          message={t('orders.list.noOrders.message')}
-        >
-          <Button
-            label={t('orders.list.noOrders.action')}
-            onPress={() => navigation.navigate('Home', { screen: 'Shop' }, { pop: true })}
-          />
-        </EmptyState>
-      }
-    />
-  );
-}
-
-function OfferList() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-
-  return (
-    <PagedList
-      query={useOfferPagesInfiniteQuery()}
-      renderItem={(offer) => (
-        <OfferRow offer={offer} onPress={() => navigation.navigate('Offer', { offerId: offer.id })} />
-      )}
-      emptyState={
-        <EmptyState
-          icon="tag-outline"
-          title={t('orders.list.noOffers.title')}
-          message={t('orders.list.noOffers.message')}
-        >
-          <Button
-            label={t('orders.list.noOffers.action')}
-            onPress={() => navigation.navigate('Home', { screen: 'Sell' }, { pop: true })}
-          />
-        </EmptyState>
-      }
-    />
   );
 }

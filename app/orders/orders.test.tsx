@@ -26,14 +26,13 @@ function openOrder(order: { id: string }) {
   return renderApp({ path: `orders/${order.id}`, user: rider });
 }
 
-test('Orders & Offers lists both kinds with their states', async () => {
+test('one list shows orders and offers with their states', async () => {
   await createPaidOrder(rider, staff);
   await createPricedOffer(rider, staff);
   await renderApp({ path: 'orders', user: rider });
 
-  expect(await screen.findByText('Deposit paid')).toBeOnTheScreen();
-  await press('Offers', 'radio');
-  expect(await screen.findByText('2019 Yamaha MT-07')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /MT-09.*Deposit paid/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /MT-07.*Offer ready/ })).toBeOnTheScreen();
 });
 
 test('a paid deposit leads to the transfer instructions with the order’s reference', async () => {

@@ -9,7 +9,7 @@ import { RefundScreen } from './RefundScreen';
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
-      Orders: { list?: 'orders' | 'offers' } | undefined;
+      Orders: undefined;
       Order: { orderId: string };
       OrderDeposit: { orderId: string };
       OrderDocuments: { orderId: string };

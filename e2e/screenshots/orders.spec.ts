@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { secondsInDay, secondsInHour } from 'date-fns/constants';
 
 import { DECLINED_CARD_NUMBER, setPaymentBehavior } from '@/e2e/factories/financing';
-import { completePaperwork, createAcceptedOffer } from '@/e2e/factories/offers';
+import { completePaperwork, createAcceptedOffer, createPricedOffer } from '@/e2e/factories/offers';
 import {
   createDeliveredOrder,
   createPaidOrder,
@@ -74,8 +74,9 @@ test('an order from payment to title', async ({ page, testApi, openApp, capture 
 test('orders that end early, and the list', async ({ page, testApi, openApp, capture }) => {
   const { rider, staff, vehicleIds } = await arrangeStore(testApi, 4);
   await openApp('orders', { user: rider });
-  await expect(page.getByText('No orders yet')).toBeVisible();
+  await expect(page.getByText('No orders or offers yet')).toBeVisible();
   await capture('orders-empty');
+  await createPricedOffer(rider, staff);
 
   const expired = await createUnpaidOrder(rider, staff, { vehicleId: vehicleIds[0] });
   await testApi.backdateRow('orders', expired.id, secondsInHour);
