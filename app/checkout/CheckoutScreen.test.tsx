@@ -5,7 +5,7 @@ import type { InventoryVehicle, OrderDetail } from '@/api/generated/endpoints';
 import { CARD_ANSWERS, DECLINED_CARD_NUMBER, setPaymentBehavior } from '@/e2e/factories/financing';
 import { createAcceptedOffer } from '@/e2e/factories/offers';
 import { createUnpaidOrder } from '@/e2e/factories/orders';
-import { createListedVehicle } from '@/e2e/factories/vehicles';
+import { createListedVehicle, generateVin } from '@/e2e/factories/vehicles';
 import { enterCard, openTradeStep, placeOrder } from '@/e2e/support/checkoutSteps';
 import { fillField, press, testApi } from '@/e2e/support/renderApp';
 import type { TestUser } from '@/e2e/support/testApi';
@@ -55,6 +55,19 @@ test('going back keeps what was typed', async () => {
   await press('Back');
   expect(await screen.findByLabelText('Card number')).toHaveDisplayValue('4242 4242 4242 4242');
   await press('Back');
+  await press('Back');
+  expect(await screen.findByLabelText('City')).toHaveDisplayValue('Asheville');
+});
+
+test('closing a trade-in request returns to checkout with the address kept', async () => {
+  await openTradeStep(rider, vehicle);
+  await press(/Get a trade-in value/);
+  await fillField('VIN', generateVin());
+  await press('Continue');
+
+  await press('Save and close');
+
+  await screen.findByText('Trading something in?');
   await press('Back');
   expect(await screen.findByLabelText('City')).toHaveDisplayValue('Asheville');
 });

@@ -19,7 +19,16 @@ export function StepScreen({ heading, introduction, footer, children }: Props) {
   const navigation = useNavigation();
   const { stepIndex } = useWizardSteps();
   const kind = useAppSelector((state) => selectSellDraft(state).values.kind);
-  const closeWizard = () => navigation.dispatch(StackActions.popTo('Home', { screen: 'Sell' }));
+
+  function closeWizard() {
+    // A buyer who came for a trade-in value returns to checkout, which holds what they typed.
+    const checkoutRoute = navigation.getState()?.routes.find(({ name }) => name === 'Checkout');
+    navigation.dispatch(
+      checkoutRoute
+        ? StackActions.popTo('Checkout', checkoutRoute.params)
+        : StackActions.popTo('Home', { screen: 'Sell' }),
+    );
+  }
 
   return (
     <Screen
