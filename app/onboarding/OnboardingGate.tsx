@@ -15,10 +15,11 @@ export function OnboardingGate({ children }: { children: ReactNode }) {
   const hasGuestPreferences = useAppSelector(selectHasGuestPreferences);
   const isSignedIn = useIsSignedIn();
   const isOffline = useIsOffline();
+  const shouldMerge = hasCompletedOnboarding && hasGuestPreferences && isSignedIn && !isOffline;
 
   useEffect(() => {
-    if (isSignedIn && hasGuestPreferences && !isOffline) void dispatch(mergeGuestPreferences());
-  }, [dispatch, isSignedIn, hasGuestPreferences, isOffline]);
+    if (shouldMerge) void dispatch(mergeGuestPreferences());
+  }, [dispatch, shouldMerge]);
 
   return hasCompletedOnboarding ? children : <OnboardingScreen />;
 }

@@ -58,6 +58,16 @@ test('keeps the topics on going back', async () => {
   expect(screen.getByRole('checkbox', { name: 'Touring' })).toBeChecked();
 });
 
+test('keeps the topics that a guest followed from a link', async () => {
+  await renderApp({ path: 'account/topics' });
+  await press('Touring', 'checkbox');
+
+  await press('Save topics');
+
+  await screen.findByRole('button', { name: 'Skip' });
+  expect(screen.getByRole('checkbox', { name: 'Touring' })).toBeChecked();
+});
+
 test('merges the topics and ZIP into the profile at sign-in', async () => {
   const rider = await testApi.signIn();
   await rider.client.patch('/profile', { topics: ['gear'] });

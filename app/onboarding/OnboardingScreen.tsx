@@ -1,11 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Topic } from '@/api/generated/endpoints';
 import { Button } from '@/components/Button';
 import { TopicGrid } from '@/components/TopicGrid';
-import { useAppDispatch } from '@/store/hooks';
-import { onboardingCompleted } from '@/store/preferencesSlice';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { guestTopicsChanged, onboardingCompleted, selectGuestPreferences } from '@/store/preferencesSlice';
 
 import { LocationStep } from './LocationStep';
 import { StepLayout } from './StepLayout';
@@ -17,7 +16,8 @@ export function OnboardingScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [step, setStep] = useState<Step>({ name: 'topics' });
-  const [topics, setTopics] = useState<Topic[]>([]);
+  // A guest who arrived by a link can follow topics before seeing this screen.
+  const { topics } = useAppSelector(selectGuestPreferences);
   const completeOnboarding = (homeZip: string | null = null) => dispatch(onboardingCompleted({ topics, homeZip }));
 
   switch (step.name) {
@@ -29,7 +29,7 @@ export function OnboardingScreen() {
           onSkip={completeOnboarding}
           action={<Button variant="dark" label={t('common.continue')} onPress={() => setStep({ name: 'location' })} />}
         >
-          <TopicGrid selectedTopics={topics} onChange={setTopics} />
+          <TopicGrid selectedTopics={topics} onChange={(newTopics) => dispatch(guestTopicsChanged(newTopics))} />
         </StepLayout>
       );
     case 'location':

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, ScrollView, StyleSheet, View } from 'react-native';
+import { BackHandler, ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
@@ -21,14 +21,18 @@ type Props = {
   action: ReactNode;
   onSkip: () => void;
   onBack?: () => void;
+  /** Keeps the end of the content in view, for a field that the keyboard would push out of it. */
+  isPinnedToEnd?: boolean;
   children: ReactNode;
 };
 
 /** The frame of an onboarding step. The orange curve fills the height that the content leaves free. */
-export function StepLayout({ title, message, action, onSkip, onBack, children }: Props) {
+export function StepLayout({ title, message, action, onSkip, onBack, isPinnedToEnd, children }: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
+  const scrollView = useRef<ScrollViewInstance>(null);
+  const scrollToEnd = isPinnedToEnd ? () => scrollView.current?.scrollToEnd({ animated: false }) : undefined;
 
   // The steps are not routes, so Android's back button would otherwise leave the app.
   useEffect(() => {
@@ -50,7 +54,14 @@ export function StepLayout({ title, message, action, onSkip, onBack, children }:
         )}
         <Button variant="text" label={t('onboarding.skip')} onPress={onSkip} />
       </Row>
-      <ScrollView keyboardShouldPersistTaps="handled" style={styles.scrollView} contentContainerStyle={styles.content}>
+      <ScrollView
+        ref={scrollView}
+        onLayout={scrollToEnd}
+        onContentSizeChange={scrollToEnd}
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrollView}
+        contentContainerStyle={styles.content}
+      >
         <Stack gap="sm">
           <Text variant="display" role="heading" maxFontSizeMultiplier={1.2} style={styles.title}>
             {title}

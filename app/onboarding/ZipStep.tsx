@@ -24,6 +24,7 @@ export function ZipStep({ isLocationDenied, onBack, onComplete }: Props) {
       message={t(isLocationDenied ? 'onboarding.zip.deniedMessage' : 'onboarding.zip.message')}
       onBack={onBack}
       onSkip={onComplete}
+      isPinnedToEnd
       action={<Button variant="dark" label={t('common.continue')} onPress={submit} />}
     >
       <TextField
