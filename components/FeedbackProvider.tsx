@@ -1,9 +1,10 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Dialog, Portal, Snackbar } from 'react-native-paper';
 
 import { radii, spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { type ChoiceOptions, type Feedback, FeedbackContext } from '@/hooks/useFeedback';
 
 import { Button } from './Button';
@@ -40,6 +41,13 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
     };
   }, []);
 
+  // The dialog is drawn in the app's window, where an open keyboard would cover its buttons.
+  useEffect(() => {
+    if (dialog) Keyboard.dismiss();
+  }, [dialog]);
+
+  useAnnouncement(toast);
+
   function closeDialog(value: unknown) {
     dialog?.resolve(value as never);
     setDialog(null);
@@ -47,7 +55,8 @@ export function FeedbackProvider({ children }: { children: ReactNode }) {
 
   return (
     <FeedbackContext value={feedback}>
-      <Stack isFlexible aria-hidden={dialog !== null}>
+      {/* A collapsable view would be created and removed with `aria-hidden`, which reparents every native screen. */}
+      <Stack isFlexible collapsable={false} aria-hidden={dialog !== null}>
         {children}
       </Stack>
       <Portal>

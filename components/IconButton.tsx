@@ -9,7 +9,7 @@ import { Touchable } from './Touchable';
 
 const MAX_BADGE_COUNT = 99;
 
-export type IconButtonProps = Pick<ViewProps, 'style'> & {
+export type IconButtonProps = Pick<ViewProps, 'style' | 'hitSlop'> & {
   icon: IconName;
   label: string;
   onPress: () => void;
@@ -27,12 +27,14 @@ export function IconButton({
   fill = 'background',
   badgeCount = 0,
   isDisabled,
+  hitSlop,
   style,
 }: IconButtonProps) {
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
+      hitSlop={hitSlop}
       onPress={() => onPress()}
       style={[styles.button, { backgroundColor: colors[fill] }, style]}
     >

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { colors, radii, spacing, type Tone, tones } from '@/constants/theme';
 import { getErrorMessage } from '@/hooks/errorMessages';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
+import { Button } from './Button';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -21,6 +24,7 @@ type Props = { message: string; tone?: Tone; icon?: IconName; action?: ReactNode
 
 export function Notice({ message, tone = 'info', icon = TONE_ICONS[tone], action }: Props) {
   const { foreground, background } = tones[tone];
+  useAnnouncement(tone === 'error' ? message : null);
   return (
     <Row style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Icon name={icon} size={20} color={foreground} />
@@ -39,8 +43,11 @@ export function Notice({ message, tone = 'info', icon = TONE_ICONS[tone], action
 }
 
 /** Explains a failed request in the user's words. Renders nothing when there is no error. */
-export function ErrorNotice({ error }: { error: unknown }) {
-  return error ? <Notice tone="error" message={getErrorMessage(error)} /> : null;
+export function ErrorNotice({ error, onRetry }: { error: unknown; onRetry?: () => unknown }) {
+  const { t } = useTranslation();
+  if (!error) return null;
+  const retryButton = onRetry && <Button variant="text" label={t('common.retry')} onPress={onRetry} />;
+  return <Notice tone="error" message={getErrorMessage(error)} action={retryButton} />;
 }
 
 const styles = StyleSheet.create({

@@ -7,13 +7,11 @@ import { ActivityIndicator } from 'react-native-paper';
 
 import { flattenPages, type Page } from '@/api/pagination';
 import { spacing } from '@/constants/theme';
-import { getErrorMessage } from '@/hooks/errorMessages';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
-import { Button } from './Button';
 import { ErrorState } from './ErrorState';
-import { Notice } from './Notice';
+import { ErrorNotice } from './Notice';
 import { RowsSkeleton } from './Skeleton';
 
 export type PagedQuery<Item> = {
@@ -67,11 +65,7 @@ export function PagedList<Item extends { id: string }>({
   const errorNotice =
     error && !isOffline ? (
       <View style={styles.notice}>
-        <Notice
-          tone="error"
-          message={getErrorMessage(error)}
-          action={<Button variant="text" label={t('common.retry')} onPress={retry} />}
-        />
+        <ErrorNotice error={error} onRetry={retry} />
       </View>
     ) : null;
 

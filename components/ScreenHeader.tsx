@@ -35,7 +35,14 @@ export function ScreenHeader({ title, onBack, headerAction, progress, headerCont
           fill="transparent"
           onPress={onBack ?? navigation.goBack}
         />
-        <Text variant="cardTitle" align="center" role="heading" numberOfLines={1} style={styles.title}>
+        <Text
+          variant="cardTitle"
+          align="center"
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
           {title}
         </Text>
         <View style={styles.action}>{headerAction}</View>

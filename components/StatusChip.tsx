@@ -14,7 +14,7 @@ export function StatusChip({ label, tone, icon }: Props) {
   return (
     <Row gap="xs" style={[styles.chip, { backgroundColor: colors[background] }]}>
       {icon && <Icon name={icon} size={14} color={foreground} />}
-      <Text variant="captionStrong" color={foreground}>
+      <Text variant="captionStrong" color={foreground} style={styles.label}>
         {label}
       </Text>
     </Row>
@@ -22,5 +22,6 @@ export function StatusChip({ label, tone, icon }: Props) {
 }
 
 const styles = StyleSheet.create({
-  chip: { paddingHorizontal: 10, paddingVertical: spacing.xs, borderRadius: radii.pill },
+  chip: { flexShrink: 1, paddingHorizontal: 10, paddingVertical: spacing.xs, borderRadius: radii.pill },
+  label: { flexShrink: 1 },
 });

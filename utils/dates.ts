@@ -4,6 +4,9 @@ import { parseISO } from 'date-fns/parseISO';
 
 type DateInput = Date | string;
 
+// The no-break space keeps "AM" on the line of its time.
+const TIME_PATTERN = 'h:mm\u00a0a';
+
 /** `new Date('2027-01-21')` is midnight UTC, which is the day before in the US; `parseISO` reads it as local. */
 function parseDate(value: DateInput): Date {
   return typeof value === 'string' ? parseISO(value) : value;
@@ -17,13 +20,13 @@ export function formatDate(value: DateInput): string {
 
 /** "9:41 AM" */
 export function formatTime(value: DateInput): string {
-  return format(parseDate(value), 'h:mm a');
+  return format(parseDate(value), TIME_PATTERN);
 }
 
 /** "Jan 12, 9:41 AM", with the year when it is not the current one. */
 export function formatDateTime(value: DateInput): string {
   const date = parseDate(value);
-  return format(date, isThisYear(date) ? 'MMM d, h:mm a' : 'MMM d, yyyy, h:mm a');
+  return format(date, isThisYear(date) ? `MMM d, ${TIME_PATTERN}` : `MMM d, yyyy, ${TIME_PATTERN}`);
 }
 
 /** "0:42" */

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { formatCents, parseCents } from './money';
 import { formatNumber, parseWholeNumber } from './numbers';
+import { parseZipCode } from './zipCodes';
 
 // Each schema takes the text as typed. Pass it the field's entry in `api/generated/limits`.
 
@@ -50,6 +51,5 @@ export function createOptionalSchema<Output>(schema: z.ZodType<Output, string>) 
 
 export const zipCodeSchema = z
   .string()
-  .trim()
-  .regex(/^\d{5}([- ]?\d{4})?$/, { error: () => t('errors.invalid_zip') })
-  .transform((text) => text.slice(0, 5));
+  .transform(parseZipCode)
+  .pipe(z.string({ error: () => t('errors.invalid_zip') }));

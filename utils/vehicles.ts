@@ -10,8 +10,14 @@ export function formatVehicleTitle({ year, make, model }: { year: number; make: 
   return `${year} ${make} ${model}`;
 }
 
+type Readings = { mileage: number | null; engine_hours: number | null };
+
+export function usesEngineHours(vehicle: Readings): boolean {
+  return vehicle.mileage === null && vehicle.engine_hours !== null;
+}
+
 /** Returns the mileage, else the engine hours, else null when the vehicle has no reading. */
-export function formatVehicleUsage(vehicle: { mileage: number | null; engine_hours: number | null }): string | null {
+export function formatVehicleUsage(vehicle: Readings): string | null {
   if (vehicle.mileage !== null) return t('vehicle.miles', { miles: formatNumber(vehicle.mileage) });
   if (vehicle.engine_hours !== null) return t('vehicle.hours', { hours: formatNumber(vehicle.engine_hours) });
   return null;

@@ -15,8 +15,7 @@ import { InfoRow } from '@/components/InfoRow';
 import { ErrorNotice } from '@/components/Notice';
 import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
-import { Stack } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { StepHeading } from '@/components/StepHeading';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useAppDispatch } from '@/store/hooks';
 import { clearSession } from '@/store/session';
@@ -67,12 +66,7 @@ function Introduction({ requestedAt }: { requestedAt: string | null }) {
       message={t('account.deletion.pending.message')}
     />
   ) : (
-    <Stack gap="xs">
-      <Text variant="screenTitle" role="heading">
-        {t('account.deletion.heading')}
-      </Text>
-      <Text color="textSecondary">{t('account.deletion.message')}</Text>
-    </Stack>
+    <StepHeading title={t('account.deletion.heading')} message={t('account.deletion.message')} />
   );
 }
 

@@ -35,7 +35,7 @@ export function SignedInAccount() {
     if (isConfirmed) await dispatch(signOut());
   }
 
-  const unloadedProfile = error ? <ErrorNotice error={error} /> : <ProfileSkeleton />;
+  const unloadedProfile = error ? <ErrorNotice error={error} onRetry={refetch} /> : <ProfileSkeleton />;
   return (
     <TabScreen
       title={t('tabs.Account')}
@@ -67,7 +67,7 @@ export function SignedInAccount() {
         </Card>
       )}
       <Card>
-        <InfoRow icon="package-variant-closed" title={t('account.orders')} onPress={() => navigate('Orders')} />
+        <InfoRow icon="package-variant-closed" title={t('orders.list.title')} onPress={() => navigate('Orders')} />
         <Divider />
         <InfoRow icon="heart-outline" title={t('shop.saved.title')} onPress={() => navigate('SavedVehicles')} />
         <Divider />

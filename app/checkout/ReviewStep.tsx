@@ -15,7 +15,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { sizes } from '@/constants/theme';
 import { useFeedback } from '@/hooks/useFeedback';
-import { formatVehicleTitle } from '@/utils/vehicles';
+import { formatVehicleTitle, usesEngineHours } from '@/utils/vehicles';
 
 import { describePayment } from './paymentText';
 import { QuoteNotice, RejectionNotice } from './ReviewNotices';
@@ -124,12 +124,12 @@ function Guarantee({ vehicle }: { vehicle: OrderVehicle }) {
   const { t } = useTranslation();
   const policy = useGetStorePolicyQuery().data;
   if (!policy) return null;
-  const usesEngineHours = vehicle.mileage === null && vehicle.engine_hours !== null;
+
   return (
     <Row style={styles.guarantee}>
       <Icon name="shield-check-outline" size={20} color="success" />
       <Text variant="secondaryStrong" color="success" style={styles.guaranteeText}>
-        {usesEngineHours
+        {usesEngineHours(vehicle)
           ? t('checkout.review.guaranteeHours', { days: policy.guarantee_days, hours: policy.guarantee_engine_hours })
           : t('checkout.review.guarantee', { days: policy.guarantee_days, miles: policy.guarantee_miles })}
       </Text>

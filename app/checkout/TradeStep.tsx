@@ -8,14 +8,13 @@ import { Card } from '@/components/Card';
 import { RadioCard } from '@/components/form/RadioField';
 import { InfoRow } from '@/components/InfoRow';
 import { MediaImage } from '@/components/MediaImage';
-import { Notice } from '@/components/Notice';
+import { ErrorNotice, Notice } from '@/components/Notice';
 import { PriceLines } from '@/components/order/PriceLines';
 import { Screen } from '@/components/Screen';
 import { RowsSkeleton } from '@/components/Skeleton';
 import { Stack } from '@/components/Stack';
 import { StepHeading } from '@/components/StepHeading';
 import { radii } from '@/constants/theme';
-import { getErrorMessage } from '@/hooks/errorMessages';
 import { useAppDispatch } from '@/store/hooks';
 import { draftValuesChanged } from '@/store/sellDraftSlice';
 import { formatDate } from '@/utils/dates';
@@ -54,17 +53,7 @@ export function TradeStep({ checkout, preview, progress }: StepProps) {
       }
     >
       <StepHeading title={t('checkout.trade.heading')} message={t('checkout.trade.message')} />
-      {failedQuery && (
-        <Notice
-          tone="error"
-          message={getErrorMessage(failedQuery.error)}
-          action={
-            !draft.isTradeUnavailable && (
-              <Button variant="text" label={t('common.retry')} onPress={failedQuery.refetch} />
-            )
-          }
-        />
-      )}
+      <ErrorNotice error={failedQuery?.error} onRetry={draft.isTradeUnavailable ? undefined : failedQuery?.refetch} />
       <Stack gap="sm" role="radiogroup" aria-label={t('checkout.trade.title')}>
         {tradesQuery.data?.items.map((offer) => (
           <TradeOption

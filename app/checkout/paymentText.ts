@@ -1,8 +1,9 @@
 import { t } from 'i18next';
 
 import type { OrderPreview } from '@/api/generated/endpoints';
+import { formatLoanTerms } from '@/components/order/orderText';
 import type { IconName } from '@/constants/icons';
-import { formatApr, formatCents, formatExactCents } from '@/utils/money';
+import { formatCents } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 
 import type { Payment } from './steps';
@@ -26,15 +27,11 @@ export function describePayment(payment: Payment, preview: OrderPreview): Paymen
       };
     }
     case 'financing': {
-      const { lender_label, monthly_cents, term_months, apr_bp, amount_financed_cents } = payment.quote;
+      const { lender_label, amount_financed_cents } = payment.quote;
       return {
         icon: 'bank-outline',
         title: lender_label,
-        description: t('financing.terms.summary', {
-          monthly: formatExactCents(monthly_cents),
-          months: term_months,
-          apr: formatApr(apr_bp),
-        }),
+        description: formatLoanTerms(payment.quote),
         buttonLabel: t('checkout.review.confirm'),
         dialogMessage: t('checkout.review.dialog.financing', {
           lender: lender_label,

@@ -7,9 +7,10 @@ import { StyleSheet } from 'react-native';
 import type { OrderDetail } from '@/api/generated/endpoints';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { Columns } from '@/components/Columns';
 import { InfoRow } from '@/components/InfoRow';
 import { formatReading } from '@/components/order/orderText';
-import { Row, Stack } from '@/components/Stack';
+import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { colors, radii, spacing } from '@/constants/theme';
 import { formatDate, formatDateTime } from '@/utils/dates';
@@ -37,7 +38,7 @@ export function GuaranteeCard({ order }: { order: OrderDetail }) {
   return (
     <Card>
       <InfoRow icon="shield-check-outline" tone="success" title={t('orders.guarantee.title')} />
-      <Row style={styles.limits}>
+      <Columns>
         <Limit
           value={t('orders.guarantee.daysLeft', { count: countDaysLeft(guarantee.ends_at) })}
           caption={t('orders.guarantee.endsAt', { time: formatDateTime(guarantee.ends_at) })}
@@ -46,7 +47,7 @@ export function GuaranteeCard({ order }: { order: OrderDetail }) {
           value={t('orders.guarantee.allowance', { distance })}
           caption={t('orders.guarantee.maxReading', { reading: formatReading(order, guarantee.max_reading) })}
         />
-      </Row>
+      </Columns>
       <Button
         variant="outline"
         label={t('orders.action.requestRefund')}
@@ -58,7 +59,7 @@ export function GuaranteeCard({ order }: { order: OrderDetail }) {
 
 function Limit({ value, caption }: { value: string; caption: string }) {
   return (
-    <Stack gap="none" isFlexible style={styles.limit}>
+    <Stack gap="none" style={styles.limit}>
       <Text variant="sectionTitle">{value}</Text>
       <Text variant="caption" color="textSecondary">
         {caption}
@@ -68,6 +69,5 @@ function Limit({ value, caption }: { value: string; caption: string }) {
 }
 
 const styles = StyleSheet.create({
-  limits: { alignItems: 'stretch' },
-  limit: { padding: spacing.md, borderRadius: radii.tile, backgroundColor: colors.background },
+  limit: { flexGrow: 1, padding: spacing.md, borderRadius: radii.tile, backgroundColor: colors.background },
 });

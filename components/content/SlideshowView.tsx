@@ -10,13 +10,12 @@ import { IconButton } from '@/components/IconButton';
 import { MediaImage } from '@/components/MediaImage';
 import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { CAROUSEL_PAN_RANGE } from '@/constants/gestures';
 import { radii, spacing } from '@/constants/theme';
 
 import { Prose } from './Prose';
 
 const SLIDE_ASPECT_RATIO = 4 / 3;
-// A drag must move this far sideways to start paging, so a vertical one scrolls the screen.
-const PAN_ACTIVATION_RANGE: [number, number] = [-10, 10];
 
 export function SlideshowView({ slides }: { slides: Slide[] }) {
   const { t } = useTranslation();
@@ -45,7 +44,7 @@ export function SlideshowView({ slides }: { slides: Slide[] }) {
         loop={false}
         renderWindowSize={3}
         onSnapToItem={setCurrentIndex}
-        onConfigurePanGesture={(gesture) => gesture.activeOffsetX(PAN_ACTIVATION_RANGE)}
+        onConfigurePanGesture={(gesture) => gesture.activeOffsetX(CAROUSEL_PAN_RANGE)}
         style={[styles.carousel, slideSize]}
         renderItem={({ item, index }) => (
           <Pressable

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 export type ControlledFieldProps<Values extends FieldValues, Output> = {
   control: Control<Values, unknown, Output>;
@@ -24,6 +25,7 @@ type Props = {
 
 /** Puts the label above a control, and its error or hint below. */
 export function Field({ label, labelAccessory, hint, errorMessage, children }: Props) {
+  useAnnouncement(errorMessage);
   return (
     <Stack gap="xs">
       {label !== undefined && (

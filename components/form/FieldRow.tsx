@@ -1,25 +1,7 @@
-import { Children, isValidElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ComponentProps } from 'react';
 
-import { spacing } from '@/constants/theme';
+import { Columns } from '@/components/Columns';
 
-type Props = { children: ReactNode; weights?: number[] };
-
-/** Places fields side by side, with widths in proportion to `weights`. */
-export function FieldRow({ children, weights = [] }: Props) {
-  return (
-    <View style={styles.row}>
-      {Children.toArray(children)
-        .filter(isValidElement)
-        .map((child, index) => (
-          <View key={child.key} style={{ flex: weights[index] ?? 1 }}>
-            {child}
-          </View>
-        ))}
-    </View>
-  );
+export function FieldRow(props: Omit<ComponentProps<typeof Columns>, 'gap'>) {
+  return <Columns {...props} gap="lg" />;
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.lg },
-});

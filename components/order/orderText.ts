@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 
-import type { OrderDetail, OrderSummary } from '@/api/generated/endpoints';
+import type { OrderDetail, OrderSummary, QuoteTerms } from '@/api/generated/endpoints';
+import { formatApr, formatExactCents } from '@/utils/money';
 import { formatNumber } from '@/utils/numbers';
 
 export function formatReading(order: OrderDetail, reading: number): string {
@@ -17,4 +18,12 @@ export function sumRefundCents({ refund }: OrderDetail): number {
   return (
     refund.card_refund_cents + refund.transfer_refund_cents + refund.lender_refund_cents + refund.trade_payout_cents
   );
+}
+
+export function formatLoanTerms({ monthly_cents, term_months, apr_bp }: QuoteTerms): string {
+  return t('financing.terms.summary', {
+    monthly: formatExactCents(monthly_cents),
+    months: term_months,
+    apr: formatApr(apr_bp),
+  });
 }

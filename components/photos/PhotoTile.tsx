@@ -10,11 +10,15 @@ import { MediaImage } from '@/components/MediaImage';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { IconName } from '@/constants/icons';
-import { colors, radii, spacing } from '@/constants/theme';
+import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { getErrorMessage } from '@/hooks/errorMessages';
 import { useMediaUpload } from '@/hooks/useMediaUpload';
 
 import type { FormPhoto } from './photoSchema';
+
+const REMOVE_BUTTON_SCALE = 0.72;
+// Scaling also shrinks the touch target, which this restores.
+const REMOVE_BUTTON_HIT_SLOP = (sizes.touchTarget / REMOVE_BUTTON_SCALE - sizes.touchTarget) / 2;
 
 type Props = {
   photo: FormPhoto;
@@ -66,6 +70,7 @@ export function PhotoTile({ photo, label, purpose, onUploaded, onRemove }: Props
         label={t('common.removeItem', { item: label })}
         fill="surface"
         onPress={onRemove}
+        hitSlop={REMOVE_BUTTON_HIT_SLOP}
         style={styles.remove}
       />
     </View>
@@ -110,5 +115,5 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     backgroundColor: colors.scrim,
   },
-  remove: { position: 'absolute', top: 0, right: 0, transform: [{ scale: 0.72 }] },
+  remove: { position: 'absolute', top: 0, right: 0, transform: [{ scale: REMOVE_BUTTON_SCALE }] },
 });

@@ -22,7 +22,9 @@ export function BuyBar({ vehicle: { id, status, price_cents }, tradePrice }: Pro
     <BottomBar>
       <Row gap="lg" isWrapping>
         <View accessible style={styles.price}>
-          <Text variant="screenTitle">{formatCents(price_cents)}</Text>
+          <Text variant="screenTitle" maxFontSizeMultiplier={1.4}>
+            {formatCents(price_cents)}
+          </Text>
           {tradePrice ? (
             <TradePriceLabel price={tradePrice} />
           ) : (

@@ -9,10 +9,8 @@ import type { VehicleSummary } from '@/api/generated/endpoints';
 import { MediaImage } from '@/components/MediaImage';
 import { PhotoCounter } from '@/components/PhotoCounter';
 import { VEHICLE_TYPE_ICONS } from '@/components/vehicle/vehicleTypes';
+import { CAROUSEL_PAN_RANGE } from '@/constants/gestures';
 import { radii, spacing } from '@/constants/theme';
-
-// A drag must move this far sideways to start paging, so a vertical one scrolls the screen.
-const PAN_ACTIVATION_DISTANCE = 10;
 
 type Props = { vehicle: VehicleSummary; width: number; height: number };
 
@@ -30,7 +28,7 @@ export function PhotoCarousel({ vehicle: { photo_keys: photoKeys, type }, width,
         loop={false}
         renderWindowSize={3}
         onSnapToItem={setCurrentIndex}
-        onConfigurePanGesture={(gesture) => gesture.activeOffsetX([-PAN_ACTIVATION_DISTANCE, PAN_ACTIVATION_DISTANCE])}
+        onConfigurePanGesture={(gesture) => gesture.activeOffsetX(CAROUSEL_PAN_RANGE)}
         style={{ width, height }}
         renderItem={({ item: photoKey, index }) => (
           <Pressable

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useGetStorePolicyQuery, type VehicleDetail, type VehicleSummary } from '@/api/generated/endpoints';
-import { Button } from '@/components/Button';
+import { Columns } from '@/components/Columns';
 import { Icon } from '@/components/Icon';
 import { InfoRow } from '@/components/InfoRow';
-import { Notice } from '@/components/Notice';
+import { ErrorNotice, Notice } from '@/components/Notice';
 import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
 import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
@@ -13,8 +13,13 @@ import { getIdentifierKind } from '@/components/vehicle/vehicleSchemas';
 import { VEHICLE_TYPE_ICONS } from '@/components/vehicle/vehicleTypes';
 import type { IconName } from '@/constants/icons';
 import { colors, radii, spacing } from '@/constants/theme';
-import { getErrorMessage } from '@/hooks/errorMessages';
-import { describeCondition, formatCondition, formatVehicleTitle, formatVehicleUsage } from '@/utils/vehicles';
+import {
+  describeCondition,
+  formatCondition,
+  formatVehicleTitle,
+  formatVehicleUsage,
+  usesEngineHours,
+} from '@/utils/vehicles';
 
 import { PriceDropChip } from '../PriceDropChip';
 
@@ -24,14 +29,10 @@ export function VehicleOverview({ vehicle, detail, error, onRetry }: Props) {
   const { t } = useTranslation();
   const { data: policy } = useGetStorePolicyQuery();
   const usage = formatVehicleUsage(vehicle);
-  const isMeteredInHours = vehicle.mileage === null && vehicle.engine_hours !== null;
+  const isMeteredInHours = usesEngineHours(vehicle);
 
   const notesPlaceholder = error ? (
-    <Notice
-      tone="error"
-      message={getErrorMessage(error)}
-      action={<Button variant="text" label={t('common.retry')} onPress={onRetry} />}
-    />
+    <ErrorNotice error={error} onRetry={onRetry} />
   ) : (
     <Skeleton>
       <SkeletonBlock />
@@ -57,7 +58,7 @@ export function VehicleOverview({ vehicle, detail, error, onRetry }: Props) {
       {vehicle.status !== 'listed' && (
         <Notice tone="primary" message={t(`shop.unavailable.${vehicle.status}.message`)} />
       )}
-      <Row style={styles.specs}>
+      <Columns>
         {usage && (
           <SpecTile
             icon="speedometer"
@@ -83,7 +84,7 @@ export function VehicleOverview({ vehicle, detail, error, onRetry }: Props) {
             label={t('vehicle.fields.type')}
           />
         )}
-      </Row>
+      </Columns>
       <Stack>
         <InfoRow
           icon="truck-outline"
@@ -140,9 +141,9 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   identifier: { justifyContent: 'space-between' },
-  specs: { alignItems: 'stretch' },
+
   specTile: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     paddingVertical: spacing.md,
     paddingHorizontal: 2,
