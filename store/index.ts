@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { combineSlices, configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
 import type { AxiosInstance } from 'axios';
-import { PERSIST, persistReducer } from 'redux-persist';
+import { FLUSH, PERSIST, persistReducer } from 'redux-persist';
 
 import { api } from '@/api/generated/endpoints';
 import { createHttpClient } from '@/api/httpClient';
@@ -61,7 +61,7 @@ export function createAppStore(apiUrl: string, device: DeviceAdapters) {
         thunk: { extraArgument: { httpClient, device } },
         // RTK Query's state is large, and immer already freezes all state.
         immutableCheck: false,
-        serializableCheck: { ignoredActions: [PERSIST], ignoreState: true, warnAfter: Infinity },
+        serializableCheck: { ignoredActions: [FLUSH, PERSIST], ignoreState: true, warnAfter: Infinity },
       }).concat(api.middleware),
     // Actions carry request bodies, which can hold a card number or an SSN.
     devTools: false,
