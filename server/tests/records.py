@@ -10,6 +10,7 @@ from tests.messages.factories import send_message
 from tests.offers import factories as offers
 from tests.orders import factories as orders
 from tests.ride_guides.factories import ORIGIN, create_event, create_route
+from tests.vehicles.factories import create_saved_vehicle
 
 
 async def create_records(rider, staff, context):
