@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const UNTRANSPILED_PACKAGES = [
   'react-native',
   '@react-native',
@@ -35,6 +37,10 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  globalSetup: '<rootDir>/e2e/support/serveJestApis.ts',
+  globalTeardown: '<rootDir>/e2e/support/stopJestApis.ts',
+  // Each worker has an API with its own database connections.
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 90_000,
   workerIdleMemoryLimit: '1.5GB',
 };

@@ -1,8 +1,9 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
+import { startApiProcess } from './apiProcess';
 import { buildOnboardedStorage } from './onboardedStorage';
-import { startTestApi, TEST_PHOTO_PATH, type TestApi, type TestUser } from './testApi';
+import { connectToTestApi, TEST_PHOTO_PATH, type TestApi, type TestUser } from './testApi';
 
 const SETTLE_DELAY_MS = 600;
 
@@ -21,14 +22,14 @@ export const test = baseTest.extend<Fixtures, { workerApi: TestApi }>({
   workerApi: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
     async ({}, provide) => {
-      const api = await startTestApi();
-      await provide(api);
-      await api.stop();
+      const apiProcess = await startApiProcess();
+      await provide(connectToTestApi(apiProcess.url));
+      await apiProcess.stop();
     },
     { scope: 'worker' },
   ],
   async testApi({ workerApi }, provide) {
-    await workerApi.deleteAllRows();
+    await workerApi.reset();
     await provide(workerApi);
   },
   async openApp({ page, testApi }, provide) {

@@ -1,25 +1,23 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
 import { Linking } from 'react-native';
 
 import { App } from '@/App';
 
 import { buildOnboardedStorage } from './onboardedStorage';
-import { startTestApi, type TestApi, type TestUser } from './testApi';
+import { connectToTestApi, type TestUser } from './testApi';
 import { createTestDevice, type TestDevice } from './testDevice';
 
 const LINK_PREFIX = 'kickstand://';
 
-/** The real API. Importing this module starts one for the test file, and empties it before each test. */
-export const testApi = {} as TestApi;
+/** The real API of this Jest worker, which is reset before each test. */
+export const testApi = connectToTestApi(process.env.TEST_API_URLS.split(',')[process.env.JEST_WORKER_ID - 1]);
 
-beforeAll(async () => Object.assign(testApi, await startTestApi()));
-afterAll(() => testApi.stop());
 beforeEach(async () => {
   // Replies from a real server arrive outside act(), so React is told that this is an end-to-end test.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  await testApi.deleteAllRows();
+  await testApi.reset();
   await AsyncStorage.clear();
   await AsyncStorage.setItem(...buildOnboardedStorage());
 });
@@ -48,8 +46,7 @@ export async function renderApp({ path, user, device = createTestDevice() }: Opt
 
 /** Waits for an enabled control, then presses it. */
 export async function press(name: string | RegExp, role = 'button') {
-  await waitFor(() => expect(screen.getByRole(role, { name })).toBeEnabled());
-  await userEvent.press(screen.getByRole(role, { name }));
+  await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
 /** Replaces the text of the field labelled `label`, and leaves the field. */

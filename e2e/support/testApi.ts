@@ -1,19 +1,14 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { createInterface } from 'node:readline';
 
 import { type AxiosInstance, create, isAxiosError } from 'axios';
-
-const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
 
 export const TEST_PHOTO_PATH = path.resolve(__dirname, '../../assets/sell-banner.jpg');
 
 /** A signed-in client of the API, for arranging data. Requests resolve to the response body. */
 export type TestUser = { id: string; email: string; token: string; client: AxiosInstance };
 
-export type TestApi = Awaited<ReturnType<typeof startTestApi>>;
+export type TestApi = ReturnType<typeof connectToTestApi>;
 
 function createClient(baseURL: string, token?: string) {
   const client = create({ baseURL, adapter: 'http', headers: token ? { Authorization: `Bearer ${token}` } : {} });
@@ -29,15 +24,7 @@ function createClient(baseURL: string, token?: string) {
   return client;
 }
 
-/** Starts the real API, with the fake providers, on an empty database of its own. */
-export async function startTestApi() {
-  const server = spawn('poetry', ['run', 'python', '-m', 'dev', 'run-ephemeral-api'], {
-    cwd: SERVER_DIRECTORY,
-    stdio: ['pipe', 'pipe', 'inherit'],
-  });
-  const exit = once(server, 'exit');
-  const [url] = await Promise.race([once(createInterface(server.stdout), 'line'), exit]);
-  if (typeof url !== 'string') throw new Error(`The test API exited with code ${url}`);
+export function connectToTestApi(url: string) {
   const client = createClient(url);
 
   return {
@@ -59,10 +46,11 @@ export async function startTestApi() {
     /** Lists the first vehicles of the demo catalog, with their drawn photos. */
     listDemoVehicles: (vehicleCount: number) =>
       client.post('/dev/demo-vehicles', null, { params: { vehicle_count: vehicleCount } }),
-    deleteAllRows: () => client.delete('/dev/rows'),
-    async stop() {
-      server.stdin.end();
-      await exit;
+    /** Empties the database and returns the fake providers to normal. */
+    async reset() {
+      await client.delete('/dev/rows');
+      await client.put('/dev/payment-behavior', { behavior: 'normal' });
+      await client.put('/dev/lender-provider', { mode: 'normal' });
     },
   };
 }

@@ -134,7 +134,7 @@ test('an unpublished place is a draft again', async () => {
   await press(/Overlook/);
 
   await press('Unpublish');
-  await press('Unpublish');
+  await press('Move to drafts');
 
   expect(await fetchSavedGuide('/staff/places')).toMatchObject({ published_at: null });
 });

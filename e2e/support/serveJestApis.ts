@@ -1,0 +1,10 @@
+import type { Config } from 'jest';
+
+import { startApiProcess } from './apiProcess';
+
+/** Jest's global setup: starts one API for each worker. */
+export default async function serveJestApis({ maxWorkers }: Config) {
+  const apiProcesses = await Promise.all(Array.from({ length: Number(maxWorkers) }, startApiProcess));
+  process.env.TEST_API_URLS = apiProcesses.map(({ url }) => url).join();
+  globalThis.stopTestApis = () => Promise.all(apiProcesses.map(({ stop }) => stop()));
+}
