@@ -2,12 +2,11 @@ from dev.demo.client import DemoUser
 
 
 async def create_finance_quote_ids(
-    buyer: DemoUser, address: dict[str, str], vehicle_id: str, trade_offer_id: str | None = None
+    buyer: DemoUser, address: dict[str, str], **purchase: str | None
 ) -> list[str]:
     """Apply for financing, and return the ids of the quotes from the lowest cost to the highest."""
     body = {
-        "vehicle_id": vehicle_id,
-        "trade_offer_id": trade_offer_id,
+        **purchase,
         "legal_name": address["name"],
         "date_of_birth": "1988-04-12",
         "address": address,

@@ -26,11 +26,15 @@ async def seed_demo_data(settings: Settings, photo_directory: Path | None) -> No
         if await is_inventory_seeded(environment):
             print("The demo data is already loaded.")
             return
-        listings = await seed_vehicles(environment, photo_directory)
-        await seed_offers(environment)
-        await seed_orders(environment)
-        await seed_messages(environment)
-        await seed_console(environment)
-        await seed_alerts(environment, listings)
-        await seed_content(environment)
-        await seed_ride_guides(environment)
+        await seed_all_areas(environment, photo_directory)
+
+
+async def seed_all_areas(environment: DemoEnvironment, photo_directory: Path | None) -> None:
+    listings = await seed_vehicles(environment, photo_directory)
+    await seed_offers(environment)
+    await seed_orders(environment)
+    await seed_messages(environment)
+    await seed_console(environment)
+    await seed_alerts(environment, listings)
+    await seed_content(environment)
+    await seed_ride_guides(environment)
