@@ -1,7 +1,7 @@
 import {
   api,
-  type LedgerPage,
   type ListLedgerApiArg,
+  type PageLedgerReportLine,
   type ListWorkQueueApiArg,
   type WorkQueuePage,
 } from './generated/endpoints';
@@ -14,7 +14,7 @@ const consoleApi = api.injectEndpoints({
       ['offers', 'orders', 'vehicles', 'finance_applications', 'messages'],
       (args) => ({ url: '/staff/work-queue', params: buildQueryParams(args) }),
     ),
-    ledgerPages: definePagedQuery<LedgerPage, ListLedgerApiArg>(builder, ['offers', 'orders'], (args) => ({
+    ledgerPages: definePagedQuery<PageLedgerReportLine, ListLedgerApiArg>(builder, ['offers', 'orders'], (args) => ({
       url: '/staff/ledger',
       params: buildQueryParams(args),
     })),

@@ -1368,6 +1368,18 @@ const injectedRtkApi = api
         }),
         providesTags: ["offers", "orders"],
       }),
+      getLedgerTotals: build.query<
+        GetLedgerTotalsApiResponse,
+        GetLedgerTotalsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/ledger/totals`,
+          params: {
+            period: queryArg.period,
+          },
+        }),
+        providesTags: ["offers", "orders"],
+      }),
       exportLedger: build.query<ExportLedgerApiResponse, ExportLedgerApiArg>({
         query: (queryArg) => ({
           url: `/staff/ledger/export`,
@@ -2105,10 +2117,15 @@ export type ImportInventoryApiArg = {
   bodyImportInventory: BodyImportInventory;
 };
 export type ListLedgerApiResponse =
-  /** status 200 Successful Response */ LedgerPage;
+  /** status 200 Successful Response */ PageLedgerReportLine;
 export type ListLedgerApiArg = {
   cursor?: string | null;
   limit?: number;
+  period?: LedgerPeriod;
+};
+export type GetLedgerTotalsApiResponse =
+  /** status 200 Successful Response */ LedgerTotals;
+export type GetLedgerTotalsApiArg = {
   period?: LedgerPeriod;
 };
 export type ExportLedgerApiResponse = unknown;
@@ -3769,19 +3786,17 @@ export type LedgerReportLine = {
   customer_email: string | null;
   payment_ref: string | null;
 };
+export type PageLedgerReportLine = {
+  items: LedgerReportLine[];
+  next_cursor: string | null;
+};
+export type LedgerPeriod =
+  "this_month" | "last_month" | "this_year" | "last_year" | "all";
 export type LedgerTotals = {
   received_cents: number;
   sent_cents: number;
   net_cents: number;
 };
-export type LedgerPage = {
-  items: LedgerReportLine[];
-  next_cursor: string | null;
-  /** Of the whole period. Set on the first page only. */
-  totals: LedgerTotals | null;
-};
-export type LedgerPeriod =
-  "this_month" | "last_month" | "this_year" | "last_year" | "all";
 export const {
   useGetHealthQuery,
   useGetReadinessQuery,
@@ -3917,5 +3932,6 @@ export const {
   usePreviewInventoryImportQuery,
   useImportInventoryMutation,
   useListLedgerQuery,
+  useGetLedgerTotalsQuery,
   useExportLedgerQuery,
 } = injectedRtkApi;

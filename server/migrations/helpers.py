@@ -38,3 +38,7 @@ def grant_rows(table: str, roles: list[str], commands: list[str], *, where: str 
         clause = "WITH CHECK" if command == "INSERT" else "USING"
         op.execute(f"GRANT {command} {f'({columns})' if columns else ''} ON {table} TO {role_list}")
         op.execute(f"CREATE POLICY {policy_name} ON {table} FOR {command} TO {role_list} {clause} ({where})")
+
+
+def create_trigram_index(table: str, column: str) -> None:
+    op.execute(f"CREATE INDEX ix_{table}_{column}_trigram ON {table} USING gin ({column} gin_trgm_ops)")

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useLedgerPagesInfiniteQuery } from '@/api/console';
-import type { LedgerPeriod, LedgerTotals } from '@/api/generated/endpoints';
+import { type LedgerPeriod, type LedgerTotals, useGetLedgerTotalsQuery } from '@/api/generated/endpoints';
 import { Button } from '@/components/Button';
 import { Chip, ChipRow } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { HighlightPanel } from '@/components/HighlightPanel';
+import { ErrorNotice } from '@/components/Notice';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { spacing } from '@/constants/theme';
@@ -40,6 +41,7 @@ export function LedgerScreen() {
   const [period, setPeriod] = useState<LedgerPeriod>('this_month');
   const [isExporting, setIsExporting] = useState(false);
   const query = useLedgerPagesInfiniteQuery({ period });
+  const totalsQuery = useGetLedgerTotalsQuery({ period });
   const firstPage = query.currentData?.pages[0];
 
   async function exportLedger() {
@@ -76,8 +78,14 @@ export function LedgerScreen() {
       }
     >
       <PagedList
-        query={query}
-        header={firstPage?.totals ? <TotalsPanel totals={firstPage.totals} period={period} /> : undefined}
+        query={{ ...query, refetch: () => Promise.all([query.refetch(), totalsQuery.refetch()]) }}
+        header={
+          totalsQuery.currentData ? (
+            <TotalsPanel totals={totalsQuery.currentData} period={period} />
+          ) : (
+            <ErrorNotice error={totalsQuery.error} />
+          )
+        }
         renderItem={(line) => <LedgerRow line={line} />}
         emptyState={
           <EmptyState

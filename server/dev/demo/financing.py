@@ -1,9 +1,7 @@
 from dev.demo.client import DemoUser
 
 
-async def create_finance_quote_ids(
-    buyer: DemoUser, address: dict[str, str], **purchase: str | None
-) -> list[str]:
+async def create_finance_quote_ids(buyer: DemoUser, address: dict[str, str], **purchase: str | None) -> list[str]:
     """Apply for financing, and return the ids of the quotes from the lowest cost to the highest."""
     body = {
         **purchase,

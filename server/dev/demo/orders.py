@@ -54,7 +54,9 @@ class DemoSale:
         preview = await self.buyer.send_request("POST", "/orders/preview", json=body)
         body |= {"expected_due_cents": preview["price"]["due_cents"], "address": DELIVERY_ADDRESS}
         if is_financed:
-            quote_ids = await create_finance_quote_ids(self.buyer, DELIVERY_ADDRESS, vehicle_id=vehicle_id, trade_offer_id=trade_id)
+            quote_ids = await create_finance_quote_ids(
+                self.buyer, DELIVERY_ADDRESS, vehicle_id=vehicle_id, trade_offer_id=trade_id
+            )
             body["finance_quote_id"] = quote_ids[0]
         return await send_idempotent_request(self.buyer, "/orders", body)
 

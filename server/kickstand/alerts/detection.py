@@ -13,7 +13,7 @@ from kickstand.core.database import DatabaseSession
 from kickstand.core.models import get_current_time
 from kickstand.orders.models import Order
 from kickstand.vehicles.models import SavedVehicle, listed_vehicles_view
-from kickstand.vehicles.search import build_text_conditions, listed
+from kickstand.vehicles.search import listed
 
 CHANGE_BATCH_SIZE = 500
 MIN_AVAILABLE_AGAIN_INTERVAL = timedelta(days=1)
@@ -75,16 +75,11 @@ async def _queue_new_matches(session: DatabaseSession, is_in_batch: ColumnElemen
             *_build_saved_filter_conditions(),
         )
     )
-    # One statement serves all searches with the same text, which the Shop's own conditions match.
-    search_queries = await session.exec(select(SavedSearch.search_query).where(SavedSearch.is_alert_enabled).distinct())
-    for search_query in search_queries.all():
-        text_conditions = build_text_conditions(listed.search_text, search_query)
-        text_matches = matches.where(col(SavedSearch.search_query) == search_query, *text_conditions)
-        await session.exec(insert(Alert).from_select(ALERT_COLUMNS, text_matches).on_conflict_do_nothing())
+    await session.exec(insert(Alert).from_select(ALERT_COLUMNS, matches).on_conflict_do_nothing())
 
 
 def _build_saved_filter_conditions() -> list[ColumnElement[bool]]:
-    """The filters of `search.FILTER_CONDITIONS`, with their values read from each saved search."""
+    """The filters and search terms of the Shop, with their values read from each saved search."""
     return [
         (func.cardinality(SavedSearch.type) == 0) | (listed.type == any_(col(SavedSearch.type))),
         (func.cardinality(SavedSearch.make_keys) == 0) | (listed.make_key == any_(col(SavedSearch.make_keys))),
@@ -93,6 +88,7 @@ def _build_saved_filter_conditions() -> list[ColumnElement[bool]]:
         col(SavedSearch.price_min_cents).is_(None) | (listed.price_cents >= SavedSearch.price_min_cents),
         col(SavedSearch.price_max_cents).is_(None) | (listed.price_cents <= SavedSearch.price_max_cents),
         col(SavedSearch.mileage_max).is_(None) | (listed.mileage <= SavedSearch.mileage_max),
+        listed.search_text.like(func.all(SavedSearch.term_patterns)),
     ]
 
 

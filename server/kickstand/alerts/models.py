@@ -17,10 +17,10 @@ class AlertKind(StrEnum):
 
 class SavedSearch(Record, table=True):
     __tablename__ = "saved_searches"
-    __table_args__ = (Index(None, "search_query", postgresql_where=text("is_alert_enabled")),)
 
     user_id: UUID = Field(foreign_key="profiles.id", ondelete="CASCADE", index=True)
     search_query: str
+    term_patterns: list[str] = Field(sa_type=ARRAY(String))
     type: list[str] = Field(sa_type=ARRAY(String))
     make: list[str] = Field(sa_type=ARRAY(String))
     make_keys: list[str] = Field(sa_type=ARRAY(String))

@@ -9,6 +9,7 @@ from kickstand.alerts.text import format_search_title
 from kickstand.core.database import DatabaseSession
 from kickstand.core.errors import ConflictError, NotFoundError
 from kickstand.vehicles.schemas import SearchCriteria
+from kickstand.vehicles.search import build_term_patterns
 from kickstand.vehicles.spelling import build_search_key
 
 MAX_SAVED_SEARCHES = 25
@@ -46,7 +47,12 @@ async def save_search(session: DatabaseSession, user_id: UUID, body: SavedSearch
     if len(searches) >= MAX_SAVED_SEARCHES:
         message = f"user_id={user_id} has {MAX_SAVED_SEARCHES} saved searches"
         raise ConflictError("saved_search_limit", message, limit=MAX_SAVED_SEARCHES)
-    search = SavedSearch(**criteria, user_id=user_id, make_keys=[build_search_key(make) for make in body.make])
+    search = SavedSearch(
+        **criteria,
+        user_id=user_id,
+        make_keys=[build_search_key(make) for make in body.make],
+        term_patterns=build_term_patterns(body.search_query),
+    )
     session.add(search)
     return search
 

@@ -6,7 +6,7 @@ from sqlalchemy import Index, String
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlmodel import Field
 
-from kickstand.core.models import Record, build_enum_type
+from kickstand.core.models import Record, build_enum_type, build_trigram_index
 
 
 class Role(StrEnum):
@@ -27,6 +27,7 @@ class Topic(StrEnum):
 
 class Profile(Record, table=True):
     __tablename__ = "profiles"
+    __table_args__ = (build_trigram_index("profiles", "email"),)
 
     email: str = Field(unique=True)
     name: str = ""

@@ -5,7 +5,7 @@ from sqlalchemy import Computed, Index, String
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlmodel import Field
 
-from kickstand.core.models import build_enum_type
+from kickstand.core.models import build_enum_type, build_trigram_index
 from kickstand.core.publication import PublishableRecord
 
 
@@ -24,6 +24,7 @@ class ContentItem(PublishableRecord, table=True):
         Index(None, "created_at", "id"),
         Index(None, "published_at", "id"),
         Index(None, "format", "published_at", "id"),
+        build_trigram_index("content_items", "title"),
     )
 
     title: str

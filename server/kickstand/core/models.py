@@ -4,7 +4,7 @@ from datetime import UTC, datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import Enum
+from sqlalchemy import Enum, Index
 from sqlmodel import Field, SQLModel
 
 SQLModel.metadata.naming_convention = {
@@ -28,3 +28,9 @@ def build_enum_type(enum_class: type[StrEnum]) -> Enum:
 class Record(SQLModel):
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     created_at: datetime = Field(default_factory=get_current_time)
+
+
+def build_trigram_index(table_name: str, column_name: str) -> Index:
+    """Return an index that serves LIKE and ILIKE with a wildcard at both ends."""
+    name = f"ix_{table_name}_{column_name}_trigram"
+    return Index(name, column_name, postgresql_using="gin", postgresql_ops={column_name: "gin_trgm_ops"})

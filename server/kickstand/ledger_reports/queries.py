@@ -12,9 +12,9 @@ from kickstand.auth.erasure import is_profile_erased
 from kickstand.auth.models import Profile
 from kickstand.core.database import DatabaseSession
 from kickstand.core.models import get_current_time
-from kickstand.core.pagination import Keyset, fetch_page
+from kickstand.core.pagination import Keyset, Page, fetch_page
 from kickstand.core.settings import Settings
-from kickstand.ledger_reports.schemas import LedgerPage, LedgerPeriod, LedgerQuery, LedgerReportLine, LedgerTotals
+from kickstand.ledger_reports.schemas import LedgerPeriod, LedgerQuery, LedgerReportLine, LedgerTotals
 from kickstand.messages.models import SubjectType
 from kickstand.messages.subjects import format_subject_title
 from kickstand.offers.models import OfferRequest
@@ -26,11 +26,9 @@ from kickstand.payments.models import INCOMING_KINDS, LedgerEntry
 NEWEST_FIRST = Keyset(col(LedgerEntry.created_at), col(LedgerEntry.id), is_descending=True)
 
 
-async def list_ledger(session: DatabaseSession, settings: Settings, query: LedgerQuery) -> LedgerPage:
+async def list_ledger(session: DatabaseSession, settings: Settings, query: LedgerQuery) -> Page[LedgerReportLine]:
     is_in_period = build_period_condition(query.period, settings)
-    page = await fetch_page(session, select_lines(is_in_period), NEWEST_FIRST, query, build_line)
-    totals = None if query.cursor else await _sum_entries(session, is_in_period)
-    return LedgerPage(items=page.items, next_cursor=page.next_cursor, totals=totals)
+    return await fetch_page(session, select_lines(is_in_period), NEWEST_FIRST, query, build_line)
 
 
 def build_period_condition(period: LedgerPeriod, settings: Settings) -> ColumnElement[bool]:
@@ -78,11 +76,11 @@ def build_line(row: Row[Any]) -> LedgerReportLine:
     )
 
 
-async def _sum_entries(session: DatabaseSession, condition: ColumnElement[bool]) -> LedgerTotals:
+async def sum_ledger(session: DatabaseSession, settings: Settings, period: LedgerPeriod) -> LedgerTotals:
     is_incoming = col(LedgerEntry.kind).in_(INCOMING_KINDS)
     total_cents = func.sum(LedgerEntry.amount_cents)
     statement = select(
         func.coalesce(total_cents.filter(is_incoming), 0), func.coalesce(total_cents.filter(~is_incoming), 0)
-    ).where(condition)
+    ).where(build_period_condition(period, settings))
     received_cents, sent_cents = (await session.exec(statement)).one()
     return LedgerTotals(received_cents=received_cents, sent_cents=sent_cents, net_cents=received_cents - sent_cents)

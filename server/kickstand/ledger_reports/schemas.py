@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from kickstand.core.pagination import Page, PageQuery
+from kickstand.core.pagination import PageQuery
 from kickstand.core.schemas import RequestModel, ResponseModel
 from kickstand.messages.models import SubjectType
 from kickstand.payments.models import PaymentKind
@@ -45,7 +45,3 @@ class LedgerTotals(ResponseModel):
     received_cents: int
     sent_cents: int
     net_cents: int
-
-
-class LedgerPage(Page[LedgerReportLine]):
-    totals: LedgerTotals | None = Field(description="Of the whole period. Set on the first page only.")

@@ -11,7 +11,8 @@ from kickstand.media.models import Rendition
 MAX_PIXEL_COUNT = 210_000_000
 # A HEIC or progressive JPEG is held at full scale while it is decoded, at several bytes a pixel.
 MAX_FULL_SCALE_PIXEL_COUNT = 60_000_000
-JPEG_QUALITY = 80
+# The small rendition's quality keeps the photos of the first Shop screen under 500 KB.
+JPEG_QUALITY = {Rendition.FULL: 80, Rendition.SMALL: 60}
 MAX_EDGE_PIXELS = {Rendition.FULL: 2_560, Rendition.SMALL: 960}
 
 register_heif_opener()
@@ -26,7 +27,7 @@ def encode_renditions(content: bytes) -> dict[Rendition, bytes]:
         raise InvalidInputError("unsupported_file_type", "file signature is not JPEG or HEIC") from None
     except (OSError, EOFError, SyntaxError, ValueError) as error:
         raise InvalidInputError("damaged_image", f"image cannot be decoded: {error}") from None
-    return {rendition: _encode_jpeg(image, max_edge) for rendition, max_edge in MAX_EDGE_PIXELS.items()}
+    return {rendition: _encode_jpeg(image, rendition) for rendition in Rendition}
 
 
 def _decode_upright_image(content: bytes) -> Image.Image:
@@ -40,12 +41,12 @@ def _decode_upright_image(content: bytes) -> Image.Image:
         return ImageOps.exif_transpose(image)
 
 
-def _encode_jpeg(image: Image.Image, max_edge_pixels: int) -> bytes:
-    rendition = image.convert("RGB")
-    rendition.thumbnail((max_edge_pixels, max_edge_pixels))
-    rendition.info.clear()
+def _encode_jpeg(image: Image.Image, rendition: Rendition) -> bytes:
+    resized = image.convert("RGB")
+    resized.thumbnail((MAX_EDGE_PIXELS[rendition], MAX_EDGE_PIXELS[rendition]))
+    resized.info.clear()
     # The colour profile is kept: a Display P3 photo looks washed out without it.
     icc_profile = image.info.get("icc_profile") if image.mode == "RGB" else None
     output = BytesIO()
-    rendition.save(output, "JPEG", quality=JPEG_QUALITY, optimize=True, icc_profile=icc_profile)
+    resized.save(output, "JPEG", quality=JPEG_QUALITY[rendition], optimize=True, icc_profile=icc_profile)
     return output.getvalue()

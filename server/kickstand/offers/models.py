@@ -7,7 +7,7 @@ from sqlalchemy import Index, String, UniqueConstraint, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlmodel import Field
 
-from kickstand.core.models import Record, build_enum_type
+from kickstand.core.models import Record, build_enum_type, build_trigram_index
 from kickstand.vehicles.models import VehicleDescription
 
 
@@ -76,6 +76,8 @@ class OfferRequest(VehicleDescription, Record, table=True):
         Index(OPEN_VIN_INDEX, "user_id", "vin", unique=True, postgresql_where=IS_OPEN),
         Index(None, "user_id", "created_at", "id"),
         Index(None, "status", "created_at", "id"),
+        Index(None, "created_at"),
+        build_trigram_index("offer_requests", "vin"),
         Index(None, "offer_expires_at", postgresql_where=text("status = 'offered'")),
         Index(None, "credit_expires_at", postgresql_where=text("status = 'accepted'")),
     )

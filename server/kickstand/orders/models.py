@@ -72,6 +72,8 @@ class Order(Record, table=True):
         ),
         Index(None, "buyer_id", "created_at", "id"),
         Index(None, "status", "created_at", "id"),
+        Index(None, "created_at"),
+        Index(None, "vehicle_id"),
         Index(None, "created_at", "id", postgresql_where=IS_OPEN),
         Index(None, "finance_quote_id", postgresql_where=text("finance_quote_id IS NOT NULL")),
         Index(None, "payment_due_at", postgresql_where=IS_UNPAID),

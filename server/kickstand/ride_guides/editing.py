@@ -6,7 +6,7 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement
-from sqlmodel import col, delete, func, insert, select
+from sqlmodel import col, delete, insert, select
 
 from kickstand.core.database import DatabaseSession
 from kickstand.core.errors import ConflictError, InvalidFieldError
@@ -94,8 +94,10 @@ async def delete_draft(session: DatabaseSession, guide: Guide) -> None:
 
 
 def _build_filter_conditions(model: type[Guide], query: StaffGuideQuery) -> list[ColumnElement[bool]]:
-    search_text = func.concat_ws(" ", model.title, model.location_name)
-    conditions = [search_text.icontains(term, autoescape=True) for term in query.search_query.split()]
+    conditions: list[ColumnElement[bool]] = [
+        col(model.title).icontains(term, autoescape=True) | col(model.location_name).icontains(term, autoescape=True)
+        for term in query.search_query.split()
+    ]
     if query.status:
         conditions.append(build_status_condition(model, query.status))
     return conditions

@@ -7,7 +7,7 @@ from sqlalchemy import Double, Index, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field, SQLModel
 
-from kickstand.core.models import build_enum_type, get_current_time
+from kickstand.core.models import build_enum_type, build_trigram_index, get_current_time
 from kickstand.core.publication import PublishableRecord
 from kickstand.ride_guides.geometry import Segment
 
@@ -51,6 +51,8 @@ class Event(Guide, table=True):
     __table_args__ = (
         Index(None, "created_at", "id"),
         Index(None, "ends_at", "lat", "lng", postgresql_where=text("published_at IS NOT NULL")),
+        build_trigram_index("events", "title"),
+        build_trigram_index("events", "location_name"),
     )
 
     kind: EventKind = Field(sa_type=build_enum_type(EventKind))
@@ -77,7 +79,11 @@ class Event(Guide, table=True):
 
 class Place(Guide, table=True):
     __tablename__ = "places"
-    __table_args__ = (Index(None, "created_at", "id"),)
+    __table_args__ = (
+        Index(None, "created_at", "id"),
+        build_trigram_index("places", "title"),
+        build_trigram_index("places", "location_name"),
+    )
 
     category: PlaceCategory = Field(sa_type=build_enum_type(PlaceCategory))
     route_points: list[Segment] | None = Field(sa_type=JSONB(none_as_null=True))

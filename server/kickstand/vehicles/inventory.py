@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from sqlalchemy.exc import IntegrityError
-from sqlmodel import col, func, select
+from sqlmodel import col, select
 
 from kickstand.core.database import DatabaseSession, is_unique_violation
 from kickstand.core.errors import ConflictError, InvalidFieldError
@@ -20,7 +20,7 @@ from kickstand.vehicles.schemas import (
     VehicleSummary,
     VehicleUpdate,
 )
-from kickstand.vehicles.search import build_text_conditions
+from kickstand.vehicles.search import build_term_patterns
 from kickstand.vehicles.service import get_vehicle
 
 TRANSITIONS: dict[VehicleStatus, dict[VehicleAction, VehicleStatus]] = {
@@ -45,8 +45,9 @@ def build_inventory_vehicle(vehicle: Vehicle) -> InventoryVehicle:
 
 
 async def list_inventory(session: DatabaseSession, query: InventoryQuery) -> Page[VehicleSummary]:
-    search_text = func.concat_ws(" ", Vehicle.search_text, func.lower(Vehicle.vin))
-    statement = select(Vehicle).where(*build_text_conditions(search_text, query.search_query))
+    statement = select(Vehicle)
+    for pattern in build_term_patterns(query.search_query):
+        statement = statement.where(col(Vehicle.search_text).like(pattern) | col(Vehicle.vin).like(pattern.upper()))
     if query.status:
         statement = statement.where(Vehicle.status == query.status)
     return await fetch_page(session, statement, NEWEST_FIRST, query, VehicleSummary.model_validate)

@@ -7,7 +7,7 @@ from sqlalchemy import Computed, Index, String, column, table, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlmodel import Field, SQLModel
 
-from kickstand.core.models import Record, build_enum_type, get_current_time
+from kickstand.core.models import Record, build_enum_type, build_trigram_index, get_current_time
 
 
 class VehicleType(StrEnum):
@@ -66,6 +66,7 @@ class Vehicle(VehicleDescription, Record, table=True):
             IN_STOCK_VIN_INDEX, "vin", unique=True, postgresql_where=text("status IN ('draft', 'listed', 'reserved')")
         ),
         Index(None, "vin"),
+        build_trigram_index("vehicles", "vin"),
         Index(None, "created_at", "id"),
         Index(None, "status", "created_at", "id"),
         Index(None, "listed_at", "id", postgresql_where=IS_LISTED),

@@ -52,10 +52,6 @@ async def search_vehicles(connection: AsyncConnection, query: VehicleQuery) -> V
     )
 
 
-def build_text_conditions(search_text: ColumnElement[str], search_query: str) -> list[ColumnElement[bool]]:
-    return [search_text.like(pattern) for pattern in _build_term_patterns(search_query)]
-
-
 async def _fetch_rows(connection: AsyncConnection, query: VehicleQuery) -> Sequence[Any]:
     values = _build_filter_values(query)
     statement = _build_statement(tuple(values), query.sort, has_cursor=bool(query.cursor))
@@ -63,7 +59,7 @@ async def _fetch_rows(connection: AsyncConnection, query: VehicleQuery) -> Seque
     return (await connection.execute(statement, parameters)).all()
 
 
-def _build_term_patterns(search_query: str) -> list[str]:
+def build_term_patterns(search_query: str) -> list[str]:
     return [f"%{build_search_key(term)}%" for term in search_query.split()]
 
 
@@ -71,7 +67,7 @@ def _build_filter_values(query: VehicleQuery) -> dict[str, Any]:
     """Return the bound value of each filter that is set, and of each search term."""
     values = {name: getattr(query, name) for name in FILTER_CONDITIONS}
     values["make"] = [build_search_key(make) for make in query.make]
-    values |= {f"term_{index}": pattern for index, pattern in enumerate(_build_term_patterns(query.search_query))}
+    values |= {f"term_{index}": pattern for index, pattern in enumerate(build_term_patterns(query.search_query))}
     return {name: value for name, value in values.items() if value not in (None, [])}
 
 

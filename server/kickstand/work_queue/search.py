@@ -1,11 +1,15 @@
 """One search over orders, offers and vehicles, by any part of a VIN or an email, or by an order number."""
 
 import re
+from collections.abc import Sequence
+from typing import TypeVar
 
-from sqlmodel import col, false, or_, select
+from sqlalchemy.sql import ColumnElement
+from sqlmodel import col, false, select, union_all
 
 from kickstand.auth.models import Profile
 from kickstand.core.database import DatabaseSession
+from kickstand.core.models import Record
 from kickstand.offers.models import OfferRequest
 from kickstand.offers.queries import build_offer_summary
 from kickstand.orders.models import Order
@@ -14,6 +18,8 @@ from kickstand.vehicles.models import Vehicle
 from kickstand.vehicles.schemas import VehicleSummary
 from kickstand.vehicles.vin import normalize_vin
 from kickstand.work_queue.schemas import RecordSearchResults
+
+RecordT = TypeVar("RecordT", bound=Record)
 
 MAX_RESULTS_PER_TYPE = 20
 ORDER_NUMBER_PATTERN = re.compile(r"#?\s*(?:KS[\s-]*)?([0-9]{1,9})", re.IGNORECASE)
@@ -26,25 +32,34 @@ async def search_records(session: DatabaseSession, search_query: str) -> RecordS
     number_match = ORDER_NUMBER_PATTERN.fullmatch(search_query)
 
     is_matching_vehicle = col(Vehicle.vin).contains(vin, autoescape=True)
-    is_matching_offer = or_(
-        col(OfferRequest.vin).contains(vin, autoescape=True), col(OfferRequest.user_id).in_(customer_ids)
-    )
-    is_matching_order = or_(
+    offer_conditions = [
+        col(OfferRequest.vin).contains(vin, autoescape=True),
+        col(OfferRequest.user_id).in_(customer_ids),
+    ]
+    order_conditions = [
         col(Order.number) == int(number_match[1]) if number_match else false(),
         col(Order.vehicle_id).in_(select(Vehicle.id).where(is_matching_vehicle)),
         col(Order.buyer_id).in_(customer_ids),
-    )
+    ]
 
-    row_limit = MAX_RESULTS_PER_TYPE + 1
-    select_orders = select(Order).where(is_matching_order).order_by(col(Order.created_at).desc())
-    select_offers = select(OfferRequest).where(is_matching_offer).order_by(col(OfferRequest.created_at).desc())
-    select_vehicles = select(Vehicle).where(is_matching_vehicle).order_by(col(Vehicle.created_at).desc())
-    orders = (await session.exec(select_orders.limit(row_limit))).all()
-    offers = (await session.exec(select_offers.limit(row_limit))).all()
-    vehicles = (await session.exec(select_vehicles.limit(row_limit))).all()
+    orders = await _list_newest_matches(session, Order, order_conditions)
+    offers = await _list_newest_matches(session, OfferRequest, offer_conditions)
+    vehicles = await _list_newest_matches(session, Vehicle, [is_matching_vehicle])
     return RecordSearchResults(
         orders=[build_order_summary(order) for order in orders[:MAX_RESULTS_PER_TYPE]],
         offers=[build_offer_summary(offer) for offer in offers[:MAX_RESULTS_PER_TYPE]],
         vehicles=[VehicleSummary.model_validate(vehicle) for vehicle in vehicles[:MAX_RESULTS_PER_TYPE]],
-        has_more=row_limit in {len(orders), len(offers), len(vehicles)},
+        has_more=max(len(orders), len(offers), len(vehicles)) > MAX_RESULTS_PER_TYPE,
     )
+
+
+async def _list_newest_matches(
+    session: DatabaseSession, model: type[RecordT], conditions: Sequence[ColumnElement[bool]]
+) -> Sequence[RecordT]:
+    """Return the newest rows that meet any condition. In a UNION each one uses its own index, which an OR prevents."""
+    # The extra row shows whether there are more.
+    row_limit = MAX_RESULTS_PER_TYPE + 1
+    newest_first = col(model.created_at).desc()
+    id_statements = [select(model.id).where(each).order_by(newest_first).limit(row_limit) for each in conditions]
+    statement = select(model).where(col(model.id).in_(union_all(*id_statements)))
+    return (await session.exec(statement.order_by(newest_first).limit(row_limit))).all()

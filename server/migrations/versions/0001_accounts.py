@@ -11,6 +11,7 @@ from migrations.helpers import (
     USER,
     build_enum_column,
     build_record_columns,
+    create_trigram_index,
     enable_row_security,
     grant_rows,
 )
@@ -38,6 +39,7 @@ def create_roles() -> None:
 
 
 def create_profiles() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.create_table(
         "profiles",
         *build_record_columns(),
@@ -47,6 +49,7 @@ def create_profiles() -> None:
         sa.Column("topics", ARRAY(sa.String), nullable=False),
         sa.Column("home_zip", sa.String),
     )
+    create_trigram_index("profiles", "email")
     enable_row_security("profiles")
     grant_rows("profiles", [USER], ["SELECT"], where="id = get_current_user_id()")
     grant_rows("profiles", [USER], ["UPDATE"], where="id = get_current_user_id()", columns="name, topics, home_zip")

@@ -11,6 +11,7 @@ from migrations.helpers import (
     USER,
     build_enum_column,
     build_record_columns,
+    create_trigram_index,
     enable_row_security,
     grant_rows,
 )
@@ -30,7 +31,6 @@ def upgrade() -> None:
 
 
 def create_vehicles() -> None:
-    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.create_table(
         "vehicles",
         *build_record_columns(),
@@ -70,6 +70,7 @@ def create_vehicles() -> None:
         sa.Index(None, "mileage", postgresql_where=IS_LISTED),
         sa.Index(None, "search_text", postgresql_using="gin", postgresql_ops={"search_text": "gin_trgm_ops"}),
     )
+    create_trigram_index("vehicles", "vin")
     enable_row_security("vehicles")
     # A vehicle that was published stays readable, so that a saved or shared one can say that it is gone.
     grant_rows("vehicles", [GUEST, USER], ["SELECT"], where="status <> 'draft' AND listed_at IS NOT NULL")

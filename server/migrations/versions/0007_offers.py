@@ -4,7 +4,15 @@ import sqlalchemy as sa
 from alembic import op
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 
-from migrations.helpers import STAFF, USER, build_enum_column, build_record_columns, enable_row_security, grant_rows
+from migrations.helpers import (
+    STAFF,
+    USER,
+    build_enum_column,
+    build_record_columns,
+    create_trigram_index,
+    enable_row_security,
+    grant_rows,
+)
 
 revision = "0007"
 down_revision = "0006"
@@ -67,9 +75,11 @@ def create_offer_requests() -> None:
         sa.Index("uq_offer_requests_open_vin", "user_id", "vin", unique=True, postgresql_where=IS_OPEN),
         sa.Index(None, "user_id", "created_at", "id"),
         sa.Index(None, "status", "created_at", "id"),
+        sa.Index(None, "created_at"),
         sa.Index(None, "offer_expires_at", postgresql_where=sa.text("status = 'offered'")),
         sa.Index(None, "credit_expires_at", postgresql_where=sa.text("status = 'accepted'")),
     )
+    create_trigram_index("offer_requests", "vin")
     enable_row_security("offer_requests")
     grant_rows("offer_requests", [USER], ["SELECT"], where=IS_OWN)
     grant_rows("offer_requests", [USER], ["INSERT"], where=f"{IS_OWN} AND {IS_UNPRICED}")

@@ -107,6 +107,8 @@ def create_orders() -> None:
         sa.Index("uq_orders_unpaid_buyer_id", "buyer_id", unique=True, postgresql_where=IS_FIRST_RESERVATION),
         sa.Index(None, "buyer_id", "created_at", "id"),
         sa.Index(None, "status", "created_at", "id"),
+        sa.Index(None, "created_at"),
+        sa.Index(None, "vehicle_id"),
         sa.Index(None, "created_at", "id", postgresql_where=IS_OPEN),
         sa.Index(None, "finance_quote_id", postgresql_where=sa.text("finance_quote_id IS NOT NULL")),
         sa.Index(None, "payment_due_at", postgresql_where=sa.text("status = 'pending_payment'")),

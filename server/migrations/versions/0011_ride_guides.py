@@ -12,6 +12,7 @@ from migrations.helpers import (
     USER,
     build_enum_column,
     build_record_columns,
+    create_trigram_index,
     enable_row_security,
     grant_rows,
 )
@@ -69,6 +70,8 @@ def upgrade() -> None:
     op.create_index(None, "places", ["created_at", "id"])
 
     for table in ["events", "places"]:
+        create_trigram_index(table, "title")
+        create_trigram_index(table, "location_name")
         enable_row_security(table)
         grant_rows(table, [GUEST, USER], ["SELECT"], where=IS_PUBLISHED)
         grant_rows(table, [STAFF], ["SELECT", "INSERT", "UPDATE", "DELETE"])

@@ -42,6 +42,7 @@ def create_saved_searches() -> None:
         *build_record_columns(),
         sa.Column("user_id", sa.Uuid, sa.ForeignKey("profiles.id", ondelete="CASCADE"), nullable=False, index=True),
         sa.Column("search_query", sa.String, nullable=False),
+        sa.Column("term_patterns", ARRAY(sa.String), nullable=False),
         sa.Column("type", ARRAY(sa.String), nullable=False),
         sa.Column("make", ARRAY(sa.String), nullable=False),
         sa.Column("make_keys", ARRAY(sa.String), nullable=False),
@@ -51,7 +52,6 @@ def create_saved_searches() -> None:
         sa.Column("price_max_cents", sa.Integer),
         sa.Column("mileage_max", sa.Integer),
         sa.Column("is_alert_enabled", sa.Boolean, nullable=False),
-        sa.Index(None, "search_query", postgresql_where=sa.text("is_alert_enabled")),
     )
     enable_row_security("saved_searches")
     grant_rows("saved_searches", [USER], ["SELECT", "INSERT", "DELETE"], where=IS_OWNER)

@@ -43,12 +43,12 @@ async def test_entry_of_an_offer_names_its_vehicle_and_seller(rider, staff):
     assert (line["vehicle_title"], line["customer_email"]) == ("2019 Yamaha MT-07", rider.email)
 
 
-async def test_totals_cover_every_page(rider, staff):
+async def test_totals_sum_the_received_and_sent_entries(rider, staff):
     order = await create_paid_order(rider, staff, price_cents=850_000)
     await record_balance(staff, order)
     await post_cancellation(rider, order)
 
-    totals = (await fetch_ledger(staff, limit=1))["totals"]
+    totals = read_json(await staff.get("/staff/ledger/totals"))
 
     assert totals == {"received_cents": 850_000, "sent_cents": 50_000, "net_cents": 800_000}
 
