@@ -35,5 +35,7 @@ module.exports = defineConfig([
   },
   { ignores: TEST_FILES, rules: { 'import/no-restricted-paths': ['error', { zones: importZones }] } },
   { files: ['**/*.mts'], languageOptions: { parser: require('@typescript-eslint/parser') } },
+  // React Navigation's `getComponent` must load its screen synchronously.
+  { files: ['app/**/routes.ts'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);

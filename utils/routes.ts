@@ -8,9 +8,11 @@ export type ScreenProps<Name extends keyof RootParamList> = NativeStackScreenPro
 
 export type RouteAccess = 'user' | 'staff';
 
+/** A staff screen uses `getComponent`, so that its module is loaded when it is first shown, not at start-up. */
+export type ScreenSource<Props> = { component: ComponentType<Props> } | { getComponent: () => ComponentType<Props> };
+
 export type RouteDefinitions = {
-  [Name in keyof RootParamList]?: {
-    component: ComponentType<ScreenProps<Name>>;
+  [Name in keyof RootParamList]?: ScreenSource<ScreenProps<Name>> & {
     /** The deep link pattern, such as `vehicles/:vehicleId`. */
     path?: string;
     /** Who may see the screen. Anyone else gets a sign-in prompt or a refusal. */

@@ -1,6 +1,5 @@
 import type { RouteDefinitions } from '@/utils/routes';
 
-import { StaffInboxScreen } from './StaffInboxScreen';
 import { ThreadScreen } from './ThreadScreen';
 import { ThreadsScreen } from './ThreadsScreen';
 
@@ -17,5 +16,9 @@ declare global {
 export const messagesRoutes: RouteDefinitions = {
   Threads: { component: ThreadsScreen, path: 'messages', access: 'user' },
   Thread: { component: ThreadScreen, path: 'messages/:threadRef', access: 'user' },
-  StaffInbox: { component: StaffInboxScreen, path: 'staff/messages', access: 'staff' },
+  StaffInbox: {
+    getComponent: () => require('./StaffInboxScreen').StaffInboxScreen,
+    path: 'staff/messages',
+    access: 'staff',
+  },
 };

@@ -1,10 +1,9 @@
 import { type LinkingOptions, NavigationContainer, type NavigatorScreenParams } from '@react-navigation/native';
 import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
 
 import { navigationTheme } from '@/constants/theme';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
-import type { RouteAccess } from '@/utils/routes';
+import type { RouteAccess, ScreenSource } from '@/utils/routes';
 
 import { AccessGate } from './AccessGate';
 import { HomeScreen, TAB_PATHS, type TabParamList } from './HomeScreen';
@@ -18,8 +17,7 @@ declare global {
   }
 }
 
-type RegisteredRoute = {
-  component: ComponentType;
+type RegisteredRoute = ScreenSource<object> & {
   path?: string;
   access?: RouteAccess;
   options?: NativeStackNavigationOptions;
@@ -43,12 +41,11 @@ export function RootNavigator({ linkPrefixes }: { linkPrefixes: string[] }) {
     <NavigationContainer theme={navigationTheme} linking={{ prefixes: linkPrefixes, config: linkingConfig }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Home" component={HomeScreen} />
-        {routeEntries.map(([name, { component, access, options }]) => (
+        {routeEntries.map(([name, { path, access, ...screenProps }]) => (
           <Stack.Screen
             key={name}
             name={name}
-            component={component}
-            options={options}
+            {...screenProps}
             layout={access && (({ children }) => <AccessGate access={access}>{children}</AccessGate>)}
           />
         ))}

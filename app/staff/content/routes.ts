@@ -1,9 +1,6 @@
 import type { ContentFormat } from '@/api/generated/endpoints';
 import type { RouteDefinitions } from '@/utils/routes';
 
-import { EditContentScreen, NewContentScreen } from './ContentEditorScreens';
-import { ContentListScreen } from './ContentListScreen';
-
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
@@ -15,7 +12,15 @@ declare global {
 }
 
 export const contentRoutes: RouteDefinitions = {
-  StaffContent: { component: ContentListScreen, path: 'staff/content', access: 'staff' },
-  StaffNewContent: { component: NewContentScreen, access: 'staff' },
-  StaffContentItem: { component: EditContentScreen, path: 'staff/content/:contentId', access: 'staff' },
+  StaffContent: {
+    getComponent: () => require('./ContentListScreen').ContentListScreen,
+    path: 'staff/content',
+    access: 'staff',
+  },
+  StaffNewContent: { getComponent: () => require('./ContentEditorScreens').NewContentScreen, access: 'staff' },
+  StaffContentItem: {
+    getComponent: () => require('./ContentEditorScreens').EditContentScreen,
+    path: 'staff/content/:contentId',
+    access: 'staff',
+  },
 };

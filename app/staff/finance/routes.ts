@@ -1,9 +1,5 @@
 import type { RouteDefinitions } from '@/utils/routes';
 
-import { DeclineLoanScreen } from './DeclineLoanScreen';
-import { FinanceQueueScreen } from './FinanceQueueScreen';
-import { LoanScreen } from './LoanScreen';
-
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
@@ -15,7 +11,11 @@ declare global {
 }
 
 export const financeRoutes: RouteDefinitions = {
-  StaffFinance: { component: FinanceQueueScreen, path: 'staff/loans', access: 'staff' },
-  StaffLoan: { component: LoanScreen, path: 'staff/loans/:quoteId', access: 'staff' },
-  StaffDeclineLoan: { component: DeclineLoanScreen, access: 'staff' },
+  StaffFinance: {
+    getComponent: () => require('./FinanceQueueScreen').FinanceQueueScreen,
+    path: 'staff/loans',
+    access: 'staff',
+  },
+  StaffLoan: { getComponent: () => require('./LoanScreen').LoanScreen, path: 'staff/loans/:quoteId', access: 'staff' },
+  StaffDeclineLoan: { getComponent: () => require('./DeclineLoanScreen').DeclineLoanScreen, access: 'staff' },
 };

@@ -1,9 +1,6 @@
 import type { VehicleStatus } from '@/api/generated/endpoints';
 import type { RouteDefinitions } from '@/utils/routes';
 
-import { InventoryScreen } from './InventoryScreen';
-import { EditVehicleScreen, NewVehicleScreen } from './VehicleEditorScreens';
-
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
@@ -15,7 +12,19 @@ declare global {
 }
 
 export const inventoryRoutes: RouteDefinitions = {
-  StaffInventory: { component: InventoryScreen, path: 'staff/vehicles', access: 'staff' },
-  StaffNewVehicle: { component: NewVehicleScreen, path: 'staff/vehicles/new', access: 'staff' },
-  StaffVehicle: { component: EditVehicleScreen, path: 'staff/vehicles/:vehicleId', access: 'staff' },
+  StaffInventory: {
+    getComponent: () => require('./InventoryScreen').InventoryScreen,
+    path: 'staff/vehicles',
+    access: 'staff',
+  },
+  StaffNewVehicle: {
+    getComponent: () => require('./VehicleEditorScreens').NewVehicleScreen,
+    path: 'staff/vehicles/new',
+    access: 'staff',
+  },
+  StaffVehicle: {
+    getComponent: () => require('./VehicleEditorScreens').EditVehicleScreen,
+    path: 'staff/vehicles/:vehicleId',
+    access: 'staff',
+  },
 };

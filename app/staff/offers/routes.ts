@@ -1,9 +1,7 @@
 import type { OfferQueue } from '@/api/generated/endpoints';
 import type { RouteDefinitions } from '@/utils/routes';
 
-import { OfferActionScreen, type OfferFormAction } from './OfferActionScreen';
-import { OfferQueueScreen } from './OfferQueueScreen';
-import { StaffOfferScreen } from './StaffOfferScreen';
+import type { OfferFormAction } from './OfferActionScreen';
 
 declare global {
   namespace ReactNavigation {
@@ -16,7 +14,15 @@ declare global {
 }
 
 export const offersRoutes: RouteDefinitions = {
-  StaffOffers: { component: OfferQueueScreen, path: 'staff/offers', access: 'staff' },
-  StaffOffer: { component: StaffOfferScreen, path: 'staff/offers/:offerId', access: 'staff' },
-  StaffOfferAction: { component: OfferActionScreen, access: 'staff' },
+  StaffOffers: {
+    getComponent: () => require('./OfferQueueScreen').OfferQueueScreen,
+    path: 'staff/offers',
+    access: 'staff',
+  },
+  StaffOffer: {
+    getComponent: () => require('./StaffOfferScreen').StaffOfferScreen,
+    path: 'staff/offers/:offerId',
+    access: 'staff',
+  },
+  StaffOfferAction: { getComponent: () => require('./OfferActionScreen').OfferActionScreen, access: 'staff' },
 };

@@ -1,8 +1,6 @@
 import type { RouteDefinitions } from '@/utils/routes';
 
-import { type FormAction, OrderActionScreen } from './actions/OrderActionScreen';
-import { StaffOrderScreen } from './StaffOrderScreen';
-import { StaffOrdersScreen } from './StaffOrdersScreen';
+import type { FormAction } from './actions/OrderActionScreen';
 
 declare global {
   namespace ReactNavigation {
@@ -15,7 +13,15 @@ declare global {
 }
 
 export const ordersRoutes: RouteDefinitions = {
-  StaffOrders: { component: StaffOrdersScreen, path: 'staff/orders', access: 'staff' },
-  StaffOrder: { component: StaffOrderScreen, path: 'staff/orders/:orderId', access: 'staff' },
-  StaffOrderAction: { component: OrderActionScreen, access: 'staff' },
+  StaffOrders: {
+    getComponent: () => require('./StaffOrdersScreen').StaffOrdersScreen,
+    path: 'staff/orders',
+    access: 'staff',
+  },
+  StaffOrder: {
+    getComponent: () => require('./StaffOrderScreen').StaffOrderScreen,
+    path: 'staff/orders/:orderId',
+    access: 'staff',
+  },
+  StaffOrderAction: { getComponent: () => require('./actions/OrderActionScreen').OrderActionScreen, access: 'staff' },
 };

@@ -1,10 +1,6 @@
 import type { PlaceCategory } from '@/api/generated/endpoints';
 import type { RouteDefinitions } from '@/utils/routes';
 
-import { EditEventScreen, NewEventScreen } from './EventEditor';
-import { GuidesScreen } from './GuidesScreen';
-import { EditPlaceScreen, NewPlaceScreen } from './PlaceEditor';
-
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
@@ -18,9 +14,17 @@ declare global {
 }
 
 export const rideRoutes: RouteDefinitions = {
-  StaffRide: { component: GuidesScreen, path: 'staff/ride', access: 'staff' },
-  StaffNewEvent: { component: NewEventScreen, access: 'staff' },
-  StaffEvent: { component: EditEventScreen, path: 'staff/events/:eventId', access: 'staff' },
-  StaffNewPlace: { component: NewPlaceScreen, access: 'staff' },
-  StaffPlace: { component: EditPlaceScreen, path: 'staff/places/:placeId', access: 'staff' },
+  StaffRide: { getComponent: () => require('./GuidesScreen').GuidesScreen, path: 'staff/ride', access: 'staff' },
+  StaffNewEvent: { getComponent: () => require('./EventEditor').NewEventScreen, access: 'staff' },
+  StaffEvent: {
+    getComponent: () => require('./EventEditor').EditEventScreen,
+    path: 'staff/events/:eventId',
+    access: 'staff',
+  },
+  StaffNewPlace: { getComponent: () => require('./PlaceEditor').NewPlaceScreen, access: 'staff' },
+  StaffPlace: {
+    getComponent: () => require('./PlaceEditor').EditPlaceScreen,
+    path: 'staff/places/:placeId',
+    access: 'staff',
+  },
 };
