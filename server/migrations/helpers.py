@@ -42,3 +42,9 @@ def grant_rows(table: str, roles: list[str], commands: list[str], *, where: str 
 
 def create_trigram_index(table: str, column: str) -> None:
     op.execute(f"CREATE INDEX ix_{table}_{column}_trigram ON {table} USING gin ({column} gin_trgm_ops)")
+
+
+def create_search_view(table: str, columns: list[str]) -> None:
+    """Create the view that `select_matching_ids` reads, for a table of which staff may read every row."""
+    op.execute(f"CREATE VIEW {table}_search AS SELECT id, {', '.join(columns)} FROM {table}")
+    op.execute(f"GRANT SELECT ON {table}_search TO {STAFF}")

@@ -15,6 +15,7 @@ from kickstand.core.database import DatabaseSession
 from kickstand.core.errors import ConflictError, InvalidInputError
 from kickstand.core.pagination import Keyset, Page, fetch_page
 from kickstand.core.publication import PublicationAction, apply_publication_action, build_status_condition
+from kickstand.core.text_search import select_matching_ids
 from kickstand.media.models import MediaPurpose
 from kickstand.media.service import check_media_keys
 
@@ -24,7 +25,8 @@ LAST_CREATED_FIRST = Keyset(col(ContentItem.created_at), col(ContentItem.id), is
 async def list_content(session: DatabaseSession, query: StaffContentQuery) -> Page[ContentSummary]:
     statement = select_summaries()
     if query.search_query:
-        statement = statement.where(col(ContentItem.title).icontains(query.search_query, autoescape=True))
+        matching_ids = select_matching_ids(ContentItem, ["title"], [query.search_query])
+        statement = statement.where(col(ContentItem.id).in_(matching_ids))
     if query.status:
         statement = statement.where(build_status_condition(ContentItem, query.status))
     return await fetch_page(session, statement, LAST_CREATED_FIRST, query, ContentSummary.model_validate)

@@ -12,6 +12,7 @@ from kickstand.core.database import DatabaseSession
 from kickstand.core.errors import ConflictError, InvalidFieldError
 from kickstand.core.pagination import Keyset, Page, fetch_page
 from kickstand.core.publication import PublicationAction, apply_publication_action, build_status_condition
+from kickstand.core.text_search import select_matching_ids
 from kickstand.media.models import MediaPurpose
 from kickstand.media.service import check_media_keys
 from kickstand.ride_guides.geometry import calculate_length_miles, sample_points
@@ -94,10 +95,9 @@ async def delete_draft(session: DatabaseSession, guide: Guide) -> None:
 
 
 def _build_filter_conditions(model: type[Guide], query: StaffGuideQuery) -> list[ColumnElement[bool]]:
-    conditions: list[ColumnElement[bool]] = [
-        col(model.title).icontains(term, autoescape=True) | col(model.location_name).icontains(term, autoescape=True)
-        for term in query.search_query.split()
-    ]
+    conditions: list[ColumnElement[bool]] = []
+    if terms := query.search_query.split():
+        conditions.append(col(model.id).in_(select_matching_ids(model, ["title", "location_name"], terms)))
     if query.status:
         conditions.append(build_status_condition(model, query.status))
     return conditions

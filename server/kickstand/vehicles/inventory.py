@@ -9,6 +9,7 @@ from kickstand.core.database import DatabaseSession, is_unique_violation
 from kickstand.core.errors import ConflictError, InvalidFieldError
 from kickstand.core.models import get_current_time
 from kickstand.core.pagination import Keyset, Page, fetch_page
+from kickstand.core.text_search import select_matching_ids
 from kickstand.media.models import MediaPurpose
 from kickstand.media.service import check_media_keys
 from kickstand.vehicles.models import IN_STOCK_VIN_INDEX, Vehicle, VehicleStatus
@@ -20,8 +21,8 @@ from kickstand.vehicles.schemas import (
     VehicleSummary,
     VehicleUpdate,
 )
-from kickstand.vehicles.search import build_term_patterns
 from kickstand.vehicles.service import get_vehicle
+from kickstand.vehicles.spelling import build_search_key
 
 TRANSITIONS: dict[VehicleStatus, dict[VehicleAction, VehicleStatus]] = {
     VehicleStatus.DRAFT: {VehicleAction.LIST: VehicleStatus.LISTED, VehicleAction.ARCHIVE: VehicleStatus.ARCHIVED},
@@ -46,8 +47,8 @@ def build_inventory_vehicle(vehicle: Vehicle) -> InventoryVehicle:
 
 async def list_inventory(session: DatabaseSession, query: InventoryQuery) -> Page[VehicleSummary]:
     statement = select(Vehicle)
-    for pattern in build_term_patterns(query.search_query):
-        statement = statement.where(col(Vehicle.search_text).like(pattern) | col(Vehicle.vin).like(pattern.upper()))
+    if terms := [build_search_key(term) for term in query.search_query.split()]:
+        statement = statement.where(col(Vehicle.id).in_(select_matching_ids(Vehicle, ["search_text", "vin"], terms)))
     if query.status:
         statement = statement.where(Vehicle.status == query.status)
     return await fetch_page(session, statement, NEWEST_FIRST, query, VehicleSummary.model_validate)

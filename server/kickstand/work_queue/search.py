@@ -10,6 +10,7 @@ from sqlmodel import col, false, select, union_all
 from kickstand.auth.models import Profile
 from kickstand.core.database import DatabaseSession
 from kickstand.core.models import Record
+from kickstand.core.text_search import select_matching_ids
 from kickstand.offers.models import OfferRequest
 from kickstand.offers.queries import build_offer_summary
 from kickstand.orders.models import Order
@@ -28,23 +29,23 @@ ORDER_NUMBER_PATTERN = re.compile(r"#?\s*(?:KS[\s-]*)?([0-9]{1,9})", re.IGNORECA
 async def search_records(session: DatabaseSession, search_query: str) -> RecordSearchResults:
     # A query of only hyphens normalises to "", which every VIN contains.
     vin = normalize_vin(search_query) or search_query
-    customer_ids = select(Profile.id).where(col(Profile.email).icontains(search_query, autoescape=True))
+    customer_ids = select_matching_ids(Profile, ["email"], [search_query])
+    vehicle_ids = select_matching_ids(Vehicle, ["vin"], [vin])
     number_match = ORDER_NUMBER_PATTERN.fullmatch(search_query)
 
-    is_matching_vehicle = col(Vehicle.vin).contains(vin, autoescape=True)
     offer_conditions = [
-        col(OfferRequest.vin).contains(vin, autoescape=True),
+        col(OfferRequest.id).in_(select_matching_ids(OfferRequest, ["vin"], [vin])),
         col(OfferRequest.user_id).in_(customer_ids),
     ]
     order_conditions = [
         col(Order.number) == int(number_match[1]) if number_match else false(),
-        col(Order.vehicle_id).in_(select(Vehicle.id).where(is_matching_vehicle)),
+        col(Order.vehicle_id).in_(vehicle_ids),
         col(Order.buyer_id).in_(customer_ids),
     ]
 
     orders = await _list_newest_matches(session, Order, order_conditions)
     offers = await _list_newest_matches(session, OfferRequest, offer_conditions)
-    vehicles = await _list_newest_matches(session, Vehicle, [is_matching_vehicle])
+    vehicles = await _list_newest_matches(session, Vehicle, [col(Vehicle.id).in_(vehicle_ids)])
     return RecordSearchResults(
         orders=[build_order_summary(order) for order in orders[:MAX_RESULTS_PER_TYPE]],
         offers=[build_offer_summary(offer) for offer in offers[:MAX_RESULTS_PER_TYPE]],

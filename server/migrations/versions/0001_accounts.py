@@ -11,6 +11,7 @@ from migrations.helpers import (
     USER,
     build_enum_column,
     build_record_columns,
+    create_search_view,
     create_trigram_index,
     enable_row_security,
     grant_rows,
@@ -50,6 +51,7 @@ def create_profiles() -> None:
         sa.Column("home_zip", sa.String),
     )
     create_trigram_index("profiles", "email")
+    create_search_view("profiles", ["email"])
     enable_row_security("profiles")
     grant_rows("profiles", [USER], ["SELECT"], where="id = get_current_user_id()")
     grant_rows("profiles", [USER], ["UPDATE"], where="id = get_current_user_id()", columns="name, topics, home_zip")

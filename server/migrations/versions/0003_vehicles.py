@@ -11,6 +11,7 @@ from migrations.helpers import (
     USER,
     build_enum_column,
     build_record_columns,
+    create_search_view,
     create_trigram_index,
     enable_row_security,
     grant_rows,
@@ -71,6 +72,7 @@ def create_vehicles() -> None:
         sa.Index(None, "search_text", postgresql_using="gin", postgresql_ops={"search_text": "gin_trgm_ops"}),
     )
     create_trigram_index("vehicles", "vin")
+    create_search_view("vehicles", ["vin", "search_text"])
     enable_row_security("vehicles")
     # A vehicle that was published stays readable, so that a saved or shared one can say that it is gone.
     grant_rows("vehicles", [GUEST, USER], ["SELECT"], where="status <> 'draft' AND listed_at IS NOT NULL")

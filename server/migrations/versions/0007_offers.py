@@ -9,6 +9,7 @@ from migrations.helpers import (
     USER,
     build_enum_column,
     build_record_columns,
+    create_search_view,
     create_trigram_index,
     enable_row_security,
     grant_rows,
@@ -80,6 +81,7 @@ def create_offer_requests() -> None:
         sa.Index(None, "credit_expires_at", postgresql_where=sa.text("status = 'accepted'")),
     )
     create_trigram_index("offer_requests", "vin")
+    create_search_view("offer_requests", ["vin"])
     enable_row_security("offer_requests")
     grant_rows("offer_requests", [USER], ["SELECT"], where=IS_OWN)
     grant_rows("offer_requests", [USER], ["INSERT"], where=f"{IS_OWN} AND {IS_UNPRICED}")

@@ -10,6 +10,7 @@ from migrations.helpers import (
     USER,
     build_enum_column,
     build_record_columns,
+    create_search_view,
     create_trigram_index,
     enable_row_security,
     grant_rows,
@@ -40,6 +41,7 @@ def upgrade() -> None:
         sa.Index(None, "format", "published_at", "id"),
     )
     create_trigram_index("content_items", "title")
+    create_search_view("content_items", ["title"])
     enable_row_security("content_items")
     grant_rows("content_items", [GUEST, USER], ["SELECT"], where="published_at IS NOT NULL")
     grant_rows("content_items", [STAFF], ["SELECT", "INSERT", "UPDATE", "DELETE"])

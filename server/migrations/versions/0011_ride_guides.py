@@ -12,6 +12,7 @@ from migrations.helpers import (
     USER,
     build_enum_column,
     build_record_columns,
+    create_search_view,
     create_trigram_index,
     enable_row_security,
     grant_rows,
@@ -72,6 +73,7 @@ def upgrade() -> None:
     for table in ["events", "places"]:
         create_trigram_index(table, "title")
         create_trigram_index(table, "location_name")
+        create_search_view(table, ["title", "location_name"])
         enable_row_security(table)
         grant_rows(table, [GUEST, USER], ["SELECT"], where=IS_PUBLISHED)
         grant_rows(table, [STAFF], ["SELECT", "INSERT", "UPDATE", "DELETE"])
