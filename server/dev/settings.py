@@ -1,5 +1,6 @@
 import os
 from pathlib import Path
+from secrets import token_hex
 from typing import Any
 
 from kickstand.core.database import parse_database_url
@@ -22,10 +23,18 @@ def get_data_directory(database_url: str) -> Path:
     return data_directory
 
 
+def get_signing_secret(database_url: str) -> str:
+    """Return a random secret that lasts as long as the database, so the repository holds none."""
+    secret_path = get_data_directory(database_url) / "signing_secret"
+    if not secret_path.exists():
+        secret_path.write_text(token_hex(32))
+    return secret_path.read_text()
+
+
 def build_dev_settings(database_url: str) -> Settings:
     """Fill in every required setting. An environment variable takes precedence over its default here."""
     defaults: dict[str, Any] = {
-        "signing_secret": "kickstand-development-signing-key",
+        "signing_secret": get_signing_secret(database_url),
         "providers_factory": "dev.providers:create_fake_providers",
         "public_url": "http://localhost:8000",
         "celery_broker_url": f"sqla+{parse_database_url(database_url).render_as_string(hide_password=False)}",
