@@ -54,7 +54,7 @@ async def list_upcoming_events(session: DatabaseSession, query: NearbyQuery) -> 
 async def list_nearest_places(session: DatabaseSession, query: NearbyPlaceQuery) -> Page[NearbyPlace]:
     place_id = col(PlaceSearchPoint.place_id)
     distance_feet = cast(build_distance_miles(PlaceSearchPoint, query) * FEET_PER_MILE, Integer).label("distance_feet")
-    nearest_points = (
+    point_by_place = (
         select(
             place_id,
             distance_feet,
@@ -65,6 +65,10 @@ async def list_nearest_places(session: DatabaseSession, query: NearbyPlaceQuery)
         .where(PlaceSearchPoint.category == query.category, *build_radius_conditions(PlaceSearchPoint, query))
         .order_by(place_id, distance_feet)
         .subquery()
+    )
+    # Sorting before the join lets it stop at the end of the page, without reading every place in range.
+    nearest_points = (
+        select(*point_by_place.c).order_by(point_by_place.c.distance_feet, point_by_place.c.place_id).subquery()
     )
     statement = select(*PLACE_SUMMARY_COLUMNS, *nearest_points.c).join(
         nearest_points, nearest_points.c.place_id == Place.id
