@@ -3,11 +3,11 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, StringConstraints
+from pydantic import AfterValidator, Field
 
 from kickstand.auth.models import Topic
 from kickstand.core.address import ZipCode
-from kickstand.core.schemas import RequestModel, ResponseModel, collapse_whitespace
+from kickstand.core.schemas import OptionalShortText, RequestModel, ResponseModel
 from kickstand.messages.models import SubjectType
 
 
@@ -15,14 +15,13 @@ def normalize_topics(topics: list[Topic]) -> list[Topic]:
     return [topic for topic in Topic if topic in topics]
 
 
-ProfileName = Annotated[str, StringConstraints(max_length=100), AfterValidator(collapse_whitespace)]
 TopicList = Annotated[list[Topic], Field(max_length=len(Topic)), AfterValidator(normalize_topics)]
 
 
 class ProfileChanges(RequestModel):
     """An omitted field keeps its value."""
 
-    name: ProfileName = Field(default_factory=str)
+    name: OptionalShortText = Field(default_factory=str)
     topics: TopicList = Field(default_factory=list)
     home_zip: ZipCode | None = None
 

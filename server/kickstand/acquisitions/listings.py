@@ -13,9 +13,8 @@ from kickstand.media.copying import copy_images
 from kickstand.media.models import MediaPurpose
 from kickstand.offers.lifecycle import get_offer, get_offer_cents, publish_offer_change
 from kickstand.offers.models import OfferRequest
-from kickstand.orders.stock import IN_STOCK_STATUSES
 from kickstand.vehicles.inventory import create_vehicle
-from kickstand.vehicles.models import Vehicle
+from kickstand.vehicles.models import IN_STOCK_STATUSES, Vehicle
 from kickstand.vehicles.schemas import VehicleCreate, VehicleDescriptionInput
 
 # Matching by VIN also finds a vehicle that staff typed in or imported. An earlier sale of the VIN does not count.

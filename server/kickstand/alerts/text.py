@@ -4,8 +4,8 @@ from collections.abc import Callable
 
 from kickstand.alerts.models import Alert, AlertKind, SavedSearch
 from kickstand.core.formatting import format_cents
-from kickstand.offers.vehicle_text import format_vehicle_title
 from kickstand.vehicles.models import Vehicle, VehicleType
+from kickstand.vehicles.text import format_vehicle_title
 
 MAX_NAMED_VEHICLES = 5
 

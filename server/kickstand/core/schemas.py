@@ -1,5 +1,6 @@
 """Base classes and field types of request and response bodies."""
 
+import re
 from typing import Annotated
 
 from pydantic import AfterValidator, BaseModel, ConfigDict, Field, StringConstraints, WithJsonSchema
@@ -18,6 +19,11 @@ def reject_nul_character(value: str) -> str:
 
 def collapse_whitespace(value: str) -> str:
     return " ".join(reject_nul_character(value).split())
+
+
+def remove_separators(value: str) -> str:
+    """Remove the spaces and hyphens with which people group the characters of a long number."""
+    return re.sub(r"[\s-]", "", value)
 
 
 ShortText = Annotated[str, StringConstraints(min_length=1, max_length=100), AfterValidator(collapse_whitespace)]

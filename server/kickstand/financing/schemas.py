@@ -8,7 +8,7 @@ from pydantic_core import PydanticCustomError
 
 from kickstand.core.address import Address
 from kickstand.core.models import get_current_time
-from kickstand.core.schemas import Cents, RequestModel, ResponseModel, ShortText
+from kickstand.core.schemas import Cents, RequestModel, ResponseModel, ShortText, remove_separators
 from kickstand.financing.models import ApplicationStatus, Employment, QuoteStatus
 
 MIN_APPLICANT_AGE = 18
@@ -18,7 +18,7 @@ SSN_PATTERN = re.compile(r"(?!000|666|9)[0-9]{3}(?!00)[0-9]{2}(?!0000)[0-9]{4}")
 
 
 def normalize_ssn(value: SecretStr) -> SecretStr:
-    digits = re.sub(r"[\s-]", "", value.get_secret_value())
+    digits = remove_separators(value.get_secret_value())
     if not SSN_PATTERN.fullmatch(digits):
         raise PydanticCustomError("invalid_ssn", "value is not a 9-digit Social Security number")
     return SecretStr(digits)

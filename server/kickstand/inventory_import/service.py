@@ -12,8 +12,7 @@ from kickstand.inventory_import.plan import ImportPlan, build_plan
 from kickstand.inventory_import.rows import ParsedRow, parse_row
 from kickstand.inventory_import.schemas import ImportOutcome
 from kickstand.inventory_import.table import Table, read_table
-from kickstand.orders.stock import IN_STOCK_STATUSES
-from kickstand.vehicles.models import IN_STOCK_VIN_INDEX, Vehicle, vehicles_table
+from kickstand.vehicles.models import IN_STOCK_STATUSES, IN_STOCK_VIN_INDEX, Vehicle, vehicles_table
 
 
 async def plan_import(session: DatabaseSession, content: bytes, *, for_update: bool = False) -> ImportPlan:

@@ -1,19 +1,18 @@
 """The order or offer that a thread is about."""
 
-from typing import Any
-
 from kickstand.offers.models import OfferRequest
 from kickstand.orders.models import Order
+from kickstand.orders.schemas import OrderVehicle
+from kickstand.vehicles.text import format_vehicle_title
 
 
 def format_subject_title(subject: Order | OfferRequest) -> str:
-    vehicle = _get_vehicle_fields(subject)
-    return f"{vehicle['year']} {vehicle['make']} {vehicle['model']}"
+    return format_vehicle_title(_get_vehicle(subject))
 
 
 def get_subject_photo_key(subject: Order | OfferRequest) -> str | None:
-    return next(iter(_get_vehicle_fields(subject)["photo_keys"]), None)
+    return next(iter(_get_vehicle(subject).photo_keys), None)
 
 
-def _get_vehicle_fields(subject: Order | OfferRequest) -> dict[str, Any]:
-    return subject.vehicle if isinstance(subject, Order) else dict(subject)
+def _get_vehicle(subject: Order | OfferRequest) -> OrderVehicle | OfferRequest:
+    return OrderVehicle.model_validate(subject.vehicle) if isinstance(subject, Order) else subject

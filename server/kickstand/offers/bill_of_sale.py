@@ -11,8 +11,9 @@ from kickstand.offers.actions import check_action_allowed, load_offer_state
 from kickstand.offers.lifecycle import get_offer, get_offer_cents
 from kickstand.offers.models import OfferKind, OfferRequest
 from kickstand.offers.schemas import SellerOfferAction
-from kickstand.offers.vehicle_text import build_vehicle_rows
 from kickstand.pricing import calculate_sale_proceeds
+from kickstand.vehicles.models import VehicleType
+from kickstand.vehicles.text import format_vehicle_title
 
 TERMS = [
     "The seller transfers the vehicle above to the buyer for the price shown, and confirms that they own it and that "
@@ -36,10 +37,20 @@ def build_bill_of_sale(offer: OfferRequest, seller: Profile, settings: Settings)
         sale_date=get_operator_date(offer.collected_at or get_current_time(), settings),
         seller=Party.from_address(Address(**address)) if address else Party(seller.name or seller.email),
         buyer=Party(settings.operator_name),
-        vehicle_rows=build_vehicle_rows(offer),
+        vehicle_rows=_build_vehicle_rows(offer),
         price_lines=_build_price_lines(offer),
         terms=TERMS if offer.collected_at else [*TERMS, UNCOLLECTED_TERM],
     )
+
+
+def _build_vehicle_rows(offer: OfferRequest) -> list[tuple[str, str]]:
+    identifier_label = "Hull number" if offer.type == VehicleType.WATERCRAFT else "VIN"
+    rows = [("Year, make and model", format_vehicle_title(offer)), (identifier_label, offer.vin)]
+    if offer.mileage is not None:
+        rows.append(("Odometer", f"{offer.mileage:,} miles"))
+    if offer.engine_hours is not None:
+        rows.append(("Engine hours", f"{offer.engine_hours:,}"))
+    return rows
 
 
 def _build_price_lines(offer: OfferRequest) -> list[tuple[str, int]]:

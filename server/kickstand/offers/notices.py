@@ -6,7 +6,7 @@ from kickstand.notifications.models import TargetType
 from kickstand.notifications.service import notify_user
 from kickstand.offers.lifecycle import get_offer_cents
 from kickstand.offers.models import OfferCancellationReason, OfferRequest, Payout, PayoutKind
-from kickstand.offers.vehicle_text import format_vehicle_title
+from kickstand.vehicles.text import format_vehicle_title
 
 
 async def notify_priced(session: DatabaseSession, offer: OfferRequest) -> None:

@@ -10,7 +10,15 @@ from pydantic_core import PydanticCustomError
 from kickstand.core.address import Address, ZipCode
 from kickstand.core.errors import InvalidFieldError
 from kickstand.core.pagination import PageQuery
-from kickstand.core.schemas import Cents, LongText, PositiveCents, RequestModel, ResponseModel, ShortText
+from kickstand.core.schemas import (
+    Cents,
+    LongText,
+    PositiveCents,
+    RequestModel,
+    ResponseModel,
+    ShortText,
+    remove_separators,
+)
 from kickstand.media.schemas import MediaKey
 from kickstand.offers.models import (
     DamageType,
@@ -27,7 +35,7 @@ ROUTING_NUMBER_WEIGHTS = (3, 7, 1) * 3
 
 
 def normalize_routing_number(value: str) -> str:
-    digits = re.sub(r"[\s-]", "", value)
+    digits = remove_separators(value)
     if not re.fullmatch(r"[0-9]{9}", digits):
         raise PydanticCustomError("routing_number_length", "value is not 9 digits")
     checksum = sum(int(digit) * weight for digit, weight in zip(digits, ROUTING_NUMBER_WEIGHTS, strict=True))
@@ -37,7 +45,7 @@ def normalize_routing_number(value: str) -> str:
 
 
 def normalize_account_number(value: str) -> str:
-    digits = re.sub(r"[\s-]", "", value)
+    digits = remove_separators(value)
     if not re.fullmatch(r"[0-9]{5,17}", digits):
         raise PydanticCustomError("account_number_length", "value is not 5 to 17 digits")
     return digits

@@ -16,7 +16,8 @@ from kickstand.orders.guarantee import get_reading_unit
 from kickstand.orders.lifecycle import record_event
 from kickstand.orders.models import Order, OrderEventKind, OrderStatus
 from kickstand.orders.schemas import OrderDocumentRequest, ReadingUnit, StaffOrderAction, StaffOrderRequest
-from kickstand.orders.service import format_order_number, format_vehicle_title
+from kickstand.orders.service import format_order_number, format_order_title
+from kickstand.vehicles.text import format_vehicle_title
 
 MAX_DOCUMENT_COUNT = 30
 STATUSES_WITHOUT_BILL_OF_SALE = {OrderStatus.PENDING_PAYMENT, OrderStatus.PAID, OrderStatus.CANCELLED}
@@ -43,12 +44,12 @@ def build_bill_of_sale(settings: Settings, order: Order, trade: TradeIn | None) 
     reading = listed_reading if order.delivery_reading is None else order.delivery_reading
 
     vehicle_rows = [
-        ("Vehicle", format_vehicle_title(order)),
+        ("Vehicle", format_order_title(order)),
         ("VIN or hull number", order.vehicle["vin"]),
         (reading_label, "Recorded at delivery" if reading is None else f"{reading:,}"),
     ]
     if trade:
-        vehicle_rows += [("Trade-in", f"{trade.year} {trade.make} {trade.model}"), ("Trade-in VIN", trade.vin)]
+        vehicle_rows += [("Trade-in", format_vehicle_title(trade)), ("Trade-in VIN", trade.vin)]
     trade_lines = [("Trade credit", -order.trade_credit_cents), ("Negative equity", order.negative_equity_cents)]
 
     return BillOfSale(

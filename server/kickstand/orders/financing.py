@@ -21,7 +21,7 @@ from kickstand.orders.financing_schemas import FinanceApplicationCreate
 from kickstand.orders.lifecycle import record_event
 from kickstand.orders.models import Order, OrderEventKind, OrderStatus
 from kickstand.orders.schemas import OrderAction, OrderPreviewRequest
-from kickstand.orders.service import format_order_number, format_vehicle_title, get_order, lock_order
+from kickstand.orders.service import format_order_number, format_order_title, get_order, lock_order
 from kickstand.orders.state import load_order_state
 
 
@@ -61,7 +61,7 @@ async def approve_loan(session: DatabaseSession, quote_id: UUID, staff_id: UUID)
         await record_event(session, order, OrderEventKind.FINANCING_APPROVED)
         body = (
             f"{quote.lender_label} approved {format_cents(quote.amount_financed_cents)} for your "
-            f"{format_vehicle_title(order)}. We'll arrange delivery once the lender sends the money."
+            f"{format_order_title(order)}. We'll arrange delivery once the lender sends the money."
         )
         await _announce_decision(session, order, quote.application_id, "Your loan is approved", body)
 
@@ -72,7 +72,7 @@ async def decline_loan(session: DatabaseSession, quote_id: UUID, staff_id: UUID,
         quote = await decline_quote(session, quote_id, staff_id, reasons)
         await detach_declined_quote(session, order)
         paragraphs = [
-            f"{quote.lender_label} declined the loan for the {format_vehicle_title(order)}. Its reasons:",
+            f"{quote.lender_label} declined the loan for the {format_order_title(order)}. Its reasons:",
             "\n".join(f"• {reason}" for reason in reasons),
         ]
         if order.status == OrderStatus.PENDING_PAYMENT:

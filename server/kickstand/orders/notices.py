@@ -5,7 +5,7 @@ from kickstand.core.formatting import format_cents
 from kickstand.notifications.models import TargetType
 from kickstand.notifications.service import notify_user
 from kickstand.orders.models import Order, OrderEvent, OrderEventKind
-from kickstand.orders.service import format_order_number, format_vehicle_title
+from kickstand.orders.service import format_order_number, format_order_title
 
 # Each value is a title and a body. A lender's decision has its own notice, which lists the reasons.
 NOTICE_TEMPLATES: dict[OrderEventKind, tuple[str, str]] = {
@@ -53,7 +53,7 @@ async def notify_buyer(session: DatabaseSession, order: Order, event: OrderEvent
         session,
         order.buyer_id,
         title=f"{title} · {format_order_number(order)}",
-        body=body_template.format(vehicle=format_vehicle_title(order), amount=amount, note=event.note).strip(),
+        body=body_template.format(vehicle=format_order_title(order), amount=amount, note=event.note).strip(),
         target_type=TargetType.ORDER,
         target_id=order.id,
     )

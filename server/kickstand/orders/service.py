@@ -10,6 +10,8 @@ from kickstand.core.database import DatabaseRole, DatabaseSession, use_system_ro
 from kickstand.core.errors import NotFoundError
 from kickstand.core.models import get_current_time
 from kickstand.orders.models import Order, OrderStatus
+from kickstand.orders.schemas import OrderVehicle
+from kickstand.vehicles.text import format_vehicle_title
 
 
 async def get_order(session: DatabaseSession, order_id: UUID) -> Order:
@@ -43,8 +45,8 @@ def format_order_number(order: Order) -> str:
     return f"KS-{order.number}"
 
 
-def format_vehicle_title(order: Order) -> str:
-    return "{year} {make} {model}".format_map(order.vehicle)
+def format_order_title(order: Order) -> str:
+    return format_vehicle_title(OrderVehicle.model_validate(order.vehicle))
 
 
 def _build_not_found_error(order_id: UUID) -> NotFoundError:

@@ -7,10 +7,8 @@ from sqlmodel import col, exists, select, update
 from kickstand.core.database import DatabaseSession
 from kickstand.core.errors import ConflictError
 from kickstand.orders.models import Order, OrderStatus
-from kickstand.vehicles.models import Vehicle, VehicleStatus
+from kickstand.vehicles.models import IN_STOCK_STATUSES, Vehicle, VehicleStatus
 from kickstand.vehicles.service import get_vehicle
-
-IN_STOCK_STATUSES = [VehicleStatus.DRAFT, VehicleStatus.LISTED, VehicleStatus.RESERVED]
 
 
 def check_vehicle_listed(vehicle: Vehicle) -> None:

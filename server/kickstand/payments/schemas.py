@@ -9,7 +9,7 @@ from pydantic_core import PydanticCustomError
 from kickstand.core.errors import InvalidFieldError
 from kickstand.core.models import get_current_time
 from kickstand.core.payment_provider import Card
-from kickstand.core.schemas import RequestModel, ResponseModel
+from kickstand.core.schemas import RequestModel, ResponseModel, remove_separators
 from kickstand.payments.models import PaymentKind
 
 
@@ -19,7 +19,7 @@ def has_valid_luhn_checksum(digits: str) -> bool:
 
 
 def normalize_card_number(value: str) -> str:
-    digits = re.sub(r"[\s-]", "", value)
+    digits = remove_separators(value)
     if not re.fullmatch(r"[0-9]{13,19}", digits) or not has_valid_luhn_checksum(digits):
         raise PydanticCustomError("invalid_card_number", "value is not 13 to 19 digits with a valid Luhn checksum")
     return digits

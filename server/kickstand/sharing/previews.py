@@ -7,6 +7,7 @@ from kickstand.content.models import ContentFormat, ContentItem
 from kickstand.core.formatting import format_cents, format_date
 from kickstand.ride_guides.models import Event, EventKind, Place, PlaceCategory
 from kickstand.vehicles.models import Vehicle, VehicleStatus
+from kickstand.vehicles.text import format_vehicle_title
 
 MAX_DESCRIPTION_LENGTH = 300
 
@@ -57,7 +58,7 @@ UNAVAILABLE_PREVIEW = Preview(
 def build_vehicle_preview(vehicle: Vehicle) -> Preview:
     return Preview(
         label=VEHICLE_LABELS[vehicle.status],
-        title=f"{vehicle.year} {vehicle.make} {vehicle.model}",
+        title=format_vehicle_title(vehicle),
         facts=_join_facts(
             format_cents(vehicle.price_cents) if vehicle.status == VehicleStatus.LISTED else None,
             f"{vehicle.mileage:,} mi" if vehicle.mileage is not None else None,

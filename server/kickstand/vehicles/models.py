@@ -40,6 +40,7 @@ class TitleStatus(StrEnum):
     BILL_OF_SALE = "bill_of_sale"
 
 
+IN_STOCK_STATUSES = [VehicleStatus.DRAFT, VehicleStatus.LISTED, VehicleStatus.RESERVED]
 IN_STOCK_VIN_INDEX = "uq_vehicles_in_stock_vin"
 IS_LISTED = text("status = 'listed'")
 

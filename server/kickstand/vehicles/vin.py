@@ -3,6 +3,7 @@
 import re
 
 from kickstand.core.errors import InvalidFieldError
+from kickstand.core.schemas import remove_separators
 from kickstand.vehicles.models import VehicleType, VinFormat
 
 FIRST_STANDARD_VIN_YEAR = 1981
@@ -16,7 +17,7 @@ CHARACTER_VALUES = dict(
 
 
 def normalize_vin(vin: str) -> str:
-    return re.sub(r"[\s-]", "", vin).upper()
+    return remove_separators(vin).upper()
 
 
 def calculate_check_digit(vin: str) -> str:
