@@ -1,6 +1,7 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
 import type { TextStyle } from 'react-native';
-import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
+// Paper's Babel plugin cannot rewrite MD3LightTheme, which would bring in every component. DefaultTheme is its alias.
+import { configureFonts, DefaultTheme as PaperDefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import { fontFamilies } from './fonts';
 
@@ -69,10 +70,10 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 
 export const paperTheme: MD3Theme = {
-  ...DefaultTheme,
+  ...PaperDefaultTheme,
   fonts: configureFonts({ config: { fontFamily: fontFamilies.regular, fontWeight: '400', letterSpacing: 0 } }),
   colors: {
-    ...DefaultTheme.colors,
+    ...PaperDefaultTheme.colors,
     primary: colors.primaryText,
     primaryContainer: colors.primaryContainer,
     onPrimaryContainer: colors.text,
