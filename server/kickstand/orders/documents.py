@@ -7,6 +7,7 @@ from kickstand.core.bill_of_sale import BillOfSale, Party, create_pdf
 from kickstand.core.business_days import get_operator_date
 from kickstand.core.database import DatabaseSession
 from kickstand.core.errors import InvalidFieldError, NotFoundError
+from kickstand.core.formatting import format_cents
 from kickstand.core.settings import Settings
 from kickstand.media.models import MediaPurpose
 from kickstand.media.service import assign_media_owner, check_media_keys, get_media_file
@@ -68,9 +69,20 @@ def build_bill_of_sale(settings: Settings, order: Order, trade: TradeIn | None) 
         terms=[
             "The seller transfers the vehicle to the buyer on delivery, once the amount due is paid in full.",
             f"The buyer may return it within {settings.guarantee_days} days and {allowance} of delivery for a refund.",
+            *(_build_trade_terms(order, trade) if trade else []),
             "Sales tax, title and registration are paid to the buyer's state and are not included.",
         ],
     )
+
+
+def _build_trade_terms(order: Order, trade: TradeIn) -> list[str]:
+    """State the amounts that the trade credit nets out. Most states need the trade-in's value to assess sales tax."""
+    terms = [f"The buyer transfers the trade-in to the seller for {format_cents(trade.offer_cents)}."]
+    if trade.lien_payoff_cents:
+        terms.append(f"The seller pays {format_cents(trade.lien_payoff_cents)} to the trade-in's lienholder.")
+    if order.excess_payout_cents:
+        terms.append(f"The seller pays the remaining {format_cents(order.excess_payout_cents)} to the buyer.")
+    return terms
 
 
 async def attach_document(session: DatabaseSession, order_id: UUID, request: OrderDocumentRequest) -> Order:

@@ -1,5 +1,6 @@
 import pytest
 
+from kickstand.offers.trades import get_trade
 from kickstand.orders.documents import build_bill_of_sale
 from kickstand.orders.service import get_order
 from tests.helpers import read_error, read_field_errors, read_json
@@ -41,6 +42,19 @@ async def test_bill_of_sale_itemises_the_amount_due(rider, staff, context):
         ("Fees", 0),
         ("Delivery", 0),
         ("Amount due", 700_000),
+    ]
+
+
+async def test_bill_of_sale_states_where_the_value_of_the_trade_goes(rider, staff, context):
+    trade = await create_accepted_trade(rider, staff, offer_cents=1_500_000, lien_payoff_cents=200_000)
+    order = await create_paid_order(rider, staff, trade=trade, price_cents=1_000_000)
+    async with context.open_system_session() as session:
+        stored_order, stored_trade = await get_order(session, order["id"]), await get_trade(session, trade["id"])
+
+    assert build_bill_of_sale(context.settings, stored_order, stored_trade).terms[2:5] == [
+        "The buyer transfers the trade-in to the seller for $15,000.",
+        "The seller pays $2,000 to the trade-in's lienholder.",
+        "The seller pays the remaining $3,000 to the buyer.",
     ]
 
 
