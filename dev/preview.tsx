@@ -9,9 +9,8 @@ import { browserAdapters } from './adapters/browserAdapters';
 // The browser tests store the address of their own API.
 const apiUrl = localStorage.getItem('api-url') ?? `http://${location.hostname}:8000`;
 
-// A phone draws no focus ring around a text field.
-document.head.append(
-  Object.assign(document.createElement('style'), { textContent: 'input, textarea { outline: none }' }),
-);
+// On a phone, a text field has no focus ring and a multiline one grows with its text.
+const TEXT_FIELD_CSS = 'input, textarea { outline: none } textarea { field-sizing: content }';
+document.head.append(Object.assign(document.createElement('style'), { textContent: TEXT_FIELD_CSS }));
 
 registerRootComponent(() => <App apiUrl={apiUrl} device={browserAdapters} linkPrefix={location.origin} />);
