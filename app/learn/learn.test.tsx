@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { createVideoPlayer, type VideoPlayer } from 'expo-video';
+import { Linking as NativeLinking } from 'react-native';
 
 import type { ContentInput } from '@/api/generated/endpoints';
 import {
@@ -78,6 +79,15 @@ describe('item', () => {
     await press('Share');
 
     expect(device.sharing.shareText).toHaveBeenCalledWith(`Cornering\n${testApi.url}/share/content/${item.id}`);
+  });
+
+  test('opens from its shared web address on a cold start', async () => {
+    const item = await createPublishedContent(staff, { body: QUIZ_BODY });
+    jest.mocked(NativeLinking.getInitialURL).mockResolvedValueOnce(`${testApi.url}/share/content/${item.id}`);
+
+    await renderApp();
+
+    expect(await screen.findByRole('heading', { name: 'Cornering' })).toBeOnTheScreen();
   });
 
   test('says that an unpublished item was taken down', async () => {
