@@ -1,22 +1,14 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { DamageType, OfferKind, VehicleType, VinFormat } from '@/api/generated/endpoints';
+import type { DamageType, OfferKind } from '@/api/generated/endpoints';
 import type { LocalFile } from '@/device/files';
+import { EMPTY_VEHICLE_VALUES, type VehicleValues } from '@/utils/vehicleValues';
 
 import { signedOut } from './sessionSlice';
 
 /** The wizard's fields, as typed. */
-export type SellDraftValues = {
+export type SellDraftValues = VehicleValues & {
   kind: OfferKind;
-  type: VehicleType;
-  vin_format: VinFormat;
-  vin: string;
-  year: string;
-  make: string;
-  model: string;
-  mileage: string;
-  engine_hours: string;
-  condition: number | null;
   known_damage: DamageType[];
   damage_notes: string;
   has_lien: boolean | null;
@@ -40,16 +32,8 @@ export type SellDraft = {
 const initialState: SellDraft = {
   stepIndex: 0,
   values: {
+    ...EMPTY_VEHICLE_VALUES,
     kind: 'sell',
-    type: 'motorcycle',
-    vin_format: 'standard',
-    vin: '',
-    year: '',
-    make: '',
-    model: '',
-    mileage: '',
-    engine_hours: '',
-    condition: null,
     known_damage: [],
     damage_notes: '',
     has_lien: null,

@@ -48,15 +48,3 @@ export const vehicleDetailsSchema = z
 
 export type VehicleIdentityValues = z.input<typeof vehicleIdentitySchema>;
 export type VehicleDetailsValues = z.input<typeof vehicleDetailsSchema>;
-
-export const EMPTY_VEHICLE_VALUES: VehicleIdentityValues & VehicleDetailsValues = {
-  type: 'motorcycle',
-  vin_format: 'standard',
-  vin: '',
-  year: '',
-  make: '',
-  model: '',
-  mileage: '',
-  engine_hours: '',
-  condition: null,
-};

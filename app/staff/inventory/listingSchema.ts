@@ -3,9 +3,10 @@ import { z } from 'zod';
 import type { VehicleDetail } from '@/api/generated/endpoints';
 import { limits } from '@/api/generated/limits';
 import { buildFormPhotos, photoKeysSchema } from '@/components/photos/photoSchema';
-import { EMPTY_VEHICLE_VALUES, vehicleDetailsSchema, vehicleIdentitySchema } from '@/components/vehicle/vehicleSchemas';
+import { vehicleDetailsSchema, vehicleIdentitySchema } from '@/components/vehicle/vehicleSchemas';
 import { createCentsSchema, createTextSchema } from '@/utils/fieldSchemas';
 import { formatCents } from '@/utils/money';
+import { EMPTY_VEHICLE_VALUES } from '@/utils/vehicleValues';
 
 import { buildConditionReportValues, conditionReportSchema } from './conditionReportSchema';
 
