@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { type PublicationRequests, usePublication } from '@/hooks/usePublication';
 
 import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
 import { Chip } from './Chip';
 import { SubmitError } from './form/SubmitError';
 import { PublicationChip } from './PublicationChip';
@@ -49,7 +50,7 @@ export function PublicationEditor<Values extends FieldValues, Input>({
       background="surface"
       headerAction={record && <PublicationChip publishedAt={record.published_at} />}
       headerContent={
-        <Row role="radiogroup" style={styles.modes}>
+        <Row isWrapping role="radiogroup" style={styles.modes}>
           <Chip
             icon="pencil-outline"
             label={t('common.edit')}
@@ -67,7 +68,7 @@ export function PublicationEditor<Values extends FieldValues, Input>({
       footer={
         <>
           <SubmitError control={form.control} mentionsFieldErrors />
-          <Row>
+          <ButtonRow>
             {!isPublished && (
               <Button
                 {...secondaryActionProps}
@@ -81,9 +82,8 @@ export function PublicationEditor<Values extends FieldValues, Input>({
               onPress={isPublished ? publication.saveChanges : publication.publishRecord}
               isLoading={publication.isPending}
               requiresNetwork
-              style={styles.primaryAction}
             />
-          </Row>
+          </ButtonRow>
         </>
       }
     >
@@ -109,5 +109,4 @@ export function PublicationEditor<Values extends FieldValues, Input>({
 
 const styles = StyleSheet.create({
   modes: { justifyContent: 'center' },
-  primaryAction: { flex: 1 },
 });

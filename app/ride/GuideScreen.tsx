@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { IconButton } from '@/components/IconButton';
 import type { GuideKind } from '@/components/ride/guideKinds';
 import type { MappedGuide } from '@/components/ride/GuideMap';
 import type { OverviewProps } from '@/components/ride/GuideOverview';
 import { formatDistance } from '@/components/ride/guideText';
 import { Screen } from '@/components/Screen';
-import { Row } from '@/components/Stack';
 import { useSharing } from '@/hooks/useSharing';
 import { calculateDistanceToRouteMiles, convertToSegments } from '@/utils/geo';
 
@@ -50,12 +49,11 @@ export function GuideScreen({ guide, kind, path, fileExport, onRefresh, children
         <IconButton
           icon="share-variant-outline"
           label={t('common.share')}
-          fill="transparent"
           onPress={() => shareLink(guide.title, path)}
         />
       }
       footer={
-        <Row isWrapping>
+        <ButtonRow>
           {fileExport && (
             <Button
               variant="outline"
@@ -67,11 +65,10 @@ export function GuideScreen({ guide, kind, path, fileExport, onRefresh, children
                   shareFile(`/${path}/${fileExport}`, `${guide.title}.${fileExport}`, MIME_TYPES[fileExport]),
                 )
               }
-              style={styles.export}
             />
           )}
           <OpenInMapsButton guide={guide} />
-        </Row>
+        </ButtonRow>
       }
     >
       {children({
@@ -81,7 +78,3 @@ export function GuideScreen({ guide, kind, path, fileExport, onRefresh, children
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  export: { flexGrow: 1 },
-});

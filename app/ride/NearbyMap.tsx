@@ -5,10 +5,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useGetPlaceQuery } from '@/api/generated/endpoints';
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
 import { ErrorNotice } from '@/components/Notice';
 import type { PagedQuery } from '@/components/PagedList';
-import { Row } from '@/components/Stack';
 import { Touchable } from '@/components/Touchable';
 import { radii, spacing } from '@/constants/theme';
 import { useDevice } from '@/device';
@@ -78,10 +78,10 @@ export function NearbyMap({ guides, origin, query, onOpen }: Props) {
           </Touchable>
           <ErrorNotice error={query.isFetchNextPageError ? query.error : routeQuery.error} />
           {hasRoomForButtons && (
-            <Row>
+            <ButtonRow>
               <Button variant="outline" label={t('ride.details')} onPress={() => onOpen(selectedGuide)} />
               <OpenInMapsButton guide={selectedGuide} />
-            </Row>
+            </ButtonRow>
           )}
         </Card>
       </View>

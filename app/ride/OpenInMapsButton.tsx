@@ -1,6 +1,6 @@
 import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { useFeedback } from '@/hooks/useFeedback';
@@ -24,11 +24,6 @@ export function OpenInMapsButton({ guide }: { guide: Destination }) {
       icon="navigation-variant-outline"
       label={t('ride.openInMaps')}
       onPress={() => openURL(buildMapsUrl(guide, Platform.OS)).catch(() => showToast(t('ride.noMapsApp')))}
-      style={styles.button}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1 },
-});

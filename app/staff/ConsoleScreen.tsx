@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
@@ -12,6 +12,8 @@ import type { ScreenProps } from '@/utils/routes';
 
 import { QueueSummary } from './queue/QueueSummary';
 import { useWorkQueue } from './queue/useWorkQueue';
+
+const MAX_THREE_COLUMN_FONT_SCALE = 1.2;
 
 const SECTIONS = [
   { route: 'StaffInventory', icon: 'motorbike' },
@@ -28,6 +30,7 @@ const SECTIONS = [
 export function ConsoleScreen({ navigation }: ScreenProps<'StaffConsole'>) {
   const { t } = useTranslation();
   const query = useWorkQueue();
+  const tileWidth = useWindowDimensions().fontScale > MAX_THREE_COLUMN_FONT_SCALE ? '45%' : '30%';
 
   return (
     <Screen
@@ -43,7 +46,7 @@ export function ConsoleScreen({ navigation }: ScreenProps<'StaffConsole'>) {
       </Text>
       <Row isWrapping style={styles.tiles}>
         {SECTIONS.map(({ route, icon }) => (
-          <Card key={route} onPress={() => navigation.navigate(route)} style={styles.tile}>
+          <Card key={route} onPress={() => navigation.navigate(route)} style={[styles.tile, { flexBasis: tileWidth }]}>
             <Icon name={icon} size={26} color="primaryText" />
             <Text variant="secondaryStrong" align="center">
               {t(`staff.sections.${route}.title`)}
@@ -58,7 +61,6 @@ export function ConsoleScreen({ navigation }: ScreenProps<'StaffConsole'>) {
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
   tile: {
-    flexBasis: '30%',
     flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xs,

@@ -3,7 +3,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import {
   type InventoryVehicle,
@@ -14,9 +13,9 @@ import {
   type VehicleUpdate,
 } from '@/api/generated/endpoints';
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { SubmitError } from '@/components/form/SubmitError';
 import { Screen } from '@/components/Screen';
-import { Row } from '@/components/Stack';
 import { showSubmitError } from '@/hooks/errorMessages';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFeedback } from '@/hooks/useFeedback';
@@ -85,7 +84,7 @@ export function VehicleEditor({ vehicle }: { vehicle?: InventoryVehicle }) {
       footer={
         <>
           <SubmitError control={form.control} mentionsFieldErrors />
-          <Row>
+          <ButtonRow>
             {canList && (
               <Button
                 {...actionProps}
@@ -99,9 +98,8 @@ export function VehicleEditor({ vehicle }: { vehicle?: InventoryVehicle }) {
               onPress={() => submit(canList ? 'list' : undefined)}
               isLoading={isSubmitting}
               requiresNetwork
-              style={styles.primaryAction}
             />
-          </Row>
+          </ButtonRow>
         </>
       }
     >
@@ -129,7 +127,3 @@ export function VehicleEditor({ vehicle }: { vehicle?: InventoryVehicle }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  primaryAction: { flex: 1 },
-});

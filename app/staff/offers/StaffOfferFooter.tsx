@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import {
   type StaffOfferDetail,
@@ -8,7 +7,7 @@ import {
   useStartOfferPickupMutation,
 } from '@/api/generated/endpoints';
 import { Button } from '@/components/Button';
-import { Row } from '@/components/Stack';
+import { ButtonRow } from '@/components/ButtonRow';
 import { getErrorMessage } from '@/hooks/errorMessages';
 import { useFeedback } from '@/hooks/useFeedback';
 import { formatDate } from '@/utils/dates';
@@ -62,7 +61,7 @@ export function StaffOfferFooter({ offer }: { offer: StaffOfferDetail }) {
   }
 
   return (
-    <Row>
+    <ButtonRow>
       {actions.map((action) => {
         const isPrimary = action === actions.at(-1);
         return (
@@ -73,14 +72,9 @@ export function StaffOfferFooter({ offer }: { offer: StaffOfferDetail }) {
             onPress={() => runAction(action)}
             isLoading={isPrimary && (pickup.isLoading || inspection.isLoading)}
             requiresNetwork
-            style={isPrimary && styles.primaryAction}
           />
         );
       })}
-    </Row>
+    </ButtonRow>
   );
 }
-
-const styles = StyleSheet.create({
-  primaryAction: { flex: 1 },
-});
