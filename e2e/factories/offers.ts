@@ -1,6 +1,7 @@
 import type { OfferCreate, OfferDetail, StaffOfferDetail } from '@/api/generated/endpoints';
 import { type TestUser, uploadTestPhoto } from '@/e2e/support/testApi';
 
+import { PDF_CONTENT } from './files';
 import { generateVin } from './vehicles';
 
 type OfferOptions = Partial<OfferCreate> & { offer_cents?: number };
@@ -61,11 +62,19 @@ export async function createAcceptedOffer(
   return seller.client.post(`/offers/${offer.id}/accept`);
 }
 
+async function uploadTestPdf(user: TestUser): Promise<string> {
+  const formData = new FormData();
+  formData.append('file', new File([PDF_CONTENT], 'document.pdf', { type: 'application/pdf' }));
+  formData.append('purpose', 'document');
+  return (await user.client.post('/media', formData)).key;
+}
+
+/** A payoff letter is sent as a PDF, and a title as a photo. */
 export async function completePaperwork(seller: TestUser, offer: OfferDetail): Promise<OfferDetail> {
   await seller.client.put(`/offers/${offer.id}/bank-account`, BANK_ACCOUNT);
   if (offer.kind === 'sell') await seller.client.put(`/offers/${offer.id}/pickup-address`, PICKUP_ADDRESS);
   return seller.client.put(`/offers/${offer.id}/documents`, {
-    doc_keys: [await uploadTestPhoto(seller, 'document')],
+    doc_keys: [await (offer.has_lien ? uploadTestPdf(seller) : uploadTestPhoto(seller, 'document'))],
     identity_doc_keys: [await uploadTestPhoto(seller, 'document')],
   });
 }

@@ -1,10 +1,8 @@
-import { mkdtempSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-
 import type { EventDetail, EventInput, PlaceDetail, PlaceInput } from '@/api/generated/endpoints';
 import type { TestUser } from '@/e2e/support/testApi';
 import type { RoutePoints } from '@/utils/geo';
+
+import { writeLocalFile } from './files';
 
 const MILES_PER_DEGREE = 69.094;
 
@@ -47,7 +45,6 @@ export function buildGpxTrack(routePoints: RoutePoints): string {
 
 /** Returns the path of a new GPX file that holds `elements`. */
 export function writeGpxFile(elements: string): string {
-  const filePath = path.join(mkdtempSync(path.join(tmpdir(), 'kickstand-')), 'ride.gpx');
-  writeFileSync(filePath, `<gpx version="1.1" xmlns="http://www.topografix.com/GPX/1/1">${elements}</gpx>`);
-  return filePath;
+  const content = `<gpx version="1.1" xmlns="http://www.topografix.com/GPX/1/1">${elements}</gpx>`;
+  return writeLocalFile('ride.gpx', 'application/gpx+xml', content).uri;
 }

@@ -59,11 +59,11 @@ test('a rider sells a motorcycle, and the open offer follows what staff do', asy
   });
   await press(page, 'Save pickup address');
   for (const position of ['first', 'last'] as const) {
-    await page.getByRole('button', { name: 'Add photos' })[position]().click();
+    await page.getByRole('button', { name: 'Add a photo' })[position]().click();
     await choosePhotos(page);
   }
-  await expect(page.getByRole('button', { name: 'Remove Photo 1' })).toHaveCount(2);
-  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await expect(page.getByRole('button', { name: /^Remove / })).toHaveCount(2);
+  await expect(page.getByText('Uploading…')).toHaveCount(0);
   await press(page, 'Send documents');
   await expect(page.getByText('Account ending in 6789')).toBeVisible();
 

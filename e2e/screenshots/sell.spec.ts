@@ -1,4 +1,5 @@
 import type { OfferDetail, PayoutStatus } from '@/api/generated/endpoints';
+import { writePdfFile } from '@/e2e/factories/files';
 import {
   completePaperwork,
   createAcceptedOffer,
@@ -134,6 +135,15 @@ test('an offer in each state', async ({ page, testApi, openApp, capture }) => {
   await capture('offer-accepted');
   await press(page, /^Documents/);
   await capture('offer-documents');
+  await press(page, 'Send documents');
+  await capture('offer-documents-errors');
+  const fileChooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Add a PDF' }).first().click();
+  await (await fileChooser).setFiles(writePdfFile('Payoff statement.pdf').uri);
+  await page.getByRole('button', { name: 'Add a photo' }).last().click();
+  await choosePhotos(page);
+  await expect(page.getByText('Photo', { exact: true })).toBeVisible();
+  await capture('offer-documents-added');
 });
 
 test('staff price and inspect offers', async ({ page, testApi, openApp, capture }) => {

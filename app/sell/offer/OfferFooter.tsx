@@ -1,13 +1,15 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { OfferDetail } from '@/api/generated/endpoints';
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { getOfferStage, isOfferClosed } from '@/components/offer/offerStage';
-import { Row } from '@/components/Stack';
-import { useAppDispatch } from '@/store/hooks';
+import { useFeedback } from '@/hooks/useFeedback';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectHasSellDraft, selectSellDraft } from '@/store/sellDraftSlice';
 import { formatCents } from '@/utils/money';
+import { normalizeVin } from '@/utils/vin';
 
 import { useOfferAnswers } from './useOfferAnswers';
 import { findMissingStep, type PaperworkStep } from '../paperwork/steps';
@@ -25,10 +27,25 @@ export function OfferFooter({ offer, action }: { offer: OfferDetail; action: Pri
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const { confirm } = useFeedback();
+  const hasDraft = useAppSelector(selectHasSellDraft);
+  const draftVin = useAppSelector((state) => normalizeVin(selectSellDraft(state).values.vin));
   const { accept, decline, pendingAnswer } = useOfferAnswers(offer);
 
-  function requestAgain() {
-    dispatch(startDraftFromOffer(offer));
+  function confirmDraftReplacement() {
+    return confirm({
+      title: t('sell.draft.replaceTitle'),
+      message: t('sell.draft.replaceMessage'),
+      confirmLabel: t('sell.draft.replace'),
+      isDestructive: true,
+    });
+  }
+
+  async function requestAgain() {
+    if (draftVin !== offer.vin) {
+      if (hasDraft && !(await confirmDraftReplacement())) return;
+      dispatch(startDraftFromOffer(offer));
+    }
     // The wizard may be open beneath this screen, and two copies would both upload the draft's photos.
     navigation.navigate('SellWizard', undefined, { pop: true });
   }
@@ -36,7 +53,7 @@ export function OfferFooter({ offer, action }: { offer: OfferDetail; action: Pri
   switch (action) {
     case 'answer':
       return (
-        <Row>
+        <ButtonRow>
           <Button
             variant="outline"
             label={t('sell.offer.decline.open')}
@@ -49,17 +66,11 @@ export function OfferFooter({ offer, action }: { offer: OfferDetail; action: Pri
             onPress={accept}
             isLoading={pendingAnswer === 'accept'}
             requiresNetwork
-            style={styles.accept}
           />
-        </Row>
+        </ButtonRow>
       );
     case 'shop':
-      return (
-        <Button
-          label={t('sell.offer.shop')}
-          onPress={() => navigation.dispatch(StackActions.popTo('Home', { screen: 'Shop' }))}
-        />
-      );
+      return <TradeCreditButton />;
     case 'request_again':
       return <Button label={t('sell.offer.requestAgain')} onPress={requestAgain} />;
     default:
@@ -72,6 +83,21 @@ export function OfferFooter({ offer, action }: { offer: OfferDetail; action: Pri
   }
 }
 
-const styles = StyleSheet.create({
-  accept: { flex: 1 },
-});
+/** A trade requested during checkout returns there, where the buyer's answers are still filled in. */
+function TradeCreditButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const checkout = navigation.getState()?.routes.find(({ name }) => name === 'Checkout');
+
+  return checkout ? (
+    <Button
+      label={t('sell.offer.returnToCheckout')}
+      onPress={() => navigation.dispatch(StackActions.popTo(checkout.name, checkout.params))}
+    />
+  ) : (
+    <Button
+      label={t('sell.offer.shop')}
+      onPress={() => navigation.dispatch(StackActions.popTo('Home', { screen: 'Shop' }))}
+    />
+  );
+}

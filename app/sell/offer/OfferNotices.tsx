@@ -30,6 +30,7 @@ export function OfferNotices({ offer }: { offer: OfferDetail }) {
             description={t('sell.offer.shortfallDueDetail')}
           />
           <Text selectable>{offer.transfer_instructions}</Text>
+          <Notice message={t('sell.offer.shortfallReference', { vin: offer.vin })} />
         </Card>
       )}
     </>

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent, within } from '@testing-library/react-native';
 
+import { writePdfFile } from '@/e2e/factories/files';
 import {
   createAcceptedOffer,
   createInspectingOffer,
@@ -79,6 +80,20 @@ test('a new request after declining starts from the same VIN', async () => {
   expect(await screen.findByLabelText('VIN')).toHaveDisplayValue(offer.vin);
 });
 
+test('a new request replaces the draft of another vehicle once the seller agrees', async () => {
+  const offer = await runStaffAction(staff, await createSubmittedOffer(rider), 'refuse', { note: 'Salvage title' });
+  await renderApp({ path: 'sell', user: rider });
+  await press(/Same-day deposit/);
+  await fillField('VIN', 'JYARJ12E97A021125');
+  await press('Back');
+  await press(/Yamaha MT-07/);
+
+  await press('Get a new offer');
+  await press('Replace it');
+
+  expect(await screen.findByLabelText('VIN')).toHaveDisplayValue(offer.vin);
+});
+
 test('a bad routing number is explained and the form keeps its input', async () => {
   await renderOffer(await createAcceptedOffer(rider, staff));
 
@@ -102,6 +117,26 @@ test('saving payout details leads to the pickup address', async () => {
   await submitBankAccount();
 
   expect(await screen.findByText('Where should we pick it up?')).toBeOnTheScreen();
+});
+
+test('a seller with a loan sends the payoff letter as a PDF', async () => {
+  const offer = await createAcceptedOffer(rider, staff, { lien_payoff_cents: 215_000 });
+  const device = await renderOffer(offer);
+  device.files.pick.mockResolvedValue(writePdfFile('payoff.pdf'));
+  await press(/Proof of ownership/);
+
+  await userEvent.press(
+    within(await screen.findByLabelText('Payoff letter')).getByRole('button', { name: 'Add a PDF' }),
+  );
+  await userEvent.press(within(screen.getByLabelText('Photo ID')).getByRole('button', { name: 'Add a photo' }));
+  await press('Choose from library');
+  await screen.findByText('payoff.pdf');
+  await screen.findByText('Photo');
+  await press('Send documents');
+
+  await screen.findByLabelText('Routing number');
+  const { doc_keys, pdf_keys } = await rider.client.get(`/offers/${offer.id}`);
+  expect(pdf_keys).toEqual([doc_keys[0]]);
 });
 
 test('the bill of sale opens in the share sheet', async () => {

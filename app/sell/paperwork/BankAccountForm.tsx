@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import type { BankAccountInput, OfferDetail } from '@/api/generated/endpoints';
 import { TextField } from '@/components/form/TextField';
 import { Notice } from '@/components/Notice';
-import { OfferFormScreen } from '@/components/offer/OfferFormScreen';
+import { FormScreen } from '@/components/form/FormScreen';
+import { OfferRow } from '@/components/offer/OfferRow';
 import { Text } from '@/components/Text';
 import { useProfile } from '@/hooks/useSession';
 import { useAppDispatch } from '@/store/hooks';
@@ -38,14 +39,14 @@ export function BankAccountForm({ offer, onSaved }: PaperworkFormProps) {
   }
 
   return (
-    <OfferFormScreen
+    <FormScreen
       title={t('sell.paperwork.bank_account.title')}
-      offer={offer}
       form={form}
       submitLabel={t('sell.paperwork.bank_account.save')}
-      save={saveBankAccount}
+      sendRequest={saveBankAccount}
       onSaved={onSaved}
     >
+      <OfferRow offer={offer} />
       <Text variant="sectionTitle" role="heading">
         {t('sell.paperwork.bank_account.heading')}
       </Text>
@@ -76,6 +77,6 @@ export function BankAccountForm({ offer, onSaved }: PaperworkFormProps) {
         {...NUMBER_INPUT_PROPS}
       />
       <Notice icon="lock-outline" message={t('sell.paperwork.bank_account.privacy')} />
-    </OfferFormScreen>
+    </FormScreen>
   );
 }

@@ -1,19 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { useSetOfferDocumentsMutation } from '@/api/generated/endpoints';
 import { limits } from '@/api/generated/limits';
 import { Notice } from '@/components/Notice';
-import { OfferFormScreen } from '@/components/offer/OfferFormScreen';
-import { requiredPhotoKeysSchema } from '@/components/offer/requiredPhotoKeysSchema';
-import { PhotoListField } from '@/components/photos/PhotoListField';
-import { buildFormPhotos } from '@/components/photos/photoSchema';
+import { FormScreen } from '@/components/form/FormScreen';
+import { OfferRow } from '@/components/offer/OfferRow';
 
+import { DocumentListField } from './DocumentListField';
+import { buildFormDocuments, documentsSchema } from './documentsSchema';
 import type { PaperworkFormProps } from './steps';
-
-const documentsSchema = z.object({ doc_keys: requiredPhotoKeysSchema, identity_doc_keys: requiredPhotoKeysSchema });
 
 export function DocumentsForm({ offer, onSaved }: PaperworkFormProps) {
   const { t } = useTranslation();
@@ -21,36 +18,34 @@ export function DocumentsForm({ offer, onSaved }: PaperworkFormProps) {
   const form = useForm({
     resolver: zodResolver(documentsSchema),
     defaultValues: {
-      doc_keys: buildFormPhotos(offer.doc_keys),
-      identity_doc_keys: buildFormPhotos(offer.identity_doc_keys),
+      doc_keys: buildFormDocuments(offer.doc_keys, offer.pdf_keys),
+      identity_doc_keys: buildFormDocuments(offer.identity_doc_keys, offer.pdf_keys),
     },
   });
   const ownershipDocument = offer.has_lien ? 'payoffLetter' : 'vehicleTitle';
 
   return (
-    <OfferFormScreen
+    <FormScreen
       title={t('sell.paperwork.documents.title')}
-      offer={offer}
       form={form}
       submitLabel={t('sell.paperwork.documents.save')}
-      save={(offerDocumentsInput) => setDocuments({ offerId: offer.id, offerDocumentsInput }).unwrap()}
+      sendRequest={(offerDocumentsInput) => setDocuments({ offerId: offer.id, offerDocumentsInput }).unwrap()}
       onSaved={onSaved}
     >
-      <PhotoListField
+      <OfferRow offer={offer} />
+      <DocumentListField
         name="doc_keys"
         label={t(`sell.paperwork.documents.${ownershipDocument}`)}
         hint={t(`sell.paperwork.documents.${ownershipDocument}Hint`)}
-        purpose="document"
         maxCount={limits.OfferDocumentsInput.doc_keys.maxItems}
       />
-      <PhotoListField
+      <DocumentListField
         name="identity_doc_keys"
         label={t('sell.paperwork.documents.identity')}
         hint={t('sell.paperwork.documents.identityHint')}
-        purpose="document"
         maxCount={limits.OfferDocumentsInput.identity_doc_keys.maxItems}
       />
       <Notice icon="lock-outline" message={t('sell.paperwork.documents.privacy')} />
-    </OfferFormScreen>
+    </FormScreen>
   );
 }

@@ -6,7 +6,8 @@ import { z } from 'zod';
 import { useSetOfferPickupAddressMutation } from '@/api/generated/endpoints';
 import { AddressFields } from '@/components/form/AddressFields';
 import { addressSchema, EMPTY_ADDRESS } from '@/components/form/addressSchema';
-import { OfferFormScreen } from '@/components/offer/OfferFormScreen';
+import { FormScreen } from '@/components/form/FormScreen';
+import { OfferRow } from '@/components/offer/OfferRow';
 import { Text } from '@/components/Text';
 import { useProfile } from '@/hooks/useSession';
 
@@ -25,18 +26,18 @@ export function PickupAddressForm({ offer, onSaved }: PaperworkFormProps) {
   });
 
   return (
-    <OfferFormScreen
+    <FormScreen
       title={t('sell.paperwork.pickup_address.title')}
-      offer={offer}
       form={form}
       submitLabel={t('sell.paperwork.pickup_address.save')}
-      save={({ address }) => setPickupAddress({ offerId: offer.id, address }).unwrap()}
+      sendRequest={({ address }) => setPickupAddress({ offerId: offer.id, address }).unwrap()}
       onSaved={onSaved}
     >
+      <OfferRow offer={offer} />
       <Text variant="sectionTitle" role="heading">
         {t('sell.paperwork.pickup_address.heading')}
       </Text>
       <AddressFields nameLabel={t('sell.paperwork.pickup_address.name')} />
-    </OfferFormScreen>
+    </FormScreen>
   );
 }

@@ -59,7 +59,7 @@ export function ReviewStep() {
         </>
       }
     >
-      <Row role="radiogroup" aria-label={t('sell.title')}>
+      <Row isWrapping role="radiogroup" aria-label={t('sell.title')}>
         {(['sell', 'trade'] as const).map((kind) => (
           <Chip
             key={kind}

@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,6 +19,7 @@ export function ScannerModal({ hint, onScan, onClose }: Props) {
   return (
     <Modal animationType="fade" onRequestClose={onClose}>
       <View style={styles.screen}>
+        <StatusBar style="light" />
         <ScannerView onScan={onScan} />
         <View style={[styles.panel, { paddingTop: insets.top + spacing.lg }]}>
           <Text variant="sectionTitle" color="textInverse" align="center" role="heading">

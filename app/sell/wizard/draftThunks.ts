@@ -9,7 +9,6 @@ import {
   draftPhotosAdded,
   draftPhotoUploaded,
   draftValuesChanged,
-  selectHasSellDraft,
   selectSellDraft,
 } from '@/store/sellDraftSlice';
 import { uploadMedia } from '@/store/uploads';
@@ -45,10 +44,10 @@ export function deleteDraft(): AppThunk {
   };
 }
 
-/** Prefills what cannot have changed since an earlier request. A draft that is under way is kept instead. */
+/** Replaces the draft with what cannot have changed since an earlier request. */
 export function startDraftFromOffer({ kind, type, vin, vin_format, year, make, model, zip }: OfferDetail): AppThunk {
-  return (dispatch, getState) => {
-    if (selectHasSellDraft(getState())) return;
+  return (dispatch) => {
+    dispatch(deleteDraft());
     dispatch(draftValuesChanged({ kind, type, vin, vin_format, year: String(year), make, model, zip }));
   };
 }

@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { getFieldErrors } from '@/api/errors';
 import { useCreateOfferMutation } from '@/api/generated/endpoints';
 import { useAppDispatch } from '@/store/hooks';
 import type { DraftPhoto } from '@/store/sellDraftSlice';
@@ -21,15 +22,24 @@ export function useSubmitDraft() {
   const [createOffer] = useCreateOfferMutation();
   const [submission, setSubmission] = useState<Submission>({ status: 'idle' });
 
+  async function sendRequest(fields: OfferRequestFields, photos: DraftPhoto[]) {
+    const photoKeys = [];
+    for (const photo of photos) {
+      setSubmission({ status: 'sending', photo });
+      photoKeys.push(await dispatch(uploadDraftPhoto(photo)));
+    }
+    setSubmission({ status: 'sending' });
+    return createOffer({ offerCreate: { ...fields, photo_keys: photoKeys } }).unwrap();
+  }
+
   async function submitDraft(fields: OfferRequestFields, photos: DraftPhoto[]) {
     try {
-      const photoKeys = [];
-      for (const photo of photos) {
-        setSubmission({ status: 'sending', photo });
-        photoKeys.push(await dispatch(uploadDraftPhoto(photo)));
-      }
-      setSubmission({ status: 'sending' });
-      const offer = await createOffer({ offerCreate: { ...fields, photo_keys: photoKeys } }).unwrap();
+      const offer = await sendRequest(fields, photos).catch((error: unknown) => {
+        // The server deletes uploads that stay unused, so an old draft sends its files again.
+        if (!getFieldErrors(error).some(({ code }) => code === 'unknown_media')) throw error;
+        const photosWithoutKeys = photos.map((photo) => ({ ...photo, key: undefined }));
+        return sendRequest(fields, photosWithoutKeys);
+      });
       navigation.dispatch(StackActions.replace('Offer', { offerId: offer.id }));
       dispatch(deleteDraft());
     } catch (error) {

@@ -1,11 +1,10 @@
-import { mkdtempSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
-
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { PageOfferSummary } from '@/api/generated/endpoints';
-import { createSubmittedOffer } from '@/e2e/factories/offers';
+import { writeLocalFile } from '@/e2e/factories/files';
+import { createPricedOffer, createSubmittedOffer } from '@/e2e/factories/offers';
+import { createListedVehicle } from '@/e2e/factories/vehicles';
+import { openTradeStep } from '@/e2e/support/checkoutSteps';
 import { fillField, press, renderApp, signInThroughScreens, testApi } from '@/e2e/support/renderApp';
 import { createTestDevice, TEST_PHOTO, type TestDevice } from '@/e2e/support/testDevice';
 
@@ -93,12 +92,11 @@ test('a loan needs its lender and payoff', async () => {
 });
 
 test('a photo over 10 MB says so on its tile', async () => {
-  const uri = path.join(mkdtempSync(path.join(tmpdir(), 'kickstand-')), 'large.jpg');
-  writeFileSync(uri, Buffer.alloc(10 * 1024 * 1024 + 1));
+  const largePhoto = writeLocalFile('large.jpg', 'image/jpeg', Buffer.alloc(10 * 1024 * 1024 + 1));
   const device = await renderApp({ path: 'sell/new', user: await testApi.signIn() });
   await openPhotosStep();
 
-  await addPhotos(device, [{ ...TEST_PHOTO, uri }]);
+  await addPhotos(device, [largePhoto]);
 
   expect(await screen.findByText(/That file is over 10 MB/)).toBeOnTheScreen();
 });
@@ -147,6 +145,37 @@ test('a draft survives a restart, and its uploaded photos are not sent again', a
 
   expect(await screen.findByText("We're working on your offer")).toBeOnTheScreen();
   expect(createFormData).toHaveBeenCalledTimes(4);
+});
+
+test('a draft uploads its photos again when the server no longer has them', async () => {
+  const device = await renderApp({ path: 'sell/new', user: await testApi.signIn() });
+  await openPhotosStep();
+  await addPhotos(device);
+  await waitFor(() => expect(screen.getAllByText('Added')).toHaveLength(4));
+  await press('Continue');
+  await screen.findByText('Ready for your offer?');
+  await screen.unmount();
+  await testApi.deleteAllRows();
+
+  await renderApp({ path: 'sell/new', user: await testApi.signIn(), device });
+  await press('Get my offer');
+
+  expect(await screen.findByText("We're working on your offer")).toBeOnTheScreen();
+});
+
+test('a trade accepted during checkout returns to it', async () => {
+  const [rider, staff] = await Promise.all([testApi.signIn(), testApi.signInAsStaff()]);
+  const offer = await createPricedOffer(rider, staff, { kind: 'trade' });
+  await openTradeStep(rider, await createListedVehicle(staff));
+  await press(/Get a trade-in value/);
+  await fillField('VIN', offer.vin);
+  await press('View it');
+  await press('Accept $4,000');
+  await press('Accept offer');
+
+  await press('Back to checkout');
+
+  expect(await screen.findByText(/\$4,000 offer/)).toBeOnTheScreen();
 });
 
 test('starting over deletes the draft and its files', async () => {

@@ -11,8 +11,8 @@ import {
 } from '@/api/generated/endpoints';
 import { limits } from '@/api/generated/limits';
 import { TextField } from '@/components/form/TextField';
-import { OfferFormScreen } from '@/components/offer/OfferFormScreen';
-import { useFeedback } from '@/hooks/useFeedback';
+import { FormScreen } from '@/components/form/FormScreen';
+import { OfferRow } from '@/components/offer/OfferRow';
 import { createTextSchema } from '@/utils/fieldSchemas';
 
 export type NoteAction = 'refuse' | 'reject' | 'request_documents';
@@ -22,7 +22,6 @@ const noteSchema = z.object({ note: createTextSchema(limits.OfferNoteInput.note)
 /** An action that only needs a reason for the seller. */
 export function NoteForm({ offer, action }: { offer: StaffOfferDetail; action: NoteAction }) {
   const { t } = useTranslation();
-  const { confirm } = useFeedback();
   const [refuse] = useRefuseOfferMutation();
   const [reject] = useRejectOfferMutation();
   const [requestDocuments] = useRequestOfferDocumentsMutation();
@@ -30,21 +29,19 @@ export function NoteForm({ offer, action }: { offer: StaffOfferDetail; action: N
   const sendNote = { refuse, reject, request_documents: requestDocuments }[action];
 
   return (
-    <OfferFormScreen
+    <FormScreen
       title={t(`sell.staff.action.${action}`)}
-      offer={offer}
       form={form}
       submitLabel={t('sell.staff.note.submit')}
-      confirm={() =>
-        confirm({
-          title: t(`sell.staff.note.${action}.title`),
-          message: t(`sell.staff.note.${action}.message`),
-          confirmLabel: t(`sell.staff.note.${action}.confirm`),
-          isDestructive: true,
-        })
-      }
-      save={(offerNoteInput) => sendNote({ offerId: offer.id, offerNoteInput }).unwrap()}
+      isDestructive
+      buildQuestion={() => ({
+        title: t(`sell.staff.note.${action}.title`),
+        message: t(`sell.staff.note.${action}.message`),
+        confirmLabel: t(`sell.staff.note.${action}.confirm`),
+      })}
+      sendRequest={(offerNoteInput) => sendNote({ offerId: offer.id, offerNoteInput }).unwrap()}
     >
+      <OfferRow offer={offer} />
       <TextField
         control={form.control}
         name="note"
@@ -52,6 +49,6 @@ export function NoteForm({ offer, action }: { offer: StaffOfferDetail; action: N
         hint={t('sell.staff.note.hint')}
         multiline
       />
-    </OfferFormScreen>
+    </FormScreen>
   );
 }

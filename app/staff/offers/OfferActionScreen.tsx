@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type StaffOfferDetail, useGetStaffOfferQuery } from '@/api/generated/endpoints';
@@ -12,7 +13,9 @@ import { ShortfallForm } from './ShortfallForm';
 
 export type OfferFormAction = NoteAction | 'price' | 'revise' | 'record_shortfall' | 'record_payout';
 
-function renderForm(action: OfferFormAction, offer: StaffOfferDetail) {
+/** Keeps the offer as it was when the form opened, because the action's live update can arrive before its reply. */
+function OfferSnapshotForm({ latestOffer, action }: { latestOffer: StaffOfferDetail; action: OfferFormAction }) {
+  const [offer] = useState(latestOffer);
   switch (action) {
     case 'price':
       return <PriceForm offer={offer} />;
@@ -33,7 +36,7 @@ export function OfferActionScreen({ route }: ScreenProps<'StaffOfferAction'>) {
   const query = useGetStaffOfferQuery({ offerId });
   return (
     <QueryScreen query={query} title={t(`sell.staff.action.${action}`)}>
-      {(offer) => renderForm(action, offer)}
+      {(offer) => <OfferSnapshotForm latestOffer={offer} action={action} />}
     </QueryScreen>
   );
 }

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -9,9 +8,9 @@ import { limits } from '@/api/generated/limits';
 import { TextField } from '@/components/form/TextField';
 import { InfoRow } from '@/components/InfoRow';
 import { Notice } from '@/components/Notice';
-import { OfferFormScreen } from '@/components/offer/OfferFormScreen';
+import { FormScreen } from '@/components/form/FormScreen';
+import { OfferRow } from '@/components/offer/OfferRow';
 import { Screen } from '@/components/Screen';
-import { useFeedback } from '@/hooks/useFeedback';
 import { createTextSchema } from '@/utils/fieldSchemas';
 import { formatCents } from '@/utils/money';
 
@@ -20,10 +19,8 @@ const payoutSchema = z.object({ reference: createTextSchema(limits.PayoutRecordI
 /** Records the loan payoff or shortfall refund that staff sent from the operator's bank. */
 export function PayoutForm({ offer }: { offer: StaffOfferDetail }) {
   const { t } = useTranslation();
-  const { confirm } = useFeedback();
   const [recordPayout] = useRecordOfferPayoutMutation();
-  // The form keeps its payout while it closes, when a refetch no longer lists it as recordable.
-  const [payout] = useState(() => offer.payouts.find(({ id }) => offer.recordable_payout_ids.includes(id)));
+  const payout = offer.payouts.find(({ id }) => offer.recordable_payout_ids.includes(id));
   const form = useForm({ resolver: zodResolver(payoutSchema), defaultValues: { reference: '' } });
   const title = t('sell.staff.action.record_payout');
 
@@ -39,26 +36,26 @@ export function PayoutForm({ offer }: { offer: StaffOfferDetail }) {
     payout.kind === 'lien_payoff' ? (offer.lienholder_name ?? t('sell.staff.payout.lienholder')) : offer.seller_email;
 
   return (
-    <OfferFormScreen
+    <FormScreen
       title={title}
-      offer={offer}
       form={form}
       submitLabel={t('sell.staff.payout.submit', { amount })}
-      confirm={() =>
-        confirm({
-          title: t('sell.staff.payout.confirmTitle', { amount }),
-          message: t('sell.staff.ledgerIsFinal'),
-          confirmLabel: t('sell.staff.record'),
-        })
+      buildQuestion={() => ({
+        title: t('sell.staff.payout.confirmTitle', { amount }),
+        message: t('sell.staff.ledgerIsFinal'),
+        confirmLabel: t('sell.staff.record'),
+      })}
+      sendRequest={(payoutRecordInput) =>
+        recordPayout({ offerId: offer.id, payoutId: payout.id, payoutRecordInput }).unwrap()
       }
-      save={(payoutRecordInput) => recordPayout({ offerId: offer.id, payoutId: payout.id, payoutRecordInput }).unwrap()}
     >
+      <OfferRow offer={offer} />
       <InfoRow
         icon="bank-transfer-out"
         title={t(`sell.payouts.kind.${payout.kind}`, { amount })}
         description={t('sell.staff.payout.instructions', { recipient })}
       />
       <TextField control={form.control} name="reference" label={t('sell.staff.payout.reference')} autoCorrect={false} />
-    </OfferFormScreen>
+    </FormScreen>
   );
 }

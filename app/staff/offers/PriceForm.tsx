@@ -9,10 +9,10 @@ import { limits } from '@/api/generated/limits';
 import { ChipsField } from '@/components/form/ChipsField';
 import { TextField } from '@/components/form/TextField';
 import { HistoryFacts, UsageFacts } from '@/components/offer/OfferFacts';
-import { OfferFormScreen } from '@/components/offer/OfferFormScreen';
+import { FormScreen } from '@/components/form/FormScreen';
+import { OfferRow } from '@/components/offer/OfferRow';
 import { Stack } from '@/components/Stack';
 import { typography } from '@/constants/theme';
-import { useFeedback } from '@/hooks/useFeedback';
 import { createCentsSchema, createOptionalSchema } from '@/utils/fieldSchemas';
 import { formatCents } from '@/utils/money';
 import { formatVehicleTitle } from '@/utils/vehicles';
@@ -33,7 +33,6 @@ type PriceValues = z.output<typeof priceSchema>;
 
 export function PriceForm({ offer }: { offer: StaffOfferDetail }) {
   const { t } = useTranslation();
-  const { confirm } = useFeedback();
   const [priceOffer] = usePriceOfferMutation();
   const fetchOutlierWarning = useOutlierWarning(offer.id);
   const defaultDays = useGetStorePolicyQuery().currentData?.offer_validity_days;
@@ -54,19 +53,19 @@ export function PriceForm({ offer }: { offer: StaffOfferDetail }) {
     label: t('sell.staff.price.days', { count }),
   }));
 
-  async function confirmPrice({ offer_cents, lien_payoff_cents }: PriceValues) {
+  async function buildQuestion({ offer_cents, lien_payoff_cents }: PriceValues) {
     const payoffCents = lien_payoff_cents ?? offer.lien_payoff_cents;
     const terms = t(payoffCents > 0 ? 'sell.staff.price.confirmWithLien' : 'sell.staff.price.confirmMessage', {
       vehicle: formatVehicleTitle(offer),
       payoff: formatCents(payoffCents),
     });
     const warning = await fetchOutlierWarning(offer_cents);
-    return confirm({
+    return {
       title: t('sell.staff.price.confirmTitle', { amount: formatCents(offer_cents) }),
       message: warning ? `${warning} ${terms}` : terms,
       confirmLabel: t(warning ? 'staff.comparables.warning.confirm' : 'sell.staff.price.confirm'),
       isDestructive: warning !== null,
-    });
+    };
   }
 
   function savePrice({ validityDays, ...amounts }: PriceValues) {
@@ -75,14 +74,14 @@ export function PriceForm({ offer }: { offer: StaffOfferDetail }) {
   }
 
   return (
-    <OfferFormScreen
+    <FormScreen
       title={t('sell.staff.action.price')}
-      offer={offer}
       form={form}
       submitLabel={t('sell.staff.price.submit')}
-      confirm={confirmPrice}
-      save={savePrice}
+      buildQuestion={buildQuestion}
+      sendRequest={savePrice}
     >
+      <OfferRow offer={offer} />
       <TextField
         control={form.control}
         name="offer_cents"
@@ -113,6 +112,6 @@ export function PriceForm({ offer }: { offer: StaffOfferDetail }) {
         <HistoryFacts offer={offer} />
       </Stack>
       <Comparables offerId={offer.id} />
-    </OfferFormScreen>
+    </FormScreen>
   );
 }

@@ -11,18 +11,17 @@ import { TextField } from '@/components/form/TextField';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 import { buildDamageOptions, DAMAGE_TYPES, formatDamageList } from '@/components/offer/damageTypes';
-import { OfferFormScreen } from '@/components/offer/OfferFormScreen';
+import { FormScreen } from '@/components/form/FormScreen';
+import { OfferRow } from '@/components/offer/OfferRow';
 import { PhotoListField } from '@/components/photos/PhotoListField';
 import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { useFeedback } from '@/hooks/useFeedback';
 import { formatCents } from '@/utils/money';
 
 import { createRevisionSchema, EMPTY_DEDUCTION, sumDeductions } from './revisionSchema';
 
 export function RevisionForm({ offer }: { offer: StaffOfferDetail }) {
   const { t } = useTranslation();
-  const { confirm } = useFeedback();
   const [reviseOffer] = useReviseOfferMutation();
   const offerCents = offer.offer_cents ?? 0;
   const form = useForm({
@@ -39,20 +38,18 @@ export function RevisionForm({ offer }: { offer: StaffOfferDetail }) {
   const disclosure = t('sell.staff.revision.disclosed', { damage: formatDamageList(offer.known_damage) });
 
   return (
-    <OfferFormScreen
+    <FormScreen
       title={t('sell.staff.revision.title')}
-      offer={offer}
       form={form}
       submitLabel={t('sell.staff.revision.submit')}
-      confirm={({ deductions }) =>
-        confirm({
-          title: t('sell.staff.revision.confirmTitle', { amount: formatCents(offerCents - sumDeductions(deductions)) }),
-          message: t('sell.staff.revision.confirmMessage', { amount: formatCents(sumDeductions(deductions)) }),
-          confirmLabel: t('sell.staff.revision.confirm'),
-        })
-      }
-      save={(offerRevisionInput) => reviseOffer({ offerId: offer.id, offerRevisionInput }).unwrap()}
+      buildQuestion={({ deductions }) => ({
+        title: t('sell.staff.revision.confirmTitle', { amount: formatCents(offerCents - sumDeductions(deductions)) }),
+        message: t('sell.staff.revision.confirmMessage', { amount: formatCents(sumDeductions(deductions)) }),
+        confirmLabel: t('sell.staff.revision.confirm'),
+      })}
+      sendRequest={(offerRevisionInput) => reviseOffer({ offerId: offer.id, offerRevisionInput }).unwrap()}
     >
+      <OfferRow offer={offer} />
       <Notice
         icon="shield-check-outline"
         message={offer.damage_notes ? `${disclosure}\n“${offer.damage_notes}”` : disclosure}
@@ -108,7 +105,7 @@ export function RevisionForm({ offer }: { offer: StaffOfferDetail }) {
           onPress={() => append(EMPTY_DEDUCTION)}
         />
       )}
-    </OfferFormScreen>
+    </FormScreen>
   );
 }
 

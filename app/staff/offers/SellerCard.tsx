@@ -5,11 +5,11 @@ import type { StaffOfferDetail } from '@/api/generated/endpoints';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { formatAddress, formatPhoneNumber } from '@/components/form/addressSchema';
-import { Field } from '@/components/form/Field';
 import { InfoRow } from '@/components/InfoRow';
 import { BillOfSaleRow } from '@/components/offer/BillOfSaleRow';
-import { PhotoStrip } from '@/components/offer/PhotoStrip';
 import { joinDetails } from '@/utils/text';
+
+import { SellerDocuments } from './SellerDocuments';
 
 export function SellerCard({ offer }: { offer: StaffOfferDetail }) {
   const { t } = useTranslation();
@@ -40,16 +40,16 @@ export function SellerCard({ offer }: { offer: StaffOfferDetail }) {
       {offer.has_bill_of_sale && <BillOfSaleRow offer={offer} />}
       {offer.doc_keys.length > 0 && (
         <>
-          <Field
-            label={t(
-              offer.has_lien ? 'sell.paperwork.documents.payoffLetter' : 'sell.paperwork.documents.vehicleTitle',
-            )}
-          >
-            <PhotoStrip photoKeys={offer.doc_keys} />
-          </Field>
-          <Field label={t('sell.paperwork.documents.identity')}>
-            <PhotoStrip photoKeys={offer.identity_doc_keys} />
-          </Field>
+          <SellerDocuments
+            label={t(`sell.paperwork.documents.${offer.has_lien ? 'payoffLetter' : 'vehicleTitle'}`)}
+            keys={offer.doc_keys}
+            offer={offer}
+          />
+          <SellerDocuments
+            label={t('sell.paperwork.documents.identity')}
+            keys={offer.identity_doc_keys}
+            offer={offer}
+          />
         </>
       )}
       {offer.allowed_actions.includes('request_documents') && (

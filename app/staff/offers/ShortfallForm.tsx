@@ -8,8 +8,8 @@ import { z } from 'zod';
 import { type StaffOfferDetail, useRecordOfferShortfallMutation } from '@/api/generated/endpoints';
 import { limits } from '@/api/generated/limits';
 import { TextField } from '@/components/form/TextField';
-import { OfferFormScreen } from '@/components/offer/OfferFormScreen';
-import { useFeedback } from '@/hooks/useFeedback';
+import { FormScreen } from '@/components/form/FormScreen';
+import { OfferRow } from '@/components/offer/OfferRow';
 import { createCentsSchema } from '@/utils/fieldSchemas';
 import { formatCents } from '@/utils/money';
 
@@ -17,7 +17,6 @@ const shortfallSchema = z.object({ amount_cents: createCentsSchema(limits.Shortf
 
 export function ShortfallForm({ offer }: { offer: StaffOfferDetail }) {
   const { t } = useTranslation();
-  const { confirm } = useFeedback();
   const [recordShortfall] = useRecordOfferShortfallMutation();
   const [idempotencyKey] = useState(() => randomUUID());
   const amountDue = formatCents(offer.shortfall_due_cents);
@@ -28,22 +27,20 @@ export function ShortfallForm({ offer }: { offer: StaffOfferDetail }) {
   });
 
   return (
-    <OfferFormScreen
+    <FormScreen
       title={t('sell.staff.action.record_shortfall')}
-      offer={offer}
       form={form}
       submitLabel={t('sell.staff.shortfall.submit')}
-      confirm={({ amount_cents }) =>
-        confirm({
-          title: t('sell.staff.shortfall.confirmTitle', { amount: formatCents(amount_cents) }),
-          message: t('sell.staff.ledgerIsFinal'),
-          confirmLabel: t('sell.staff.record'),
-        })
-      }
-      save={(shortfallInput) =>
+      buildQuestion={({ amount_cents }) => ({
+        title: t('sell.staff.shortfall.confirmTitle', { amount: formatCents(amount_cents) }),
+        message: t('sell.staff.ledgerIsFinal'),
+        confirmLabel: t('sell.staff.record'),
+      })}
+      sendRequest={(shortfallInput) =>
         recordShortfall({ offerId: offer.id, 'Idempotency-Key': idempotencyKey, shortfallInput }).unwrap()
       }
     >
+      <OfferRow offer={offer} />
       <TextField
         control={form.control}
         name="amount_cents"
@@ -51,6 +48,6 @@ export function ShortfallForm({ offer }: { offer: StaffOfferDetail }) {
         hint={t('sell.staff.shortfall.hint', { amount: amountDue })}
         inputMode="decimal"
       />
-    </OfferFormScreen>
+    </FormScreen>
   );
 }

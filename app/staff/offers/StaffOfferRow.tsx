@@ -2,14 +2,15 @@ import { useTranslation } from 'react-i18next';
 
 import type { OfferQueueItem } from '@/api/generated/endpoints';
 import { OfferRow } from '@/components/offer/OfferRow';
-import { ResponseTargetChip } from '@/components/offer/ResponseTargetChip';
 import { StatusChip } from '@/components/StatusChip';
+
+import { DeadlineChip } from '../queue/DeadlineChip';
 
 export function StaffOfferRow({ offer, onPress }: { offer: OfferQueueItem; onPress?: () => void }) {
   const { t } = useTranslation();
   const pricingChips = (
     <>
-      <ResponseTargetChip dueAt={offer.response_due_at} />
+      <DeadlineChip dueAt={offer.response_due_at} />
       {offer.vin_format === 'off_road_or_imported' && (
         <StatusChip tone="info" icon="flag-outline" label={t('sell.staff.unverifiedVin')} />
       )}

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { limits } from '@/api/generated/limits';
 import { DAMAGE_TYPES } from '@/components/offer/damageTypes';
-import { requiredPhotoKeysSchema } from '@/components/offer/requiredPhotoKeysSchema';
+import { photoKeysSchema } from '@/components/photos/photoSchema';
 import { createCentsSchema, createTextSchema } from '@/utils/fieldSchemas';
 
 const deductionSchema = z.object({
@@ -13,7 +13,7 @@ const deductionSchema = z.object({
     .transform((damageType) => (damageType === 'other' ? null : damageType)),
   description: createTextSchema(limits.DeductionInput.description),
   amount_cents: createCentsSchema(limits.DeductionInput.amount_cents),
-  photo_keys: requiredPhotoKeysSchema,
+  photo_keys: photoKeysSchema.refine((keys) => keys.length > 0, { error: () => t('sell.photoRequired') }),
 });
 
 export const EMPTY_DEDUCTION: z.input<typeof deductionSchema> = {

@@ -66,6 +66,17 @@ test('recording the shortfall allows the pickup', async () => {
   expect(await screen.findByRole('button', { name: 'Start pickup' })).toBeOnTheScreen();
 });
 
+test('a payoff letter sent as a PDF opens in the share sheet', async () => {
+  const offer = await createInspectingOffer(rider, staff, { lien_payoff_cents: 215_000 });
+  const device = await renderStaffOffer(offer);
+
+  await press(/Payoff letter/);
+
+  expect(device.sharing.shareFile).toHaveBeenCalledWith(
+    expect.objectContaining({ url: `${testApi.url}/media/${offer.doc_keys[0]}`, mimeType: 'application/pdf' }),
+  );
+});
+
 test('a revision sends the amount less its deduction', async () => {
   await renderStaffOffer(await createInspectingOffer(rider, staff, { offer_cents: 400_000 }));
 

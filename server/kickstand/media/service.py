@@ -80,6 +80,11 @@ async def check_media_keys(
         raise InvalidFieldError(field, "unknown_media", f"keys={sorted(unknown_keys)} are not uploads of '{purpose}'")
 
 
+async def list_pdf_keys(session: DatabaseSession, keys: Collection[str]) -> list[str]:
+    statement = select(MediaFile.key).where(col(MediaFile.key).in_(keys), MediaFile.content_type == ContentType.PDF)
+    return list(await session.exec(statement)) if keys else []
+
+
 async def assign_media_owner(session: DatabaseSession, keys: Collection[str], owner_id: UUID) -> None:
     """Give the files that the calling staff member uploaded to the customer whose order or offer they describe."""
     await session.exec(

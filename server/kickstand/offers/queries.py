@@ -13,6 +13,7 @@ from kickstand.core.database import DatabaseSession
 from kickstand.core.models import get_current_time
 from kickstand.core.pagination import Keyset, Page, fetch_page
 from kickstand.core.settings import Settings
+from kickstand.media.service import list_pdf_keys
 from kickstand.offers.actions import (
     OfferState,
     list_missing_requirements,
@@ -78,7 +79,7 @@ def build_offer_summary(offer: OfferRequest) -> OfferSummary:
 async def load_offer_detail(session: DatabaseSession, settings: Settings, offer: OfferRequest) -> OfferDetail:
     state = await load_offer_state(session, offer)
     return OfferDetail(
-        **_dump_record(state, settings),
+        **await _load_record(session, state, settings),
         allowed_actions=list_seller_actions(state),
         staff_open_at=find_next_opening(get_current_time(), settings),
         transfer_instructions=settings.transfer_instructions if state.shortfall_due_cents else None,
@@ -97,7 +98,7 @@ async def load_staff_offer_detail(
         .order_by(col(OfferEvent.created_at))
     )
     return StaffOfferDetail(
-        **_dump_record(state, settings),
+        **await _load_record(session, state, settings),
         allowed_actions=list_staff_actions(state),
         recordable_payout_ids=[payout.id for payout in state.payouts if is_recordable(payout)],
         has_bill_of_sale=SellerOfferAction.GET_BILL_OF_SALE in list_seller_actions(state),
@@ -128,9 +129,10 @@ def _dump_summary(offer: OfferRequest) -> dict[str, Any]:
     }
 
 
-def _dump_record(state: OfferState, settings: Settings) -> dict[str, Any]:
+async def _load_record(session: DatabaseSession, state: OfferState, settings: Settings) -> dict[str, Any]:
     return {
         **_dump_summary(state.offer),
+        "pdf_keys": await list_pdf_keys(session, state.offer.doc_keys + state.offer.identity_doc_keys),
         "missing_requirements": list_missing_requirements(state),
         "shortfall_due_cents": state.shortfall_due_cents,
         "payouts": state.payouts,

@@ -232,6 +232,7 @@ class OfferRecord(OfferSummary):
     pickup_address: Address | None
     doc_keys: list[str]
     identity_doc_keys: list[str]
+    pdf_keys: list[str] = Field(description="The document keys that are PDFs. The others are images.")
     missing_requirements: list[OfferRequirement]
     shortfall_due_cents: int
     payouts: list[PayoutDetail]

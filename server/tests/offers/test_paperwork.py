@@ -7,6 +7,7 @@ from kickstand.notifications.outbox import send_outbox_emails
 from kickstand.offers.bill_of_sale import build_bill_of_sale
 from kickstand.offers.models import OfferRequest
 from tests.helpers import read_error, read_field_errors, read_json
+from tests.media.factories import PDF_CONTENT, upload_media
 from tests.offers.factories import (
     BANK_ACCOUNT,
     complete_paperwork,
@@ -71,6 +72,14 @@ async def test_bank_account_is_refused_before_acceptance(rider, staff):
     offer = await create_priced_offer(rider, staff)
 
     assert read_error(await put_bank_account(rider, offer)) == (409, "action_not_allowed")
+
+
+async def test_staff_are_told_which_documents_are_pdfs(rider, staff, offer):
+    pdf_key, image_key = await upload_media(rider, "document", PDF_CONTENT), await upload_media(rider, "document")
+
+    await rider.put(f"/offers/{offer['id']}/documents", json={"doc_keys": [pdf_key], "identity_doc_keys": [image_key]})
+
+    assert read_json(await staff.get(f"/staff/offers/{offer['id']}"))["pdf_keys"] == [pdf_key]
 
 
 async def test_staff_can_ask_for_the_documents_again(rider, staff, offer):

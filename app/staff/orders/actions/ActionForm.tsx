@@ -1,18 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { StaffOrderAction, StaffOrderDetail } from '@/api/generated/endpoints';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { SubmitError } from '@/components/form/SubmitError';
+import { FormScreen } from '@/components/form/FormScreen';
 import { OrderRow } from '@/components/order/OrderRow';
-import { Screen } from '@/components/Screen';
-import { Text } from '@/components/Text';
-import { showSubmitError } from '@/hooks/errorMessages';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useFeedback } from '@/hooks/useFeedback';
+import { StepHeading } from '@/components/StepHeading';
 import { joinDetails } from '@/utils/text';
 
 import { DESTRUCTIVE_ACTIONS } from './OrderActionButton';
@@ -27,7 +20,7 @@ type Props<Values extends FieldValues, Output> = {
   children: ReactNode;
 };
 
-/** The frame of each staff action that needs input. It returns to the order once the action succeeds. */
+/** A `FormScreen` with the order's summary and the text of `action`. */
 export function ActionForm<Values extends FieldValues, Output>({
   order,
   action,
@@ -37,47 +30,22 @@ export function ActionForm<Values extends FieldValues, Output>({
   children,
 }: Props<Values, Output>) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { confirm, showToast } = useFeedback();
-  const { isDirty, isSubmitting } = useFormState({ control: form.control });
-  const allowLeaving = useDiscardGuard(isDirty);
-  const isDestructive = DESTRUCTIVE_ACTIONS.includes(action);
   const label = t(`orders.staff.action.${action}.label`);
-
-  const submit = form.handleSubmit(async (values) => {
-    const labels = { confirmLabel: t('orders.staff.confirm.label'), cancelLabel: t('orders.staff.confirm.back') };
-    if (buildQuestion && !(await confirm({ ...buildQuestion(values), ...labels, isDestructive }))) return;
-    try {
-      await sendRequest(values);
-      showToast(t(`orders.staff.action.${action}.done`));
-      allowLeaving();
-      navigation.goBack();
-    } catch (error) {
-      showSubmitError(form, error);
-    }
-  });
+  const answerLabels = { confirmLabel: t('orders.staff.confirm.label'), cancelLabel: t('orders.staff.confirm.back') };
 
   return (
-    <Screen
+    <FormScreen
       title={t('orders.numberedTitle', { number: order.number })}
-      footer={
-        <>
-          <SubmitError control={form.control} />
-          <Button
-            variant={isDestructive ? 'danger' : 'primary'}
-            label={label}
-            onPress={submit}
-            isLoading={isSubmitting}
-            requiresNetwork
-          />
-        </>
-      }
+      form={form}
+      submitLabel={label}
+      isDestructive={DESTRUCTIVE_ACTIONS.includes(action)}
+      buildQuestion={buildQuestion && ((values) => ({ ...buildQuestion(values), ...answerLabels }))}
+      sendRequest={sendRequest}
+      successMessage={t(`orders.staff.action.${action}.done`)}
     >
       <OrderRow order={order} description={joinDetails(order.buyer_name, t(`orders.status.${order.status}`))} />
-      <Card title={label}>
-        <Text color="textSecondary">{t(`orders.staff.explanation.${action}`)}</Text>
-        {children}
-      </Card>
-    </Screen>
+      <StepHeading title={label} message={t(`orders.staff.explanation.${action}`)} />
+      {children}
+    </FormScreen>
   );
 }

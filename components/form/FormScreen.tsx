@@ -2,48 +2,54 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { type FieldValues, FormProvider, type UseFormReturn, useFormState } from 'react-hook-form';
 
-import type { OfferSummary } from '@/api/generated/endpoints';
 import { Button } from '@/components/Button';
-import { SubmitError } from '@/components/form/SubmitError';
 import { Screen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
 import { showSubmitError } from '@/hooks/errorMessages';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { type Feedback, useFeedback } from '@/hooks/useFeedback';
 
-import { OfferRow } from './OfferRow';
+import { SubmitError } from './SubmitError';
+
+type Question = Parameters<Feedback['confirm']>[0];
 
 type Props<Values extends FieldValues, Output, Result> = {
   title: string;
-  offer: OfferSummary;
   form: UseFormReturn<Values, unknown, Output>;
   submitLabel: string;
-  /** Resolves to whether to go on, for an action that asks first. */
-  confirm?: (values: Output) => Promise<boolean>;
-  save: (values: Output) => Promise<Result>;
+  isDestructive?: boolean;
+  /** Given for an action that moves money or cannot be undone. */
+  buildQuestion?: (values: Output) => Question | Promise<Question>;
+  sendRequest: (values: Output) => Promise<Result>;
+  successMessage?: string;
   /** Replaces the default of going back. */
   onSaved?: (result: Result) => void;
+  /** The fields, which are given a `FormProvider`. */
   children: ReactNode;
 };
 
-/** The frame of a form about one offer: its summary, the fields, and a submit that keeps the input when it fails. */
-export function OfferFormScreen<Values extends FieldValues, Output, Result>({
+/** A screen whose form sends one request. It guards unsaved input, and keeps the input when the request fails. */
+export function FormScreen<Values extends FieldValues, Output, Result>({
   title,
-  offer,
   form,
   submitLabel,
-  confirm,
-  save,
+  isDestructive,
+  buildQuestion,
+  sendRequest,
+  successMessage,
   onSaved,
   children,
 }: Props<Values, Output, Result>) {
   const navigation = useNavigation();
+  const { confirm, showToast } = useFeedback();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const allowLeaving = useDiscardGuard(isDirty);
 
   const submit = form.handleSubmit(async (values) => {
-    if (confirm && !(await confirm(values))) return;
+    if (buildQuestion && !(await confirm({ isDestructive, ...(await buildQuestion(values)) }))) return;
     try {
-      const result = await save(values);
+      const result = await sendRequest(values);
+      if (successMessage) showToast(successMessage);
       allowLeaving();
       if (onSaved) onSaved(result);
       else navigation.goBack();
@@ -59,12 +65,17 @@ export function OfferFormScreen<Values extends FieldValues, Output, Result>({
       footer={
         <>
           <SubmitError control={form.control} />
-          <Button label={submitLabel} onPress={submit} isLoading={isSubmitting} requiresNetwork />
+          <Button
+            variant={isDestructive ? 'danger' : 'primary'}
+            label={submitLabel}
+            onPress={submit}
+            isLoading={isSubmitting}
+            requiresNetwork
+          />
         </>
       }
     >
       <Stack gap="lg">
-        <OfferRow offer={offer} />
         <FormProvider {...form}>{children}</FormProvider>
       </Stack>
     </Screen>
