@@ -2,9 +2,9 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { DamageType, OfferKind } from '@/api/generated/endpoints';
 import type { LocalFile } from '@/device/files';
-import { EMPTY_VEHICLE_VALUES, type VehicleValues } from '@/utils/vehicleValues';
 
 import { signedOut } from './sessionSlice';
+import { EMPTY_VEHICLE_VALUES, type VehicleValues } from './vehicleValues';
 
 /** The wizard's fields, as typed. */
 export type SellDraftValues = VehicleValues & {

@@ -3,9 +3,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { BankAccountInput, OfferDetail } from '@/api/generated/endpoints';
+import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { Notice } from '@/components/Notice';
-import { FormScreen } from '@/components/form/FormScreen';
 import { OfferRow } from '@/components/offer/OfferRow';
 import { Text } from '@/components/Text';
 import { useProfile } from '@/hooks/useSession';

@@ -13,8 +13,8 @@ import { useDevice } from '@/device';
 import type { LocalFile } from '@/device/files';
 import { usePhotoPicker } from '@/hooks/usePhotoPicker';
 
-import { DocumentUploadRow } from './DocumentUploadRow';
 import type { FormDocument } from './documentsSchema';
+import { DocumentUploadRow } from './DocumentUploadRow';
 
 type Props = { name: string; label: string; hint: string; maxCount: number };
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useSetOfferDocumentsMutation } from '@/api/generated/endpoints';
 import { limits } from '@/api/generated/limits';
-import { Notice } from '@/components/Notice';
 import { FormScreen } from '@/components/form/FormScreen';
+import { Notice } from '@/components/Notice';
 import { OfferRow } from '@/components/offer/OfferRow';
 
 import { DocumentListField } from './DocumentListField';

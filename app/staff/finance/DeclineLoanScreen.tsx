@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useDeclineLoanMutation } from '@/api/generated/endpoints';
 import { ChipsField } from '@/components/form/ChipsField';
-import { TextField } from '@/components/form/TextField';
 import { FormScreen } from '@/components/form/FormScreen';
+import { TextField } from '@/components/form/TextField';
 import { StepHeading } from '@/components/StepHeading';
 import type { ScreenProps } from '@/utils/routes';
 

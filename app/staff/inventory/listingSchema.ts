@@ -4,9 +4,9 @@ import type { VehicleDetail } from '@/api/generated/endpoints';
 import { limits } from '@/api/generated/limits';
 import { buildFormPhotos, photoKeysSchema } from '@/components/photos/photoSchema';
 import { vehicleDetailsSchema, vehicleIdentitySchema } from '@/components/vehicle/vehicleSchemas';
+import { EMPTY_VEHICLE_VALUES } from '@/store/vehicleValues';
 import { createCentsSchema, createTextSchema } from '@/utils/fieldSchemas';
 import { formatCents } from '@/utils/money';
-import { EMPTY_VEHICLE_VALUES } from '@/utils/vehicleValues';
 
 import { buildConditionReportValues, conditionReportSchema } from './conditionReportSchema';
 

@@ -10,8 +10,8 @@ import {
   useRequestOfferDocumentsMutation,
 } from '@/api/generated/endpoints';
 import { limits } from '@/api/generated/limits';
-import { TextField } from '@/components/form/TextField';
 import { FormScreen } from '@/components/form/FormScreen';
+import { TextField } from '@/components/form/TextField';
 import { OfferRow } from '@/components/offer/OfferRow';
 import { createTextSchema } from '@/utils/fieldSchemas';
 

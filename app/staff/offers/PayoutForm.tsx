@@ -5,10 +5,10 @@ import { z } from 'zod';
 
 import { type StaffOfferDetail, useRecordOfferPayoutMutation } from '@/api/generated/endpoints';
 import { limits } from '@/api/generated/limits';
+import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { InfoRow } from '@/components/InfoRow';
 import { Notice } from '@/components/Notice';
-import { FormScreen } from '@/components/form/FormScreen';
 import { OfferRow } from '@/components/offer/OfferRow';
 import { Screen } from '@/components/Screen';
 import { createTextSchema } from '@/utils/fieldSchemas';

@@ -7,11 +7,11 @@ import { type StaffOfferDetail, useReviseOfferMutation } from '@/api/generated/e
 import { limits } from '@/api/generated/limits';
 import { Button } from '@/components/Button';
 import { ChipsField } from '@/components/form/ChipsField';
+import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 import { buildDamageOptions, DAMAGE_TYPES, formatDamageList } from '@/components/offer/damageTypes';
-import { FormScreen } from '@/components/form/FormScreen';
 import { OfferRow } from '@/components/offer/OfferRow';
 import { PhotoListField } from '@/components/photos/PhotoListField';
 import { Row, Stack } from '@/components/Stack';

@@ -7,8 +7,8 @@ import { z } from 'zod';
 
 import { type StaffOfferDetail, useRecordOfferShortfallMutation } from '@/api/generated/endpoints';
 import { limits } from '@/api/generated/limits';
-import { TextField } from '@/components/form/TextField';
 import { FormScreen } from '@/components/form/FormScreen';
+import { TextField } from '@/components/form/TextField';
 import { OfferRow } from '@/components/offer/OfferRow';
 import { createCentsSchema } from '@/utils/fieldSchemas';
 import { formatCents } from '@/utils/money';

@@ -34,7 +34,7 @@ export function ActionForm<Values extends FieldValues, Output>({
   const answerLabels = { confirmLabel: t('orders.staff.confirm.label'), cancelLabel: t('orders.staff.confirm.back') };
 
   return (
-    <FormScreen
+    <FormScreen<Values, Output, unknown>
       title={t('orders.numberedTitle', { number: order.number })}
       form={form}
       submitLabel={label}
