@@ -3004,6 +3004,8 @@ export type OfferDetail = {
   pickup_address: Address | null;
   doc_keys: string[];
   identity_doc_keys: string[];
+  /** The document keys that are PDFs. The others are images. */
+  pdf_keys: string[];
   missing_requirements: OfferRequirement[];
   shortfall_due_cents: number;
   payouts: PayoutDetail[];
@@ -3124,6 +3126,8 @@ export type StaffOfferDetail = {
   pickup_address: Address | null;
   doc_keys: string[];
   identity_doc_keys: string[];
+  /** The document keys that are PDFs. The others are images. */
+  pdf_keys: string[];
   missing_requirements: OfferRequirement[];
   shortfall_due_cents: number;
   payouts: PayoutDetail[];
