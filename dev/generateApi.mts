@@ -32,6 +32,7 @@ await generateEndpoints({
   hooks: true,
   tag: true,
   useUnknown: true,
+  prettierConfigFile: '.prettierrc.json',
   encodePathParams: true,
   // A preview is a POST that changes nothing, so it is cached and refetched like a GET.
   endpointOverrides: [{ pattern: /^preview/, type: 'query' }],

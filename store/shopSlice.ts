@@ -1,7 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { ListVehiclesApiArg, VehicleSort } from '@/api/generated/endpoints';
+import type { ListVehiclesApiArg } from '@/api/generated/endpoints';
 
+export type VehicleSort = NonNullable<ListVehiclesApiArg['sort']>;
 export type VehicleFilters = Omit<ListVehiclesApiArg, 'cursor' | 'limit' | 'searchQuery' | 'sort'>;
 
 type ShopState = { searchQuery: string; filters: VehicleFilters; sort: VehicleSort };

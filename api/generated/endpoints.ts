@@ -38,61 +38,6 @@ const injectedRtkApi = api
         query: () => ({ url: `/store-policy` }),
         providesTags: ["service"],
       }),
-      listInventory: build.query<ListInventoryApiResponse, ListInventoryApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/staff/vehicles`,
-            params: {
-              cursor: queryArg.cursor,
-              limit: queryArg.limit,
-              search_query: queryArg.searchQuery,
-              status: queryArg.status,
-            },
-          }),
-          providesTags: ["vehicles"],
-        },
-      ),
-      createVehicle: build.mutation<
-        CreateVehicleApiResponse,
-        CreateVehicleApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/staff/vehicles`,
-          method: "POST",
-          body: queryArg.vehicleCreate,
-        }),
-        invalidatesTags: ["vehicles"],
-      }),
-      getInventoryVehicle: build.query<
-        GetInventoryVehicleApiResponse,
-        GetInventoryVehicleApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/staff/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}`,
-        }),
-        providesTags: ["vehicles"],
-      }),
-      updateVehicle: build.mutation<
-        UpdateVehicleApiResponse,
-        UpdateVehicleApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/staff/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}`,
-          method: "PUT",
-          body: queryArg.vehicleUpdate,
-        }),
-        invalidatesTags: ["vehicles"],
-      }),
-      applyVehicleAction: build.mutation<
-        ApplyVehicleActionApiResponse,
-        ApplyVehicleActionApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/staff/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/${encodeURIComponent(String(queryArg.action))}`,
-          method: "POST",
-        }),
-        invalidatesTags: ["vehicles"],
-      }),
       listVehicles: build.query<ListVehiclesApiResponse, ListVehiclesApiArg>({
         query: (queryArg) => ({
           url: `/vehicles`,
@@ -161,6 +106,61 @@ const injectedRtkApi = api
           method: "DELETE",
         }),
         invalidatesTags: ["saved_vehicles"],
+      }),
+      listInventory: build.query<ListInventoryApiResponse, ListInventoryApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/staff/vehicles`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+              search_query: queryArg.searchQuery,
+              status: queryArg.status,
+            },
+          }),
+          providesTags: ["vehicles"],
+        },
+      ),
+      createVehicle: build.mutation<
+        CreateVehicleApiResponse,
+        CreateVehicleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/vehicles`,
+          method: "POST",
+          body: queryArg.vehicleCreate,
+        }),
+        invalidatesTags: ["vehicles"],
+      }),
+      getInventoryVehicle: build.query<
+        GetInventoryVehicleApiResponse,
+        GetInventoryVehicleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}`,
+        }),
+        providesTags: ["vehicles"],
+      }),
+      updateVehicle: build.mutation<
+        UpdateVehicleApiResponse,
+        UpdateVehicleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}`,
+          method: "PUT",
+          body: queryArg.vehicleUpdate,
+        }),
+        invalidatesTags: ["vehicles"],
+      }),
+      applyVehicleAction: build.mutation<
+        ApplyVehicleActionApiResponse,
+        ApplyVehicleActionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/staff/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/${encodeURIComponent(String(queryArg.action))}`,
+          method: "POST",
+        }),
+        invalidatesTags: ["vehicles"],
       }),
       uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
         query: (queryArg) => ({
@@ -1401,6 +1401,46 @@ export type GetReadinessApiArg = void;
 export type GetStorePolicyApiResponse =
   /** status 200 Successful Response */ StorePolicy;
 export type GetStorePolicyApiArg = void;
+export type ListVehiclesApiResponse =
+  /** status 200 Successful Response */ VehiclePage;
+export type ListVehiclesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  searchQuery?: string;
+  type?: VehicleType[];
+  make?: string[];
+  yearMin?: number | null;
+  yearMax?: number | null;
+  priceMinCents?: number | null;
+  priceMaxCents?: number | null;
+  mileageMax?: number | null;
+  sort?: "newest" | "price_asc" | "price_desc";
+};
+export type ListVehicleMakesApiResponse =
+  /** status 200 Successful Response */ string[];
+export type ListVehicleMakesApiArg = void;
+export type GetVehicleApiResponse =
+  /** status 200 Successful Response */ VehicleDetail;
+export type GetVehicleApiArg = {
+  vehicleId: string;
+};
+export type ListSavedVehiclesApiResponse =
+  /** status 200 Successful Response */ PageVehicleSummary;
+export type ListSavedVehiclesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListSavedVehicleIdsApiResponse =
+  /** status 200 Successful Response */ string[];
+export type ListSavedVehicleIdsApiArg = void;
+export type SaveVehicleApiResponse = unknown;
+export type SaveVehicleApiArg = {
+  vehicleId: string;
+};
+export type UnsaveVehicleApiResponse = unknown;
+export type UnsaveVehicleApiArg = {
+  vehicleId: string;
+};
 export type ListInventoryApiResponse =
   /** status 200 Successful Response */ PageVehicleSummary;
 export type ListInventoryApiArg = {
@@ -1430,46 +1470,6 @@ export type ApplyVehicleActionApiResponse =
 export type ApplyVehicleActionApiArg = {
   vehicleId: string;
   action: VehicleAction;
-};
-export type ListVehiclesApiResponse =
-  /** status 200 Successful Response */ VehiclePage;
-export type ListVehiclesApiArg = {
-  cursor?: string | null;
-  limit?: number;
-  searchQuery?: string;
-  type?: VehicleType[];
-  make?: string[];
-  yearMin?: number | null;
-  yearMax?: number | null;
-  priceMinCents?: number | null;
-  priceMaxCents?: number | null;
-  mileageMax?: number | null;
-  sort?: VehicleSort;
-};
-export type ListVehicleMakesApiResponse =
-  /** status 200 Successful Response */ string[];
-export type ListVehicleMakesApiArg = void;
-export type GetVehicleApiResponse =
-  /** status 200 Successful Response */ VehicleDetail;
-export type GetVehicleApiArg = {
-  vehicleId: string;
-};
-export type ListSavedVehiclesApiResponse =
-  /** status 200 Successful Response */ PageVehicleSummary;
-export type ListSavedVehiclesApiArg = {
-  cursor?: string | null;
-  limit?: number;
-};
-export type ListSavedVehicleIdsApiResponse =
-  /** status 200 Successful Response */ string[];
-export type ListSavedVehicleIdsApiArg = void;
-export type SaveVehicleApiResponse = unknown;
-export type SaveVehicleApiArg = {
-  vehicleId: string;
-};
-export type UnsaveVehicleApiResponse = unknown;
-export type UnsaveVehicleApiArg = {
-  vehicleId: string;
 };
 export type UploadMediaApiResponse =
   /** status 201 Successful Response */ UploadedMedia;
@@ -2172,9 +2172,13 @@ export type VehicleSummary = {
   /** The price at `listed_at`. A lower `price_cents` is a price drop. */
   listed_price_cents: number | null;
 };
-export type PageVehicleSummary = {
+export type VehiclePage = {
   items: VehicleSummary[];
   next_cursor: string | null;
+  /** Set on the first page only, and capped at 1,000. */
+  total_count: number | null;
+  /** The text searched in place of a misspelt search_query. */
+  corrected_query: string | null;
 };
 export type VinFormat = "standard" | "older" | "off_road_or_imported";
 export type TitleStatus = "clean" | "rebuilt" | "salvage" | "bill_of_sale";
@@ -2195,6 +2199,31 @@ export type ConditionReport = {
   lights: AreaInspection;
   fluids: AreaInspection;
   chassis: AreaInspection;
+};
+export type VehicleDetail = {
+  id: string;
+  type: VehicleType;
+  year: number;
+  make: string;
+  model: string;
+  mileage: number | null;
+  engine_hours: number | null;
+  condition: number;
+  price_cents: number;
+  photo_keys: string[];
+  status: VehicleStatus;
+  listed_at: string | null;
+  /** The price at `listed_at`. A lower `price_cents` is a price drop. */
+  listed_price_cents: number | null;
+  vin: string;
+  vin_format: VinFormat;
+  description: string;
+  title_status: TitleStatus | null;
+  condition_report: ConditionReport | null;
+};
+export type PageVehicleSummary = {
+  items: VehicleSummary[];
+  next_cursor: string | null;
 };
 export type VehicleAction = "list" | "unlist" | "archive";
 export type InventoryVehicle = {
@@ -2252,36 +2281,6 @@ export type VehicleUpdate = {
   photo_keys?: string[];
   title_status?: TitleStatus | null;
   condition_report?: ConditionReport | null;
-};
-export type VehiclePage = {
-  items: VehicleSummary[];
-  next_cursor: string | null;
-  /** Set on the first page only, and capped at 1,000. */
-  total_count: number | null;
-  /** The text searched in place of a misspelt search_query. */
-  corrected_query: string | null;
-};
-export type VehicleSort = "newest" | "price_asc" | "price_desc";
-export type VehicleDetail = {
-  id: string;
-  type: VehicleType;
-  year: number;
-  make: string;
-  model: string;
-  mileage: number | null;
-  engine_hours: number | null;
-  condition: number;
-  price_cents: number;
-  photo_keys: string[];
-  status: VehicleStatus;
-  listed_at: string | null;
-  /** The price at `listed_at`. A lower `price_cents` is a price drop. */
-  listed_price_cents: number | null;
-  vin: string;
-  vin_format: VinFormat;
-  description: string;
-  title_status: TitleStatus | null;
-  condition_report: ConditionReport | null;
 };
 export type ContentType = "image/jpeg" | "application/pdf";
 export type UploadedMedia = {
@@ -3805,11 +3804,6 @@ export const {
   useGetHealthQuery,
   useGetReadinessQuery,
   useGetStorePolicyQuery,
-  useListInventoryQuery,
-  useCreateVehicleMutation,
-  useGetInventoryVehicleQuery,
-  useUpdateVehicleMutation,
-  useApplyVehicleActionMutation,
   useListVehiclesQuery,
   useListVehicleMakesQuery,
   useGetVehicleQuery,
@@ -3817,6 +3811,11 @@ export const {
   useListSavedVehicleIdsQuery,
   useSaveVehicleMutation,
   useUnsaveVehicleMutation,
+  useListInventoryQuery,
+  useCreateVehicleMutation,
+  useGetInventoryVehicleQuery,
+  useUpdateVehicleMutation,
+  useApplyVehicleActionMutation,
   useUploadMediaMutation,
   useDownloadMediaQuery,
   useRequestSignInCodeMutation,

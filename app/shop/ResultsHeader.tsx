@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { VehicleSort } from '@/api/generated/endpoints';
 import { Button } from '@/components/Button';
 import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { spacing } from '@/constants/theme';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { sortChanged } from '@/store/shopSlice';
+import { sortChanged, type VehicleSort } from '@/store/shopSlice';
 import { joinDetails } from '@/utils/text';
 
 import { formatVehicleCount } from './vehicleCount';

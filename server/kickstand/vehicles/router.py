@@ -2,21 +2,23 @@ from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Request
 
 from kickstand.auth.dependencies import CurrentUser
 from kickstand.core.dependencies import Context, Session
 from kickstand.core.pagination import Page, PageQuery
+from kickstand.core.query_parser import QueryParser
 from kickstand.vehicles import saved, search, service, spelling, staff_router
 from kickstand.vehicles.schemas import VehicleDetail, VehiclePage, VehicleQuery, VehicleSummary
 
 router = APIRouter()
-router.include_router(staff_router.router)
+vehicle_query_parser = QueryParser(VehicleQuery)
 
 
 # The three public routes take the most traffic, so they use a plain connection and skip the cost of an ORM session.
-@router.get("/vehicles", tags=["vehicles"])
-async def list_vehicles(query: Annotated[VehicleQuery, Query()], context: Context) -> VehiclePage:
+@router.get("/vehicles", tags=["vehicles"], openapi_extra=vehicle_query_parser.openapi_extra)
+async def list_vehicles(request: Request, context: Context) -> VehiclePage:
+    query = vehicle_query_parser.parse_request(request)
     async with context.public_engine.connect() as connection:
         return await search.search_vehicles(connection, query)
 
@@ -53,3 +55,6 @@ async def save_vehicle(vehicle_id: UUID, user: CurrentUser, session: Session) ->
 @router.delete("/saved-vehicles/{vehicle_id}", status_code=HTTPStatus.NO_CONTENT, tags=["saved_vehicles"])
 async def unsave_vehicle(vehicle_id: UUID, user: CurrentUser, session: Session) -> None:
     await saved.unsave_vehicle(session, user.id, vehicle_id)
+
+
+router.include_router(staff_router.router)

@@ -53,10 +53,7 @@ class VehicleCreate(VehicleUpdate):
     status: Literal["draft", "listed"] = "draft"
 
 
-class VehicleSort(StrEnum):
-    NEWEST = "newest"
-    PRICE_ASC = "price_asc"
-    PRICE_DESC = "price_desc"
+VehicleSort = Literal["newest", "price_asc", "price_desc"]
 
 
 class SearchCriteria(RequestModel):
@@ -71,7 +68,7 @@ class SearchCriteria(RequestModel):
 
 
 class VehicleQuery(SearchCriteria, PageQuery):
-    sort: VehicleSort = VehicleSort.NEWEST
+    sort: VehicleSort = "newest"
 
 
 class InventoryQuery(PageQuery):

@@ -19,10 +19,10 @@ SUMMARY_FIELDS = list(VehicleSummary.model_fields)
 
 listed = listed_vehicles_view.c
 
-KEYSETS = {
-    VehicleSort.NEWEST: Keyset(listed.listed_at, listed.id, is_descending=True),
-    VehicleSort.PRICE_ASC: Keyset(listed.price_cents, listed.id),
-    VehicleSort.PRICE_DESC: Keyset(listed.price_cents, listed.id, is_descending=True),
+KEYSETS: dict[VehicleSort, Keyset] = {
+    "newest": Keyset(listed.listed_at, listed.id, is_descending=True),
+    "price_asc": Keyset(listed.price_cents, listed.id),
+    "price_desc": Keyset(listed.price_cents, listed.id, is_descending=True),
 }
 FILTER_CONDITIONS: dict[str, ColumnElement[bool]] = {
     "type": listed.type.in_(bindparam("type")),

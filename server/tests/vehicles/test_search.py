@@ -136,3 +136,7 @@ async def test_corrected_search_continues_on_the_next_page(guest, staff):
     first_page = read_json(await guest.get("/vehicles", params={"search_query": "kawaski", "limit": 1}))
 
     assert await list_models(guest, search_query="kawaski", cursor=first_page["next_cursor"]) == ["Ninja"]
+
+
+async def test_invalid_filter_is_named(guest):
+    assert read_field_errors(await guest.get("/vehicles", params={"limit": 101})) == {"limit": "less_than_equal"}
