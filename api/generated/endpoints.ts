@@ -1,21 +1,21 @@
-import { baseApi as api } from "../baseApi";
+import { baseApi as api } from '../baseApi';
 export const addTagTypes = [
-  "service",
-  "vehicles",
-  "saved_vehicles",
-  "media",
-  "auth",
-  "profile",
-  "orders",
-  "offers",
-  "finance_applications",
-  "notifications",
-  "messages",
-  "alerts",
-  "content",
-  "events",
-  "places",
-  "account_deletion",
+  'service',
+  'vehicles',
+  'saved_vehicles',
+  'media',
+  'auth',
+  'profile',
+  'orders',
+  'offers',
+  'finance_applications',
+  'notifications',
+  'messages',
+  'alerts',
+  'content',
+  'events',
+  'places',
+  'account_deletion',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -25,18 +25,15 @@ const injectedRtkApi = api
     endpoints: (build) => ({
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
-        providesTags: ["service"],
+        providesTags: ['service'],
       }),
       getReadiness: build.query<GetReadinessApiResponse, GetReadinessApiArg>({
         query: () => ({ url: `/ready` }),
-        providesTags: ["service"],
+        providesTags: ['service'],
       }),
-      getStorePolicy: build.query<
-        GetStorePolicyApiResponse,
-        GetStorePolicyApiArg
-      >({
+      getStorePolicy: build.query<GetStorePolicyApiResponse, GetStorePolicyApiArg>({
         query: () => ({ url: `/store-policy` }),
-        providesTags: ["service"],
+        providesTags: ['service'],
       }),
       listVehicles: build.query<ListVehiclesApiResponse, ListVehiclesApiArg>({
         query: (queryArg) => ({
@@ -45,7 +42,7 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
             limit: queryArg.limit,
             search_query: queryArg.searchQuery,
-            type: queryArg["type"],
+            type: queryArg['type'],
             make: queryArg.make,
             year_min: queryArg.yearMin,
             year_max: queryArg.yearMax,
@@ -55,25 +52,17 @@ const injectedRtkApi = api
             sort: queryArg.sort,
           },
         }),
-        providesTags: ["vehicles"],
+        providesTags: ['vehicles'],
       }),
-      listVehicleMakes: build.query<
-        ListVehicleMakesApiResponse,
-        ListVehicleMakesApiArg
-      >({
+      listVehicleMakes: build.query<ListVehicleMakesApiResponse, ListVehicleMakesApiArg>({
         query: () => ({ url: `/vehicles/makes` }),
-        providesTags: ["vehicles"],
+        providesTags: ['vehicles'],
       }),
       getVehicle: build.query<GetVehicleApiResponse, GetVehicleApiArg>({
-        query: (queryArg) => ({
-          url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}`,
-        }),
-        providesTags: ["vehicles"],
+        query: (queryArg) => ({ url: `/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}` }),
+        providesTags: ['vehicles'],
       }),
-      listSavedVehicles: build.query<
-        ListSavedVehiclesApiResponse,
-        ListSavedVehiclesApiArg
-      >({
+      listSavedVehicles: build.query<ListSavedVehiclesApiResponse, ListSavedVehiclesApiArg>({
         query: (queryArg) => ({
           url: `/saved-vehicles`,
           params: {
@@ -81,182 +70,112 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ["saved_vehicles"],
+        providesTags: ['saved_vehicles'],
       }),
-      listSavedVehicleIds: build.query<
-        ListSavedVehicleIdsApiResponse,
-        ListSavedVehicleIdsApiArg
-      >({
+      listSavedVehicleIds: build.query<ListSavedVehicleIdsApiResponse, ListSavedVehicleIdsApiArg>({
         query: () => ({ url: `/saved-vehicles/ids` }),
-        providesTags: ["saved_vehicles"],
+        providesTags: ['saved_vehicles'],
       }),
       saveVehicle: build.mutation<SaveVehicleApiResponse, SaveVehicleApiArg>({
         query: (queryArg) => ({
           url: `/saved-vehicles/${encodeURIComponent(String(queryArg.vehicleId))}`,
-          method: "PUT",
+          method: 'PUT',
         }),
-        invalidatesTags: ["saved_vehicles"],
+        invalidatesTags: ['saved_vehicles'],
       }),
-      unsaveVehicle: build.mutation<
-        UnsaveVehicleApiResponse,
-        UnsaveVehicleApiArg
-      >({
+      unsaveVehicle: build.mutation<UnsaveVehicleApiResponse, UnsaveVehicleApiArg>({
         query: (queryArg) => ({
           url: `/saved-vehicles/${encodeURIComponent(String(queryArg.vehicleId))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["saved_vehicles"],
+        invalidatesTags: ['saved_vehicles'],
       }),
-      listInventory: build.query<ListInventoryApiResponse, ListInventoryApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/staff/vehicles`,
-            params: {
-              cursor: queryArg.cursor,
-              limit: queryArg.limit,
-              search_query: queryArg.searchQuery,
-              status: queryArg.status,
-            },
-          }),
-          providesTags: ["vehicles"],
-        },
-      ),
-      createVehicle: build.mutation<
-        CreateVehicleApiResponse,
-        CreateVehicleApiArg
-      >({
+      listInventory: build.query<ListInventoryApiResponse, ListInventoryApiArg>({
         query: (queryArg) => ({
           url: `/staff/vehicles`,
-          method: "POST",
-          body: queryArg.vehicleCreate,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            search_query: queryArg.searchQuery,
+            status: queryArg.status,
+          },
         }),
-        invalidatesTags: ["vehicles"],
+        providesTags: ['vehicles'],
       }),
-      getInventoryVehicle: build.query<
-        GetInventoryVehicleApiResponse,
-        GetInventoryVehicleApiArg
-      >({
+      createVehicle: build.mutation<CreateVehicleApiResponse, CreateVehicleApiArg>({
+        query: (queryArg) => ({ url: `/staff/vehicles`, method: 'POST', body: queryArg.vehicleCreate }),
+        invalidatesTags: ['vehicles'],
+      }),
+      getInventoryVehicle: build.query<GetInventoryVehicleApiResponse, GetInventoryVehicleApiArg>({
+        query: (queryArg) => ({ url: `/staff/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}` }),
+        providesTags: ['vehicles'],
+      }),
+      updateVehicle: build.mutation<UpdateVehicleApiResponse, UpdateVehicleApiArg>({
         query: (queryArg) => ({
           url: `/staff/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}`,
-        }),
-        providesTags: ["vehicles"],
-      }),
-      updateVehicle: build.mutation<
-        UpdateVehicleApiResponse,
-        UpdateVehicleApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/staff/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.vehicleUpdate,
         }),
-        invalidatesTags: ["vehicles"],
+        invalidatesTags: ['vehicles'],
       }),
-      applyVehicleAction: build.mutation<
-        ApplyVehicleActionApiResponse,
-        ApplyVehicleActionApiArg
-      >({
+      applyVehicleAction: build.mutation<ApplyVehicleActionApiResponse, ApplyVehicleActionApiArg>({
         query: (queryArg) => ({
           url: `/staff/vehicles/${encodeURIComponent(String(queryArg.vehicleId))}/${encodeURIComponent(String(queryArg.action))}`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["vehicles"],
+        invalidatesTags: ['vehicles'],
       }),
       uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
-        query: (queryArg) => ({
-          url: `/media`,
-          method: "POST",
-          body: queryArg.bodyUploadMedia,
-        }),
-        invalidatesTags: ["media"],
+        query: (queryArg) => ({ url: `/media`, method: 'POST', body: queryArg.bodyUploadMedia }),
+        invalidatesTags: ['media'],
       }),
-      downloadMedia: build.query<DownloadMediaApiResponse, DownloadMediaApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/media/${encodeURIComponent(String(queryArg.key))}`,
-            params: {
-              size: queryArg.size,
-            },
-          }),
-          providesTags: ["media"],
-        },
-      ),
-      requestSignInCode: build.mutation<
-        RequestSignInCodeApiResponse,
-        RequestSignInCodeApiArg
-      >({
+      downloadMedia: build.query<DownloadMediaApiResponse, DownloadMediaApiArg>({
         query: (queryArg) => ({
-          url: `/auth/code`,
-          method: "POST",
-          body: queryArg.codeRequest,
+          url: `/media/${encodeURIComponent(String(queryArg.key))}`,
+          params: {
+            size: queryArg.size,
+          },
         }),
-        invalidatesTags: ["auth"],
+        providesTags: ['media'],
       }),
-      verifySignInCode: build.mutation<
-        VerifySignInCodeApiResponse,
-        VerifySignInCodeApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/auth/verify`,
-          method: "POST",
-          body: queryArg.codeVerification,
-        }),
-        invalidatesTags: ["auth"],
+      requestSignInCode: build.mutation<RequestSignInCodeApiResponse, RequestSignInCodeApiArg>({
+        query: (queryArg) => ({ url: `/auth/code`, method: 'POST', body: queryArg.codeRequest }),
+        invalidatesTags: ['auth'],
       }),
-      deleteSession: build.mutation<
-        DeleteSessionApiResponse,
-        DeleteSessionApiArg
-      >({
-        query: () => ({ url: `/auth/session`, method: "DELETE" }),
-        invalidatesTags: ["auth"],
+      verifySignInCode: build.mutation<VerifySignInCodeApiResponse, VerifySignInCodeApiArg>({
+        query: (queryArg) => ({ url: `/auth/verify`, method: 'POST', body: queryArg.codeVerification }),
+        invalidatesTags: ['auth'],
+      }),
+      deleteSession: build.mutation<DeleteSessionApiResponse, DeleteSessionApiArg>({
+        query: () => ({ url: `/auth/session`, method: 'DELETE' }),
+        invalidatesTags: ['auth'],
       }),
       getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
         query: () => ({ url: `/profile` }),
-        providesTags: ["profile"],
+        providesTags: ['profile'],
       }),
-      updateProfile: build.mutation<
-        UpdateProfileApiResponse,
-        UpdateProfileApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/profile`,
-          method: "PATCH",
-          body: queryArg.profileChanges,
-        }),
-        invalidatesTags: ["profile"],
+      updateProfile: build.mutation<UpdateProfileApiResponse, UpdateProfileApiArg>({
+        query: (queryArg) => ({ url: `/profile`, method: 'PATCH', body: queryArg.profileChanges }),
+        invalidatesTags: ['profile'],
       }),
       previewOrder: build.query<PreviewOrderApiResponse, PreviewOrderApiArg>({
-        query: (queryArg) => ({
-          url: `/orders/preview`,
-          method: "POST",
-          body: queryArg.orderPreviewRequest,
-        }),
+        query: (queryArg) => ({ url: `/orders/preview`, method: 'POST', body: queryArg.orderPreviewRequest }),
         providesTags: [],
       }),
-      getOrderBillOfSale: build.query<
-        GetOrderBillOfSaleApiResponse,
-        GetOrderBillOfSaleApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/bill-of-sale`,
-        }),
+      getOrderBillOfSale: build.query<GetOrderBillOfSaleApiResponse, GetOrderBillOfSaleApiArg>({
+        query: (queryArg) => ({ url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/bill-of-sale` }),
         providesTags: [],
       }),
       createOrder: build.mutation<CreateOrderApiResponse, CreateOrderApiArg>({
         query: (queryArg) => ({
           url: `/orders`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.orderCreate,
           headers: {
-            "Idempotency-Key": queryArg["Idempotency-Key"],
+            'Idempotency-Key': queryArg['Idempotency-Key'],
           },
         }),
-        invalidatesTags: [
-          "orders",
-          "vehicles",
-          "offers",
-          "finance_applications",
-        ],
+        invalidatesTags: ['orders', 'vehicles', 'offers', 'finance_applications'],
       }),
       listOrders: build.query<ListOrdersApiResponse, ListOrdersApiArg>({
         query: (queryArg) => ({
@@ -266,295 +185,200 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ["orders"],
+        providesTags: ['orders'],
       }),
       getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
-        query: (queryArg) => ({
-          url: `/orders/${encodeURIComponent(String(queryArg.orderId))}`,
-        }),
-        providesTags: ["orders"],
+        query: (queryArg) => ({ url: `/orders/${encodeURIComponent(String(queryArg.orderId))}` }),
+        providesTags: ['orders'],
       }),
       payDeposit: build.mutation<PayDepositApiResponse, PayDepositApiArg>({
         query: (queryArg) => ({
           url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/deposit`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.cardInput,
           headers: {
-            "Idempotency-Key": queryArg["Idempotency-Key"],
+            'Idempotency-Key': queryArg['Idempotency-Key'],
           },
         }),
-        invalidatesTags: ["orders", "vehicles"],
+        invalidatesTags: ['orders', 'vehicles'],
       }),
       cancelOrder: build.mutation<CancelOrderApiResponse, CancelOrderApiArg>({
         query: (queryArg) => ({
           url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/cancel`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: [
-          "orders",
-          "vehicles",
-          "offers",
-          "finance_applications",
-        ],
+        invalidatesTags: ['orders', 'vehicles', 'offers', 'finance_applications'],
       }),
-      confirmTitle: build.mutation<ConfirmTitleApiResponse, ConfirmTitleApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/confirm-title`,
-            method: "POST",
-          }),
-          invalidatesTags: ["orders"],
-        },
-      ),
-      requestRefund: build.mutation<
-        RequestRefundApiResponse,
-        RequestRefundApiArg
-      >({
+      confirmTitle: build.mutation<ConfirmTitleApiResponse, ConfirmTitleApiArg>({
+        query: (queryArg) => ({
+          url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/confirm-title`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['orders'],
+      }),
+      requestRefund: build.mutation<RequestRefundApiResponse, RequestRefundApiArg>({
         query: (queryArg) => ({
           url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/request-refund`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.refundRequest,
         }),
-        invalidatesTags: ["orders"],
+        invalidatesTags: ['orders'],
       }),
-      withdrawRefund: build.mutation<
-        WithdrawRefundApiResponse,
-        WithdrawRefundApiArg
-      >({
+      withdrawRefund: build.mutation<WithdrawRefundApiResponse, WithdrawRefundApiArg>({
         query: (queryArg) => ({
           url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/withdraw-refund`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["orders"],
+        invalidatesTags: ['orders'],
       }),
-      listStaffOrders: build.query<
-        ListStaffOrdersApiResponse,
-        ListStaffOrdersApiArg
-      >({
+      listStaffOrders: build.query<ListStaffOrdersApiResponse, ListStaffOrdersApiArg>({
         query: (queryArg) => ({
           url: `/staff/orders`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
             status: queryArg.status,
-            number: queryArg["number"],
+            number: queryArg['number'],
           },
         }),
-        providesTags: ["orders"],
+        providesTags: ['orders'],
       }),
-      getStaffOrder: build.query<GetStaffOrderApiResponse, GetStaffOrderApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/staff/orders/${encodeURIComponent(String(queryArg.orderId))}`,
-          }),
-          providesTags: ["orders"],
-        },
-      ),
-      recordOrderPayment: build.mutation<
-        RecordOrderPaymentApiResponse,
-        RecordOrderPaymentApiArg
-      >({
+      getStaffOrder: build.query<GetStaffOrderApiResponse, GetStaffOrderApiArg>({
+        query: (queryArg) => ({ url: `/staff/orders/${encodeURIComponent(String(queryArg.orderId))}` }),
+        providesTags: ['orders'],
+      }),
+      recordOrderPayment: build.mutation<RecordOrderPaymentApiResponse, RecordOrderPaymentApiArg>({
         query: (queryArg) => ({
           url: `/staff/orders/${encodeURIComponent(String(queryArg.orderId))}/payments`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.orderPaymentRequest,
           headers: {
-            "Idempotency-Key": queryArg["Idempotency-Key"],
+            'Idempotency-Key': queryArg['Idempotency-Key'],
           },
         }),
-        invalidatesTags: [
-          "orders",
-          "vehicles",
-          "offers",
-          "finance_applications",
-        ],
+        invalidatesTags: ['orders', 'vehicles', 'offers', 'finance_applications'],
       }),
-      extendOrderBalance: build.mutation<
-        ExtendOrderBalanceApiResponse,
-        ExtendOrderBalanceApiArg
-      >({
+      extendOrderBalance: build.mutation<ExtendOrderBalanceApiResponse, ExtendOrderBalanceApiArg>({
         query: (queryArg) => ({
           url: `/staff/orders/${encodeURIComponent(String(queryArg.orderId))}/extend-balance`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.orderDateRequest,
         }),
-        invalidatesTags: ["orders"],
+        invalidatesTags: ['orders'],
       }),
-      startOrderPaperwork: build.mutation<
-        StartOrderPaperworkApiResponse,
-        StartOrderPaperworkApiArg
-      >({
+      startOrderPaperwork: build.mutation<StartOrderPaperworkApiResponse, StartOrderPaperworkApiArg>({
         query: (queryArg) => ({
           url: `/staff/orders/${encodeURIComponent(String(queryArg.orderId))}/start-paperwork`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.staffOrderRequest,
         }),
-        invalidatesTags: ["orders"],
+        invalidatesTags: ['orders'],
       }),
-      scheduleOrderDelivery: build.mutation<
-        ScheduleOrderDeliveryApiResponse,
-        ScheduleOrderDeliveryApiArg
-      >({
+      scheduleOrderDelivery: build.mutation<ScheduleOrderDeliveryApiResponse, ScheduleOrderDeliveryApiArg>({
         query: (queryArg) => ({
           url: `/staff/orders/${encodeURIComponent(String(queryArg.orderId))}/schedule-delivery`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.orderDateRequest,
         }),
-        invalidatesTags: ["orders"],
+        invalidatesTags: ['orders'],
       }),
-      recordOrderDelivery: build.mutation<
-        RecordOrderDeliveryApiResponse,
-        RecordOrderDeliveryApiArg
-      >({
+      recordOrderDelivery: build.mutation<RecordOrderDeliveryApiResponse, RecordOrderDeliveryApiArg>({
         query: (queryArg) => ({
           url: `/staff/orders/${encodeURIComponent(String(queryArg.orderId))}/deliver`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.orderDeliveryRequest,
         }),
-        invalidatesTags: [
-          "orders",
-          "vehicles",
-          "offers",
-          "finance_applications",
-        ],
+        invalidatesTags: ['orders', 'vehicles', 'offers', 'finance_applications'],
       }),
-      failTradeInspection: build.mutation<
-        FailTradeInspectionApiResponse,
-        FailTradeInspectionApiArg
-      >({
+      failTradeInspection: build.mutation<FailTradeInspectionApiResponse, FailTradeInspectionApiArg>({
         query: (queryArg) => ({
           url: `/staff/orders/${encodeURIComponent(String(queryArg.orderId))}/fail-trade-inspection`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.orderReasonRequest,
         }),
-        invalidatesTags: [
-          "orders",
-          "vehicles",
-          "offers",
-          "finance_applications",
-        ],
+        invalidatesTags: ['orders', 'vehicles', 'offers', 'finance_applications'],
       }),
-      cancelOrderAsStaff: build.mutation<
-        CancelOrderAsStaffApiResponse,
-        CancelOrderAsStaffApiArg
-      >({
+      cancelOrderAsStaff: build.mutation<CancelOrderAsStaffApiResponse, CancelOrderAsStaffApiArg>({
         query: (queryArg) => ({
           url: `/staff/orders/${encodeURIComponent(String(queryArg.orderId))}/cancel`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.orderReasonRequest,
         }),
-        invalidatesTags: [
-          "orders",
-          "vehicles",
-          "offers",
-          "finance_applications",
-        ],
+        invalidatesTags: ['orders', 'vehicles', 'offers', 'finance_applications'],
       }),
-      recordTitleSent: build.mutation<
-        RecordTitleSentApiResponse,
-        RecordTitleSentApiArg
-      >({
+      recordTitleSent: build.mutation<RecordTitleSentApiResponse, RecordTitleSentApiArg>({
         query: (queryArg) => ({
           url: `/staff/orders/${encodeURIComponent(String(queryArg.orderId))}/title-sent`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.orderNoteRequest,
         }),
-        invalidatesTags: ["orders"],
+        invalidatesTags: ['orders'],
       }),
-      recordTitleReceived: build.mutation<
-        RecordTitleReceivedApiResponse,
-        RecordTitleReceivedApiArg
-      >({
+      recordTitleReceived: build.mutation<RecordTitleReceivedApiResponse, RecordTitleReceivedApiArg>({
         query: (queryArg) => ({
           url: `/staff/orders/${encodeURIComponent(String(queryArg.orderId))}/title-received`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.staffOrderRequest,
         }),
-        invalidatesTags: ["orders"],
+        invalidatesTags: ['orders'],
       }),
-      completeOrderRefund: build.mutation<
-        CompleteOrderRefundApiResponse,
-        CompleteOrderRefundApiArg
-      >({
+      completeOrderRefund: build.mutation<CompleteOrderRefundApiResponse, CompleteOrderRefundApiArg>({
         query: (queryArg) => ({
           url: `/staff/orders/${encodeURIComponent(String(queryArg.orderId))}/complete-refund`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.orderReadingRequest,
         }),
-        invalidatesTags: [
-          "orders",
-          "vehicles",
-          "offers",
-          "finance_applications",
-        ],
+        invalidatesTags: ['orders', 'vehicles', 'offers', 'finance_applications'],
       }),
-      rejectOrderRefund: build.mutation<
-        RejectOrderRefundApiResponse,
-        RejectOrderRefundApiArg
-      >({
+      rejectOrderRefund: build.mutation<RejectOrderRefundApiResponse, RejectOrderRefundApiArg>({
         query: (queryArg) => ({
           url: `/staff/orders/${encodeURIComponent(String(queryArg.orderId))}/reject-refund`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.orderReasonRequest,
         }),
-        invalidatesTags: ["orders"],
+        invalidatesTags: ['orders'],
       }),
-      recordOrderRefund: build.mutation<
-        RecordOrderRefundApiResponse,
-        RecordOrderRefundApiArg
-      >({
+      recordOrderRefund: build.mutation<RecordOrderRefundApiResponse, RecordOrderRefundApiArg>({
         query: (queryArg) => ({
           url: `/staff/orders/${encodeURIComponent(String(queryArg.orderId))}/refunds`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.orderRefundRecordRequest,
           headers: {
-            "Idempotency-Key": queryArg["Idempotency-Key"],
+            'Idempotency-Key': queryArg['Idempotency-Key'],
           },
         }),
-        invalidatesTags: ["orders"],
+        invalidatesTags: ['orders'],
       }),
-      attachOrderDocument: build.mutation<
-        AttachOrderDocumentApiResponse,
-        AttachOrderDocumentApiArg
-      >({
+      attachOrderDocument: build.mutation<AttachOrderDocumentApiResponse, AttachOrderDocumentApiArg>({
         query: (queryArg) => ({
           url: `/staff/orders/${encodeURIComponent(String(queryArg.orderId))}/documents`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.orderDocumentRequest,
         }),
-        invalidatesTags: ["orders"],
+        invalidatesTags: ['orders'],
       }),
-      removeOrderDocument: build.mutation<
-        RemoveOrderDocumentApiResponse,
-        RemoveOrderDocumentApiArg
-      >({
+      removeOrderDocument: build.mutation<RemoveOrderDocumentApiResponse, RemoveOrderDocumentApiArg>({
         query: (queryArg) => ({
           url: `/staff/orders/${encodeURIComponent(String(queryArg.orderId))}/documents/${encodeURIComponent(String(queryArg.key))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["orders"],
+        invalidatesTags: ['orders'],
       }),
-      createFinanceApplication: build.mutation<
-        CreateFinanceApplicationApiResponse,
-        CreateFinanceApplicationApiArg
-      >({
+      createFinanceApplication: build.mutation<CreateFinanceApplicationApiResponse, CreateFinanceApplicationApiArg>({
         query: (queryArg) => ({
           url: `/finance-applications`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.financeApplicationCreate,
         }),
-        invalidatesTags: ["finance_applications"],
+        invalidatesTags: ['finance_applications'],
       }),
-      selectFinanceQuote: build.mutation<
-        SelectFinanceQuoteApiResponse,
-        SelectFinanceQuoteApiArg
-      >({
+      selectFinanceQuote: build.mutation<SelectFinanceQuoteApiResponse, SelectFinanceQuoteApiArg>({
         query: (queryArg) => ({
           url: `/orders/${encodeURIComponent(String(queryArg.orderId))}/finance-quote`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.financeQuoteSelection,
         }),
-        invalidatesTags: ["finance_applications", "orders"],
+        invalidatesTags: ['finance_applications', 'orders'],
       }),
       listLoans: build.query<ListLoansApiResponse, ListLoansApiArg>({
         query: (queryArg) => ({
@@ -565,28 +389,26 @@ const injectedRtkApi = api
             stage: queryArg.stage,
           },
         }),
-        providesTags: ["finance_applications", "orders"],
+        providesTags: ['finance_applications', 'orders'],
       }),
       getLoan: build.query<GetLoanApiResponse, GetLoanApiArg>({
-        query: (queryArg) => ({
-          url: `/staff/loans/${encodeURIComponent(String(queryArg.quoteId))}`,
-        }),
-        providesTags: ["finance_applications", "orders"],
+        query: (queryArg) => ({ url: `/staff/loans/${encodeURIComponent(String(queryArg.quoteId))}` }),
+        providesTags: ['finance_applications', 'orders'],
       }),
       approveLoan: build.mutation<ApproveLoanApiResponse, ApproveLoanApiArg>({
         query: (queryArg) => ({
           url: `/staff/loans/${encodeURIComponent(String(queryArg.quoteId))}/approve`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["finance_applications", "orders"],
+        invalidatesTags: ['finance_applications', 'orders'],
       }),
       declineLoan: build.mutation<DeclineLoanApiResponse, DeclineLoanApiArg>({
         query: (queryArg) => ({
           url: `/staff/loans/${encodeURIComponent(String(queryArg.quoteId))}/decline`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.loanDecline,
         }),
-        invalidatesTags: ["finance_applications", "orders", "vehicles"],
+        invalidatesTags: ['finance_applications', 'orders', 'vehicles'],
       }),
       listOffers: build.query<ListOffersApiResponse, ListOffersApiArg>({
         query: (queryArg) => ({
@@ -598,86 +420,63 @@ const injectedRtkApi = api
             open_vin: queryArg.openVin,
           },
         }),
-        providesTags: ["offers"],
+        providesTags: ['offers'],
       }),
       createOffer: build.mutation<CreateOfferApiResponse, CreateOfferApiArg>({
-        query: (queryArg) => ({
-          url: `/offers`,
-          method: "POST",
-          body: queryArg.offerCreate,
-        }),
-        invalidatesTags: ["offers"],
+        query: (queryArg) => ({ url: `/offers`, method: 'POST', body: queryArg.offerCreate }),
+        invalidatesTags: ['offers'],
       }),
       getOffer: build.query<GetOfferApiResponse, GetOfferApiArg>({
-        query: (queryArg) => ({
-          url: `/offers/${encodeURIComponent(String(queryArg.offerId))}`,
-        }),
-        providesTags: ["offers"],
+        query: (queryArg) => ({ url: `/offers/${encodeURIComponent(String(queryArg.offerId))}` }),
+        providesTags: ['offers'],
       }),
       acceptOffer: build.mutation<AcceptOfferApiResponse, AcceptOfferApiArg>({
         query: (queryArg) => ({
           url: `/offers/${encodeURIComponent(String(queryArg.offerId))}/accept`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.body,
         }),
-        invalidatesTags: ["offers"],
+        invalidatesTags: ['offers'],
       }),
-      declineOffer: build.mutation<DeclineOfferApiResponse, DeclineOfferApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/offers/${encodeURIComponent(String(queryArg.offerId))}/decline`,
-            method: "POST",
-          }),
-          invalidatesTags: ["offers"],
-        },
-      ),
-      withdrawOffer: build.mutation<
-        WithdrawOfferApiResponse,
-        WithdrawOfferApiArg
-      >({
+      declineOffer: build.mutation<DeclineOfferApiResponse, DeclineOfferApiArg>({
+        query: (queryArg) => ({
+          url: `/offers/${encodeURIComponent(String(queryArg.offerId))}/decline`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['offers'],
+      }),
+      withdrawOffer: build.mutation<WithdrawOfferApiResponse, WithdrawOfferApiArg>({
         query: (queryArg) => ({
           url: `/offers/${encodeURIComponent(String(queryArg.offerId))}/withdraw`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["offers"],
+        invalidatesTags: ['offers'],
       }),
-      setOfferBankAccount: build.mutation<
-        SetOfferBankAccountApiResponse,
-        SetOfferBankAccountApiArg
-      >({
+      setOfferBankAccount: build.mutation<SetOfferBankAccountApiResponse, SetOfferBankAccountApiArg>({
         query: (queryArg) => ({
           url: `/offers/${encodeURIComponent(String(queryArg.offerId))}/bank-account`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.bankAccountInput,
         }),
-        invalidatesTags: ["offers", "orders"],
+        invalidatesTags: ['offers', 'orders'],
       }),
-      setOfferPickupAddress: build.mutation<
-        SetOfferPickupAddressApiResponse,
-        SetOfferPickupAddressApiArg
-      >({
+      setOfferPickupAddress: build.mutation<SetOfferPickupAddressApiResponse, SetOfferPickupAddressApiArg>({
         query: (queryArg) => ({
           url: `/offers/${encodeURIComponent(String(queryArg.offerId))}/pickup-address`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.address,
         }),
-        invalidatesTags: ["offers"],
+        invalidatesTags: ['offers'],
       }),
-      setOfferDocuments: build.mutation<
-        SetOfferDocumentsApiResponse,
-        SetOfferDocumentsApiArg
-      >({
+      setOfferDocuments: build.mutation<SetOfferDocumentsApiResponse, SetOfferDocumentsApiArg>({
         query: (queryArg) => ({
           url: `/offers/${encodeURIComponent(String(queryArg.offerId))}/documents`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.offerDocumentsInput,
         }),
-        invalidatesTags: ["offers", "orders"],
+        invalidatesTags: ['offers', 'orders'],
       }),
-      listOfferQueue: build.query<
-        ListOfferQueueApiResponse,
-        ListOfferQueueApiArg
-      >({
+      listOfferQueue: build.query<ListOfferQueueApiResponse, ListOfferQueueApiArg>({
         query: (queryArg) => ({
           url: `/staff/offers`,
           params: {
@@ -686,136 +485,106 @@ const injectedRtkApi = api
             queue: queryArg.queue,
           },
         }),
-        providesTags: ["offers"],
+        providesTags: ['offers'],
       }),
-      getStaffOffer: build.query<GetStaffOfferApiResponse, GetStaffOfferApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/staff/offers/${encodeURIComponent(String(queryArg.offerId))}`,
-          }),
-          providesTags: ["offers"],
-        },
-      ),
+      getStaffOffer: build.query<GetStaffOfferApiResponse, GetStaffOfferApiArg>({
+        query: (queryArg) => ({ url: `/staff/offers/${encodeURIComponent(String(queryArg.offerId))}` }),
+        providesTags: ['offers'],
+      }),
       priceOffer: build.mutation<PriceOfferApiResponse, PriceOfferApiArg>({
         query: (queryArg) => ({
           url: `/staff/offers/${encodeURIComponent(String(queryArg.offerId))}/price`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.offerPriceInput,
         }),
-        invalidatesTags: ["offers"],
+        invalidatesTags: ['offers'],
       }),
       refuseOffer: build.mutation<RefuseOfferApiResponse, RefuseOfferApiArg>({
         query: (queryArg) => ({
           url: `/staff/offers/${encodeURIComponent(String(queryArg.offerId))}/refuse`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.offerNoteInput,
         }),
-        invalidatesTags: ["offers"],
+        invalidatesTags: ['offers'],
       }),
-      requestOfferDocuments: build.mutation<
-        RequestOfferDocumentsApiResponse,
-        RequestOfferDocumentsApiArg
-      >({
+      requestOfferDocuments: build.mutation<RequestOfferDocumentsApiResponse, RequestOfferDocumentsApiArg>({
         query: (queryArg) => ({
           url: `/staff/offers/${encodeURIComponent(String(queryArg.offerId))}/request-documents`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.offerNoteInput,
         }),
-        invalidatesTags: ["offers", "orders"],
+        invalidatesTags: ['offers', 'orders'],
       }),
-      recordOfferShortfall: build.mutation<
-        RecordOfferShortfallApiResponse,
-        RecordOfferShortfallApiArg
-      >({
+      recordOfferShortfall: build.mutation<RecordOfferShortfallApiResponse, RecordOfferShortfallApiArg>({
         query: (queryArg) => ({
           url: `/staff/offers/${encodeURIComponent(String(queryArg.offerId))}/shortfall`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.shortfallInput,
           headers: {
-            "Idempotency-Key": queryArg["Idempotency-Key"],
+            'Idempotency-Key': queryArg['Idempotency-Key'],
           },
         }),
-        invalidatesTags: ["offers"],
+        invalidatesTags: ['offers'],
       }),
-      startOfferPickup: build.mutation<
-        StartOfferPickupApiResponse,
-        StartOfferPickupApiArg
-      >({
+      startOfferPickup: build.mutation<StartOfferPickupApiResponse, StartOfferPickupApiArg>({
         query: (queryArg) => ({
           url: `/staff/offers/${encodeURIComponent(String(queryArg.offerId))}/start-pickup`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["offers"],
+        invalidatesTags: ['offers'],
       }),
-      passOfferInspection: build.mutation<
-        PassOfferInspectionApiResponse,
-        PassOfferInspectionApiArg
-      >({
+      passOfferInspection: build.mutation<PassOfferInspectionApiResponse, PassOfferInspectionApiArg>({
         query: (queryArg) => ({
           url: `/staff/offers/${encodeURIComponent(String(queryArg.offerId))}/pass-inspection`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["offers"],
+        invalidatesTags: ['offers'],
       }),
       reviseOffer: build.mutation<ReviseOfferApiResponse, ReviseOfferApiArg>({
         query: (queryArg) => ({
           url: `/staff/offers/${encodeURIComponent(String(queryArg.offerId))}/revise`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.offerRevisionInput,
         }),
-        invalidatesTags: ["offers"],
+        invalidatesTags: ['offers'],
       }),
       rejectOffer: build.mutation<RejectOfferApiResponse, RejectOfferApiArg>({
         query: (queryArg) => ({
           url: `/staff/offers/${encodeURIComponent(String(queryArg.offerId))}/reject`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.offerNoteInput,
         }),
-        invalidatesTags: ["offers"],
+        invalidatesTags: ['offers'],
       }),
-      recordOfferPayout: build.mutation<
-        RecordOfferPayoutApiResponse,
-        RecordOfferPayoutApiArg
-      >({
+      recordOfferPayout: build.mutation<RecordOfferPayoutApiResponse, RecordOfferPayoutApiArg>({
         query: (queryArg) => ({
           url: `/staff/offers/${encodeURIComponent(String(queryArg.offerId))}/payouts/${encodeURIComponent(String(queryArg.payoutId))}/record`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.payoutRecordInput,
         }),
-        invalidatesTags: ["offers"],
+        invalidatesTags: ['offers'],
       }),
-      downloadOfferBillOfSale: build.query<
-        DownloadOfferBillOfSaleApiResponse,
-        DownloadOfferBillOfSaleApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/offers/${encodeURIComponent(String(queryArg.offerId))}/bill-of-sale`,
-        }),
-        providesTags: ["offers"],
+      downloadOfferBillOfSale: build.query<DownloadOfferBillOfSaleApiResponse, DownloadOfferBillOfSaleApiArg>({
+        query: (queryArg) => ({ url: `/offers/${encodeURIComponent(String(queryArg.offerId))}/bill-of-sale` }),
+        providesTags: ['offers'],
       }),
-      getPricesAfterTrade: build.query<
-        GetPricesAfterTradeApiResponse,
-        GetPricesAfterTradeApiArg
-      >({
+      getPricesAfterTrade: build.query<GetPricesAfterTradeApiResponse, GetPricesAfterTradeApiArg>({
         query: (queryArg) => ({
           url: `/offers/${encodeURIComponent(String(queryArg.offerId))}/prices-after-trade`,
           params: {
             price_cents: queryArg.priceCents,
           },
         }),
-        providesTags: ["offers"],
+        providesTags: ['offers'],
       }),
       getLatestFinanceApplication: build.query<
         GetLatestFinanceApplicationApiResponse,
         GetLatestFinanceApplicationApiArg
       >({
         query: () => ({ url: `/finance-applications/latest` }),
-        providesTags: ["finance_applications"],
+        providesTags: ['finance_applications'],
       }),
-      listNotifications: build.query<
-        ListNotificationsApiResponse,
-        ListNotificationsApiArg
-      >({
+      listNotifications: build.query<ListNotificationsApiResponse, ListNotificationsApiArg>({
         query: (queryArg) => ({
           url: `/notifications`,
           params: {
@@ -823,31 +592,22 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ["notifications"],
+        providesTags: ['notifications'],
       }),
-      countUnreadNotifications: build.query<
-        CountUnreadNotificationsApiResponse,
-        CountUnreadNotificationsApiArg
-      >({
+      countUnreadNotifications: build.query<CountUnreadNotificationsApiResponse, CountUnreadNotificationsApiArg>({
         query: () => ({ url: `/notifications/unread-count` }),
-        providesTags: ["notifications"],
+        providesTags: ['notifications'],
       }),
-      markAllNotificationsRead: build.mutation<
-        MarkAllNotificationsReadApiResponse,
-        MarkAllNotificationsReadApiArg
-      >({
-        query: () => ({ url: `/notifications/read`, method: "POST" }),
-        invalidatesTags: ["notifications"],
+      markAllNotificationsRead: build.mutation<MarkAllNotificationsReadApiResponse, MarkAllNotificationsReadApiArg>({
+        query: () => ({ url: `/notifications/read`, method: 'POST' }),
+        invalidatesTags: ['notifications'],
       }),
-      markNotificationRead: build.mutation<
-        MarkNotificationReadApiResponse,
-        MarkNotificationReadApiArg
-      >({
+      markNotificationRead: build.mutation<MarkNotificationReadApiResponse, MarkNotificationReadApiArg>({
         query: (queryArg) => ({
           url: `/notifications/${encodeURIComponent(String(queryArg.notificationId))}/read`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["notifications"],
+        invalidatesTags: ['notifications'],
       }),
       listThreads: build.query<ListThreadsApiResponse, ListThreadsApiArg>({
         query: (queryArg) => ({
@@ -857,13 +617,11 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ["messages"],
+        providesTags: ['messages'],
       }),
       getThread: build.query<GetThreadApiResponse, GetThreadApiArg>({
-        query: (queryArg) => ({
-          url: `/threads/${encodeURIComponent(String(queryArg.threadRef))}`,
-        }),
-        providesTags: ["messages"],
+        query: (queryArg) => ({ url: `/threads/${encodeURIComponent(String(queryArg.threadRef))}` }),
+        providesTags: ['messages'],
       }),
       listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
         query: (queryArg) => ({
@@ -873,30 +631,24 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ["messages"],
+        providesTags: ['messages'],
       }),
       sendMessage: build.mutation<SendMessageApiResponse, SendMessageApiArg>({
         query: (queryArg) => ({
           url: `/threads/${encodeURIComponent(String(queryArg.threadRef))}/messages`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.messageInput,
         }),
-        invalidatesTags: ["messages"],
+        invalidatesTags: ['messages'],
       }),
-      markThreadRead: build.mutation<
-        MarkThreadReadApiResponse,
-        MarkThreadReadApiArg
-      >({
+      markThreadRead: build.mutation<MarkThreadReadApiResponse, MarkThreadReadApiArg>({
         query: (queryArg) => ({
           url: `/threads/${encodeURIComponent(String(queryArg.threadRef))}/read`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["messages", "notifications"],
+        invalidatesTags: ['messages', 'notifications'],
       }),
-      listStaffThreads: build.query<
-        ListStaffThreadsApiResponse,
-        ListStaffThreadsApiArg
-      >({
+      listStaffThreads: build.query<ListStaffThreadsApiResponse, ListStaffThreadsApiArg>({
         query: (queryArg) => ({
           url: `/staff/threads`,
           params: {
@@ -905,85 +657,55 @@ const injectedRtkApi = api
             is_unanswered: queryArg.isUnanswered,
           },
         }),
-        providesTags: ["messages"],
+        providesTags: ['messages'],
       }),
-      resolveThread: build.mutation<
-        ResolveThreadApiResponse,
-        ResolveThreadApiArg
-      >({
+      resolveThread: build.mutation<ResolveThreadApiResponse, ResolveThreadApiArg>({
         query: (queryArg) => ({
           url: `/staff/threads/${encodeURIComponent(String(queryArg.threadRef))}/resolve`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["messages"],
+        invalidatesTags: ['messages'],
       }),
-      listSavedSearches: build.query<
-        ListSavedSearchesApiResponse,
-        ListSavedSearchesApiArg
-      >({
+      listSavedSearches: build.query<ListSavedSearchesApiResponse, ListSavedSearchesApiArg>({
         query: () => ({ url: `/saved-searches` }),
-        providesTags: ["alerts"],
+        providesTags: ['alerts'],
       }),
       saveSearch: build.mutation<SaveSearchApiResponse, SaveSearchApiArg>({
-        query: (queryArg) => ({
-          url: `/saved-searches`,
-          method: "POST",
-          body: queryArg.savedSearchCreate,
-        }),
-        invalidatesTags: ["alerts"],
+        query: (queryArg) => ({ url: `/saved-searches`, method: 'POST', body: queryArg.savedSearchCreate }),
+        invalidatesTags: ['alerts'],
       }),
-      getSavedSearch: build.query<
-        GetSavedSearchApiResponse,
-        GetSavedSearchApiArg
-      >({
+      getSavedSearch: build.query<GetSavedSearchApiResponse, GetSavedSearchApiArg>({
+        query: (queryArg) => ({ url: `/saved-searches/${encodeURIComponent(String(queryArg.savedSearchId))}` }),
+        providesTags: ['alerts'],
+      }),
+      deleteSavedSearch: build.mutation<DeleteSavedSearchApiResponse, DeleteSavedSearchApiArg>({
         query: (queryArg) => ({
           url: `/saved-searches/${encodeURIComponent(String(queryArg.savedSearchId))}`,
+          method: 'DELETE',
         }),
-        providesTags: ["alerts"],
+        invalidatesTags: ['alerts'],
       }),
-      deleteSavedSearch: build.mutation<
-        DeleteSavedSearchApiResponse,
-        DeleteSavedSearchApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/saved-searches/${encodeURIComponent(String(queryArg.savedSearchId))}`,
-          method: "DELETE",
-        }),
-        invalidatesTags: ["alerts"],
-      }),
-      setSavedSearchAlert: build.mutation<
-        SetSavedSearchAlertApiResponse,
-        SetSavedSearchAlertApiArg
-      >({
+      setSavedSearchAlert: build.mutation<SetSavedSearchAlertApiResponse, SetSavedSearchAlertApiArg>({
         query: (queryArg) => ({
           url: `/saved-searches/${encodeURIComponent(String(queryArg.savedSearchId))}/alert`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.alertSetting,
         }),
-        invalidatesTags: ["alerts"],
+        invalidatesTags: ['alerts'],
       }),
-      getSavedVehicleAlerts: build.query<
-        GetSavedVehicleAlertsApiResponse,
-        GetSavedVehicleAlertsApiArg
-      >({
+      getSavedVehicleAlerts: build.query<GetSavedVehicleAlertsApiResponse, GetSavedVehicleAlertsApiArg>({
         query: () => ({ url: `/saved-vehicle-alerts` }),
-        providesTags: ["alerts"],
+        providesTags: ['alerts'],
       }),
-      setSavedVehicleAlert: build.mutation<
-        SetSavedVehicleAlertApiResponse,
-        SetSavedVehicleAlertApiArg
-      >({
+      setSavedVehicleAlert: build.mutation<SetSavedVehicleAlertApiResponse, SetSavedVehicleAlertApiArg>({
         query: (queryArg) => ({
           url: `/saved-vehicle-alerts/${encodeURIComponent(String(queryArg.kind))}`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.alertSetting,
         }),
-        invalidatesTags: ["alerts"],
+        invalidatesTags: ['alerts'],
       }),
-      listStaffContent: build.query<
-        ListStaffContentApiResponse,
-        ListStaffContentApiArg
-      >({
+      listStaffContent: build.query<ListStaffContentApiResponse, ListStaffContentApiArg>({
         query: (queryArg) => ({
           url: `/staff/content`,
           params: {
@@ -993,58 +715,37 @@ const injectedRtkApi = api
             status: queryArg.status,
           },
         }),
-        providesTags: ["content"],
+        providesTags: ['content'],
       }),
-      createContentItem: build.mutation<
-        CreateContentItemApiResponse,
-        CreateContentItemApiArg
-      >({
+      createContentItem: build.mutation<CreateContentItemApiResponse, CreateContentItemApiArg>({
+        query: (queryArg) => ({ url: `/staff/content`, method: 'POST', body: queryArg.contentInput }),
+        invalidatesTags: ['content'],
+      }),
+      getStaffContentItem: build.query<GetStaffContentItemApiResponse, GetStaffContentItemApiArg>({
+        query: (queryArg) => ({ url: `/staff/content/${encodeURIComponent(String(queryArg.contentId))}` }),
+        providesTags: ['content'],
+      }),
+      updateContentItem: build.mutation<UpdateContentItemApiResponse, UpdateContentItemApiArg>({
         query: (queryArg) => ({
-          url: `/staff/content`,
-          method: "POST",
+          url: `/staff/content/${encodeURIComponent(String(queryArg.contentId))}`,
+          method: 'PUT',
           body: queryArg.contentInput,
         }),
-        invalidatesTags: ["content"],
+        invalidatesTags: ['content'],
       }),
-      getStaffContentItem: build.query<
-        GetStaffContentItemApiResponse,
-        GetStaffContentItemApiArg
-      >({
+      deleteContentItem: build.mutation<DeleteContentItemApiResponse, DeleteContentItemApiArg>({
         query: (queryArg) => ({
           url: `/staff/content/${encodeURIComponent(String(queryArg.contentId))}`,
+          method: 'DELETE',
         }),
-        providesTags: ["content"],
+        invalidatesTags: ['content'],
       }),
-      updateContentItem: build.mutation<
-        UpdateContentItemApiResponse,
-        UpdateContentItemApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/staff/content/${encodeURIComponent(String(queryArg.contentId))}`,
-          method: "PUT",
-          body: queryArg.contentInput,
-        }),
-        invalidatesTags: ["content"],
-      }),
-      deleteContentItem: build.mutation<
-        DeleteContentItemApiResponse,
-        DeleteContentItemApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/staff/content/${encodeURIComponent(String(queryArg.contentId))}`,
-          method: "DELETE",
-        }),
-        invalidatesTags: ["content"],
-      }),
-      applyContentAction: build.mutation<
-        ApplyContentActionApiResponse,
-        ApplyContentActionApiArg
-      >({
+      applyContentAction: build.mutation<ApplyContentActionApiResponse, ApplyContentActionApiArg>({
         query: (queryArg) => ({
           url: `/staff/content/${encodeURIComponent(String(queryArg.contentId))}/${encodeURIComponent(String(queryArg.action))}`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["content"],
+        invalidatesTags: ['content'],
       }),
       listContent: build.query<ListContentApiResponse, ListContentApiArg>({
         query: (queryArg) => ({
@@ -1056,21 +757,13 @@ const injectedRtkApi = api
             format: queryArg.format,
           },
         }),
-        providesTags: ["content"],
+        providesTags: ['content'],
       }),
-      getContentItem: build.query<
-        GetContentItemApiResponse,
-        GetContentItemApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/content/${encodeURIComponent(String(queryArg.contentId))}`,
-        }),
-        providesTags: ["content"],
+      getContentItem: build.query<GetContentItemApiResponse, GetContentItemApiArg>({
+        query: (queryArg) => ({ url: `/content/${encodeURIComponent(String(queryArg.contentId))}` }),
+        providesTags: ['content'],
       }),
-      listStaffEvents: build.query<
-        ListStaffEventsApiResponse,
-        ListStaffEventsApiArg
-      >({
+      listStaffEvents: build.query<ListStaffEventsApiResponse, ListStaffEventsApiArg>({
         query: (queryArg) => ({
           url: `/staff/events`,
           params: {
@@ -1080,53 +773,39 @@ const injectedRtkApi = api
             status: queryArg.status,
           },
         }),
-        providesTags: ["events"],
+        providesTags: ['events'],
       }),
       createEvent: build.mutation<CreateEventApiResponse, CreateEventApiArg>({
-        query: (queryArg) => ({
-          url: `/staff/events`,
-          method: "POST",
-          body: queryArg.eventInput,
-        }),
-        invalidatesTags: ["events"],
+        query: (queryArg) => ({ url: `/staff/events`, method: 'POST', body: queryArg.eventInput }),
+        invalidatesTags: ['events'],
       }),
-      getStaffEvent: build.query<GetStaffEventApiResponse, GetStaffEventApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/staff/events/${encodeURIComponent(String(queryArg.eventId))}`,
-          }),
-          providesTags: ["events"],
-        },
-      ),
+      getStaffEvent: build.query<GetStaffEventApiResponse, GetStaffEventApiArg>({
+        query: (queryArg) => ({ url: `/staff/events/${encodeURIComponent(String(queryArg.eventId))}` }),
+        providesTags: ['events'],
+      }),
       updateEvent: build.mutation<UpdateEventApiResponse, UpdateEventApiArg>({
         query: (queryArg) => ({
           url: `/staff/events/${encodeURIComponent(String(queryArg.eventId))}`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.eventInput,
         }),
-        invalidatesTags: ["events"],
+        invalidatesTags: ['events'],
       }),
       deleteEvent: build.mutation<DeleteEventApiResponse, DeleteEventApiArg>({
         query: (queryArg) => ({
           url: `/staff/events/${encodeURIComponent(String(queryArg.eventId))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["events"],
+        invalidatesTags: ['events'],
       }),
-      applyEventAction: build.mutation<
-        ApplyEventActionApiResponse,
-        ApplyEventActionApiArg
-      >({
+      applyEventAction: build.mutation<ApplyEventActionApiResponse, ApplyEventActionApiArg>({
         query: (queryArg) => ({
           url: `/staff/events/${encodeURIComponent(String(queryArg.eventId))}/${encodeURIComponent(String(queryArg.action))}`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["events"],
+        invalidatesTags: ['events'],
       }),
-      listStaffPlaces: build.query<
-        ListStaffPlacesApiResponse,
-        ListStaffPlacesApiArg
-      >({
+      listStaffPlaces: build.query<ListStaffPlacesApiResponse, ListStaffPlacesApiArg>({
         query: (queryArg) => ({
           url: `/staff/places`,
           params: {
@@ -1137,56 +816,41 @@ const injectedRtkApi = api
             category: queryArg.category,
           },
         }),
-        providesTags: ["places"],
+        providesTags: ['places'],
       }),
       createPlace: build.mutation<CreatePlaceApiResponse, CreatePlaceApiArg>({
-        query: (queryArg) => ({
-          url: `/staff/places`,
-          method: "POST",
-          body: queryArg.placeInput,
-        }),
-        invalidatesTags: ["places"],
+        query: (queryArg) => ({ url: `/staff/places`, method: 'POST', body: queryArg.placeInput }),
+        invalidatesTags: ['places'],
       }),
       parseGpx: build.mutation<ParseGpxApiResponse, ParseGpxApiArg>({
-        query: (queryArg) => ({
-          url: `/staff/places/parse-gpx`,
-          method: "POST",
-          body: queryArg.bodyParseGpx,
-        }),
-        invalidatesTags: ["places"],
+        query: (queryArg) => ({ url: `/staff/places/parse-gpx`, method: 'POST', body: queryArg.bodyParseGpx }),
+        invalidatesTags: ['places'],
       }),
-      getStaffPlace: build.query<GetStaffPlaceApiResponse, GetStaffPlaceApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/staff/places/${encodeURIComponent(String(queryArg.placeId))}`,
-          }),
-          providesTags: ["places"],
-        },
-      ),
+      getStaffPlace: build.query<GetStaffPlaceApiResponse, GetStaffPlaceApiArg>({
+        query: (queryArg) => ({ url: `/staff/places/${encodeURIComponent(String(queryArg.placeId))}` }),
+        providesTags: ['places'],
+      }),
       updatePlace: build.mutation<UpdatePlaceApiResponse, UpdatePlaceApiArg>({
         query: (queryArg) => ({
           url: `/staff/places/${encodeURIComponent(String(queryArg.placeId))}`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.placeInput,
         }),
-        invalidatesTags: ["places"],
+        invalidatesTags: ['places'],
       }),
       deletePlace: build.mutation<DeletePlaceApiResponse, DeletePlaceApiArg>({
         query: (queryArg) => ({
           url: `/staff/places/${encodeURIComponent(String(queryArg.placeId))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["places"],
+        invalidatesTags: ['places'],
       }),
-      applyPlaceAction: build.mutation<
-        ApplyPlaceActionApiResponse,
-        ApplyPlaceActionApiArg
-      >({
+      applyPlaceAction: build.mutation<ApplyPlaceActionApiResponse, ApplyPlaceActionApiArg>({
         query: (queryArg) => ({
           url: `/staff/places/${encodeURIComponent(String(queryArg.placeId))}/${encodeURIComponent(String(queryArg.action))}`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["places"],
+        invalidatesTags: ['places'],
       }),
       listEvents: build.query<ListEventsApiResponse, ListEventsApiArg>({
         query: (queryArg) => ({
@@ -1199,22 +863,15 @@ const injectedRtkApi = api
             radius_miles: queryArg.radiusMiles,
           },
         }),
-        providesTags: ["events"],
+        providesTags: ['events'],
       }),
       getEvent: build.query<GetEventApiResponse, GetEventApiArg>({
-        query: (queryArg) => ({
-          url: `/events/${encodeURIComponent(String(queryArg.eventId))}`,
-        }),
-        providesTags: ["events"],
+        query: (queryArg) => ({ url: `/events/${encodeURIComponent(String(queryArg.eventId))}` }),
+        providesTags: ['events'],
       }),
-      downloadEventCalendar: build.query<
-        DownloadEventCalendarApiResponse,
-        DownloadEventCalendarApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/ics`,
-        }),
-        providesTags: ["events"],
+      downloadEventCalendar: build.query<DownloadEventCalendarApiResponse, DownloadEventCalendarApiArg>({
+        query: (queryArg) => ({ url: `/events/${encodeURIComponent(String(queryArg.eventId))}/ics` }),
+        providesTags: ['events'],
       }),
       listPlaces: build.query<ListPlacesApiResponse, ListPlacesApiArg>({
         query: (queryArg) => ({
@@ -1228,134 +885,78 @@ const injectedRtkApi = api
             category: queryArg.category,
           },
         }),
-        providesTags: ["places"],
+        providesTags: ['places'],
       }),
       getPlace: build.query<GetPlaceApiResponse, GetPlaceApiArg>({
-        query: (queryArg) => ({
-          url: `/places/${encodeURIComponent(String(queryArg.placeId))}`,
-        }),
-        providesTags: ["places"],
+        query: (queryArg) => ({ url: `/places/${encodeURIComponent(String(queryArg.placeId))}` }),
+        providesTags: ['places'],
       }),
-      downloadRouteGpx: build.query<
-        DownloadRouteGpxApiResponse,
-        DownloadRouteGpxApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/places/${encodeURIComponent(String(queryArg.placeId))}/gpx`,
-        }),
-        providesTags: ["places"],
+      downloadRouteGpx: build.query<DownloadRouteGpxApiResponse, DownloadRouteGpxApiArg>({
+        query: (queryArg) => ({ url: `/places/${encodeURIComponent(String(queryArg.placeId))}/gpx` }),
+        providesTags: ['places'],
       }),
-      mergeGuestPreferences: build.mutation<
-        MergeGuestPreferencesApiResponse,
-        MergeGuestPreferencesApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/profile/guest-preferences`,
-          method: "POST",
-          body: queryArg.guestPreferences,
-        }),
-        invalidatesTags: ["profile"],
+      mergeGuestPreferences: build.mutation<MergeGuestPreferencesApiResponse, MergeGuestPreferencesApiArg>({
+        query: (queryArg) => ({ url: `/profile/guest-preferences`, method: 'POST', body: queryArg.guestPreferences }),
+        invalidatesTags: ['profile'],
       }),
-      getAccountDeletion: build.query<
-        GetAccountDeletionApiResponse,
-        GetAccountDeletionApiArg
-      >({
+      getAccountDeletion: build.query<GetAccountDeletionApiResponse, GetAccountDeletionApiArg>({
         query: () => ({ url: `/account/deletion` }),
-        providesTags: ["account_deletion", "orders", "offers"],
+        providesTags: ['account_deletion', 'orders', 'offers'],
       }),
-      requestAccountDeletion: build.mutation<
-        RequestAccountDeletionApiResponse,
-        RequestAccountDeletionApiArg
-      >({
-        query: () => ({ url: `/account/deletion`, method: "POST" }),
-        invalidatesTags: ["account_deletion", "orders", "offers", "vehicles"],
+      requestAccountDeletion: build.mutation<RequestAccountDeletionApiResponse, RequestAccountDeletionApiArg>({
+        query: () => ({ url: `/account/deletion`, method: 'POST' }),
+        invalidatesTags: ['account_deletion', 'orders', 'offers', 'vehicles'],
       }),
-      withdrawAccountDeletion: build.mutation<
-        WithdrawAccountDeletionApiResponse,
-        WithdrawAccountDeletionApiArg
-      >({
-        query: () => ({ url: `/account/deletion`, method: "DELETE" }),
-        invalidatesTags: ["account_deletion"],
+      withdrawAccountDeletion: build.mutation<WithdrawAccountDeletionApiResponse, WithdrawAccountDeletionApiArg>({
+        query: () => ({ url: `/account/deletion`, method: 'DELETE' }),
+        invalidatesTags: ['account_deletion'],
       }),
-      listWorkQueue: build.query<ListWorkQueueApiResponse, ListWorkQueueApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/staff/work-queue`,
-            params: {
-              cursor: queryArg.cursor,
-              limit: queryArg.limit,
-              category: queryArg.category,
-            },
-          }),
-          providesTags: [
-            "offers",
-            "orders",
-            "vehicles",
-            "finance_applications",
-            "messages",
-          ],
-        },
-      ),
-      searchRecords: build.query<SearchRecordsApiResponse, SearchRecordsApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/staff/search`,
-            params: {
-              search_query: queryArg.searchQuery,
-            },
-          }),
-          providesTags: ["offers", "orders", "vehicles"],
-        },
-      ),
-      getOfferComparables: build.query<
-        GetOfferComparablesApiResponse,
-        GetOfferComparablesApiArg
-      >({
+      listWorkQueue: build.query<ListWorkQueueApiResponse, ListWorkQueueApiArg>({
         query: (queryArg) => ({
-          url: `/staff/offers/${encodeURIComponent(String(queryArg.offerId))}/comparables`,
+          url: `/staff/work-queue`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            category: queryArg.category,
+          },
         }),
-        providesTags: ["offers"],
+        providesTags: ['offers', 'orders', 'vehicles', 'finance_applications', 'messages'],
       }),
-      getOfferListing: build.query<
-        GetOfferListingApiResponse,
-        GetOfferListingApiArg
-      >({
+      searchRecords: build.query<SearchRecordsApiResponse, SearchRecordsApiArg>({
+        query: (queryArg) => ({
+          url: `/staff/search`,
+          params: {
+            search_query: queryArg.searchQuery,
+          },
+        }),
+        providesTags: ['offers', 'orders', 'vehicles'],
+      }),
+      getOfferComparables: build.query<GetOfferComparablesApiResponse, GetOfferComparablesApiArg>({
+        query: (queryArg) => ({ url: `/staff/offers/${encodeURIComponent(String(queryArg.offerId))}/comparables` }),
+        providesTags: ['offers'],
+      }),
+      getOfferListing: build.query<GetOfferListingApiResponse, GetOfferListingApiArg>({
+        query: (queryArg) => ({ url: `/staff/offers/${encodeURIComponent(String(queryArg.offerId))}/listing` }),
+        providesTags: ['offers', 'vehicles'],
+      }),
+      createOfferListing: build.mutation<CreateOfferListingApiResponse, CreateOfferListingApiArg>({
         query: (queryArg) => ({
           url: `/staff/offers/${encodeURIComponent(String(queryArg.offerId))}/listing`,
+          method: 'PUT',
         }),
-        providesTags: ["offers", "vehicles"],
+        invalidatesTags: ['offers', 'vehicles'],
       }),
-      createOfferListing: build.mutation<
-        CreateOfferListingApiResponse,
-        CreateOfferListingApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/staff/offers/${encodeURIComponent(String(queryArg.offerId))}/listing`,
-          method: "PUT",
-        }),
-        invalidatesTags: ["offers", "vehicles"],
-      }),
-      previewInventoryImport: build.query<
-        PreviewInventoryImportApiResponse,
-        PreviewInventoryImportApiArg
-      >({
+      previewInventoryImport: build.query<PreviewInventoryImportApiResponse, PreviewInventoryImportApiArg>({
         query: (queryArg) => ({
           url: `/staff/inventory-imports/preview`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.bodyPreviewInventoryImport,
         }),
-        providesTags: ["vehicles"],
+        providesTags: ['vehicles'],
       }),
-      importInventory: build.mutation<
-        ImportInventoryApiResponse,
-        ImportInventoryApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/staff/inventory-imports`,
-          method: "POST",
-          body: queryArg.bodyImportInventory,
-        }),
-        invalidatesTags: ["vehicles"],
+      importInventory: build.mutation<ImportInventoryApiResponse, ImportInventoryApiArg>({
+        query: (queryArg) => ({ url: `/staff/inventory-imports`, method: 'POST', body: queryArg.bodyImportInventory }),
+        invalidatesTags: ['vehicles'],
       }),
       listLedger: build.query<ListLedgerApiResponse, ListLedgerApiArg>({
         query: (queryArg) => ({
@@ -1366,19 +967,16 @@ const injectedRtkApi = api
             period: queryArg.period,
           },
         }),
-        providesTags: ["offers", "orders"],
+        providesTags: ['offers', 'orders'],
       }),
-      getLedgerTotals: build.query<
-        GetLedgerTotalsApiResponse,
-        GetLedgerTotalsApiArg
-      >({
+      getLedgerTotals: build.query<GetLedgerTotalsApiResponse, GetLedgerTotalsApiArg>({
         query: (queryArg) => ({
           url: `/staff/ledger/totals`,
           params: {
             period: queryArg.period,
           },
         }),
-        providesTags: ["offers", "orders"],
+        providesTags: ['offers', 'orders'],
       }),
       exportLedger: build.query<ExportLedgerApiResponse, ExportLedgerApiArg>({
         query: (queryArg) => ({
@@ -1387,7 +985,7 @@ const injectedRtkApi = api
             period: queryArg.period,
           },
         }),
-        providesTags: ["offers", "orders"],
+        providesTags: ['offers', 'orders'],
       }),
     }),
     overrideExisting: false,
@@ -1395,14 +993,11 @@ const injectedRtkApi = api
 export { injectedRtkApi as api };
 export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
 export type GetHealthApiArg = void;
-export type GetReadinessApiResponse =
-  /** status 200 Successful Response */ Health;
+export type GetReadinessApiResponse = /** status 200 Successful Response */ Health;
 export type GetReadinessApiArg = void;
-export type GetStorePolicyApiResponse =
-  /** status 200 Successful Response */ StorePolicy;
+export type GetStorePolicyApiResponse = /** status 200 Successful Response */ StorePolicy;
 export type GetStorePolicyApiArg = void;
-export type ListVehiclesApiResponse =
-  /** status 200 Successful Response */ VehiclePage;
+export type ListVehiclesApiResponse = /** status 200 Successful Response */ VehiclePage;
 export type ListVehiclesApiArg = {
   cursor?: string | null;
   limit?: number;
@@ -1414,24 +1009,20 @@ export type ListVehiclesApiArg = {
   priceMinCents?: number | null;
   priceMaxCents?: number | null;
   mileageMax?: number | null;
-  sort?: "newest" | "price_asc" | "price_desc";
+  sort?: 'newest' | 'price_asc' | 'price_desc';
 };
-export type ListVehicleMakesApiResponse =
-  /** status 200 Successful Response */ string[];
+export type ListVehicleMakesApiResponse = /** status 200 Successful Response */ string[];
 export type ListVehicleMakesApiArg = void;
-export type GetVehicleApiResponse =
-  /** status 200 Successful Response */ VehicleDetail;
+export type GetVehicleApiResponse = /** status 200 Successful Response */ VehicleDetail;
 export type GetVehicleApiArg = {
   vehicleId: string;
 };
-export type ListSavedVehiclesApiResponse =
-  /** status 200 Successful Response */ PageVehicleSummary;
+export type ListSavedVehiclesApiResponse = /** status 200 Successful Response */ PageVehicleSummary;
 export type ListSavedVehiclesApiArg = {
   cursor?: string | null;
   limit?: number;
 };
-export type ListSavedVehicleIdsApiResponse =
-  /** status 200 Successful Response */ string[];
+export type ListSavedVehicleIdsApiResponse = /** status 200 Successful Response */ string[];
 export type ListSavedVehicleIdsApiArg = void;
 export type SaveVehicleApiResponse = unknown;
 export type SaveVehicleApiArg = {
@@ -1441,38 +1032,32 @@ export type UnsaveVehicleApiResponse = unknown;
 export type UnsaveVehicleApiArg = {
   vehicleId: string;
 };
-export type ListInventoryApiResponse =
-  /** status 200 Successful Response */ PageVehicleSummary;
+export type ListInventoryApiResponse = /** status 200 Successful Response */ PageVehicleSummary;
 export type ListInventoryApiArg = {
   cursor?: string | null;
   limit?: number;
   searchQuery?: string;
   status?: VehicleStatus | null;
 };
-export type CreateVehicleApiResponse =
-  /** status 201 Successful Response */ InventoryVehicle;
+export type CreateVehicleApiResponse = /** status 201 Successful Response */ InventoryVehicle;
 export type CreateVehicleApiArg = {
   vehicleCreate: VehicleCreate;
 };
-export type GetInventoryVehicleApiResponse =
-  /** status 200 Successful Response */ InventoryVehicle;
+export type GetInventoryVehicleApiResponse = /** status 200 Successful Response */ InventoryVehicle;
 export type GetInventoryVehicleApiArg = {
   vehicleId: string;
 };
-export type UpdateVehicleApiResponse =
-  /** status 200 Successful Response */ InventoryVehicle;
+export type UpdateVehicleApiResponse = /** status 200 Successful Response */ InventoryVehicle;
 export type UpdateVehicleApiArg = {
   vehicleId: string;
   vehicleUpdate: VehicleUpdate;
 };
-export type ApplyVehicleActionApiResponse =
-  /** status 200 Successful Response */ InventoryVehicle;
+export type ApplyVehicleActionApiResponse = /** status 200 Successful Response */ InventoryVehicle;
 export type ApplyVehicleActionApiArg = {
   vehicleId: string;
   action: VehicleAction;
 };
-export type UploadMediaApiResponse =
-  /** status 201 Successful Response */ UploadedMedia;
+export type UploadMediaApiResponse = /** status 201 Successful Response */ UploadedMedia;
 export type UploadMediaApiArg = {
   bodyUploadMedia: BodyUploadMedia;
 };
@@ -1481,83 +1066,68 @@ export type DownloadMediaApiArg = {
   key: string;
   size?: Rendition;
 };
-export type RequestSignInCodeApiResponse =
-  /** status 200 Successful Response */ CodeReceipt;
+export type RequestSignInCodeApiResponse = /** status 200 Successful Response */ CodeReceipt;
 export type RequestSignInCodeApiArg = {
   codeRequest: CodeRequest;
 };
-export type VerifySignInCodeApiResponse =
-  /** status 200 Successful Response */ SignInResult;
+export type VerifySignInCodeApiResponse = /** status 200 Successful Response */ SignInResult;
 export type VerifySignInCodeApiArg = {
   codeVerification: CodeVerification;
 };
 export type DeleteSessionApiResponse = unknown;
 export type DeleteSessionApiArg = void;
-export type GetProfileApiResponse =
-  /** status 200 Successful Response */ ProfileDetail;
+export type GetProfileApiResponse = /** status 200 Successful Response */ ProfileDetail;
 export type GetProfileApiArg = void;
-export type UpdateProfileApiResponse =
-  /** status 200 Successful Response */ ProfileDetail;
+export type UpdateProfileApiResponse = /** status 200 Successful Response */ ProfileDetail;
 export type UpdateProfileApiArg = {
   profileChanges: ProfileChanges;
 };
-export type PreviewOrderApiResponse =
-  /** status 200 Successful Response */ OrderPreview;
+export type PreviewOrderApiResponse = /** status 200 Successful Response */ OrderPreview;
 export type PreviewOrderApiArg = {
   orderPreviewRequest: OrderPreviewRequest;
 };
-export type GetOrderBillOfSaleApiResponse =
-  /** status 200 Successful Response */ Blob;
+export type GetOrderBillOfSaleApiResponse = /** status 200 Successful Response */ Blob;
 export type GetOrderBillOfSaleApiArg = {
   orderId: string;
 };
-export type CreateOrderApiResponse =
-  /** status 201 Successful Response */ OrderDetail;
+export type CreateOrderApiResponse = /** status 201 Successful Response */ OrderDetail;
 export type CreateOrderApiArg = {
-  "Idempotency-Key": string;
+  'Idempotency-Key': string;
   orderCreate: OrderCreate;
 };
-export type ListOrdersApiResponse =
-  /** status 200 Successful Response */ PageOrderSummary;
+export type ListOrdersApiResponse = /** status 200 Successful Response */ PageOrderSummary;
 export type ListOrdersApiArg = {
   cursor?: string | null;
   limit?: number;
 };
-export type GetOrderApiResponse =
-  /** status 200 Successful Response */ OrderDetail;
+export type GetOrderApiResponse = /** status 200 Successful Response */ OrderDetail;
 export type GetOrderApiArg = {
   orderId: string;
 };
-export type PayDepositApiResponse =
-  /** status 200 Successful Response */ OrderDetail;
+export type PayDepositApiResponse = /** status 200 Successful Response */ OrderDetail;
 export type PayDepositApiArg = {
   orderId: string;
-  "Idempotency-Key": string;
+  'Idempotency-Key': string;
   cardInput: CardInput;
 };
-export type CancelOrderApiResponse =
-  /** status 200 Successful Response */ OrderDetail;
+export type CancelOrderApiResponse = /** status 200 Successful Response */ OrderDetail;
 export type CancelOrderApiArg = {
   orderId: string;
 };
-export type ConfirmTitleApiResponse =
-  /** status 200 Successful Response */ OrderDetail;
+export type ConfirmTitleApiResponse = /** status 200 Successful Response */ OrderDetail;
 export type ConfirmTitleApiArg = {
   orderId: string;
 };
-export type RequestRefundApiResponse =
-  /** status 200 Successful Response */ OrderDetail;
+export type RequestRefundApiResponse = /** status 200 Successful Response */ OrderDetail;
 export type RequestRefundApiArg = {
   orderId: string;
   refundRequest: RefundRequest;
 };
-export type WithdrawRefundApiResponse =
-  /** status 200 Successful Response */ OrderDetail;
+export type WithdrawRefundApiResponse = /** status 200 Successful Response */ OrderDetail;
 export type WithdrawRefundApiArg = {
   orderId: string;
 };
-export type ListStaffOrdersApiResponse =
-  /** status 200 Successful Response */ PageOrderSummary;
+export type ListStaffOrdersApiResponse = /** status 200 Successful Response */ PageOrderSummary;
 export type ListStaffOrdersApiArg = {
   cursor?: string | null;
   limit?: number;
@@ -1565,133 +1135,111 @@ export type ListStaffOrdersApiArg = {
   status?: OrderStatus | null;
   number?: number | null;
 };
-export type GetStaffOrderApiResponse =
-  /** status 200 Successful Response */ StaffOrderDetail;
+export type GetStaffOrderApiResponse = /** status 200 Successful Response */ StaffOrderDetail;
 export type GetStaffOrderApiArg = {
   orderId: string;
 };
-export type RecordOrderPaymentApiResponse =
-  /** status 200 Successful Response */ StaffOrderDetail;
+export type RecordOrderPaymentApiResponse = /** status 200 Successful Response */ StaffOrderDetail;
 export type RecordOrderPaymentApiArg = {
   orderId: string;
-  "Idempotency-Key": string;
+  'Idempotency-Key': string;
   orderPaymentRequest: OrderPaymentRequest;
 };
-export type ExtendOrderBalanceApiResponse =
-  /** status 200 Successful Response */ StaffOrderDetail;
+export type ExtendOrderBalanceApiResponse = /** status 200 Successful Response */ StaffOrderDetail;
 export type ExtendOrderBalanceApiArg = {
   orderId: string;
   orderDateRequest: OrderDateRequest;
 };
-export type StartOrderPaperworkApiResponse =
-  /** status 200 Successful Response */ StaffOrderDetail;
+export type StartOrderPaperworkApiResponse = /** status 200 Successful Response */ StaffOrderDetail;
 export type StartOrderPaperworkApiArg = {
   orderId: string;
   staffOrderRequest: StaffOrderRequest;
 };
-export type ScheduleOrderDeliveryApiResponse =
-  /** status 200 Successful Response */ StaffOrderDetail;
+export type ScheduleOrderDeliveryApiResponse = /** status 200 Successful Response */ StaffOrderDetail;
 export type ScheduleOrderDeliveryApiArg = {
   orderId: string;
   orderDateRequest: OrderDateRequest;
 };
-export type RecordOrderDeliveryApiResponse =
-  /** status 200 Successful Response */ StaffOrderDetail;
+export type RecordOrderDeliveryApiResponse = /** status 200 Successful Response */ StaffOrderDetail;
 export type RecordOrderDeliveryApiArg = {
   orderId: string;
   orderDeliveryRequest: OrderDeliveryRequest;
 };
-export type FailTradeInspectionApiResponse =
-  /** status 200 Successful Response */ StaffOrderDetail;
+export type FailTradeInspectionApiResponse = /** status 200 Successful Response */ StaffOrderDetail;
 export type FailTradeInspectionApiArg = {
   orderId: string;
   orderReasonRequest: OrderReasonRequest;
 };
-export type CancelOrderAsStaffApiResponse =
-  /** status 200 Successful Response */ StaffOrderDetail;
+export type CancelOrderAsStaffApiResponse = /** status 200 Successful Response */ StaffOrderDetail;
 export type CancelOrderAsStaffApiArg = {
   orderId: string;
   orderReasonRequest: OrderReasonRequest;
 };
-export type RecordTitleSentApiResponse =
-  /** status 200 Successful Response */ StaffOrderDetail;
+export type RecordTitleSentApiResponse = /** status 200 Successful Response */ StaffOrderDetail;
 export type RecordTitleSentApiArg = {
   orderId: string;
   orderNoteRequest: OrderNoteRequest;
 };
-export type RecordTitleReceivedApiResponse =
-  /** status 200 Successful Response */ StaffOrderDetail;
+export type RecordTitleReceivedApiResponse = /** status 200 Successful Response */ StaffOrderDetail;
 export type RecordTitleReceivedApiArg = {
   orderId: string;
   staffOrderRequest: StaffOrderRequest;
 };
-export type CompleteOrderRefundApiResponse =
-  /** status 200 Successful Response */ StaffOrderDetail;
+export type CompleteOrderRefundApiResponse = /** status 200 Successful Response */ StaffOrderDetail;
 export type CompleteOrderRefundApiArg = {
   orderId: string;
   orderReadingRequest: OrderReadingRequest;
 };
-export type RejectOrderRefundApiResponse =
-  /** status 200 Successful Response */ StaffOrderDetail;
+export type RejectOrderRefundApiResponse = /** status 200 Successful Response */ StaffOrderDetail;
 export type RejectOrderRefundApiArg = {
   orderId: string;
   orderReasonRequest: OrderReasonRequest;
 };
-export type RecordOrderRefundApiResponse =
-  /** status 200 Successful Response */ StaffOrderDetail;
+export type RecordOrderRefundApiResponse = /** status 200 Successful Response */ StaffOrderDetail;
 export type RecordOrderRefundApiArg = {
   orderId: string;
-  "Idempotency-Key": string;
+  'Idempotency-Key': string;
   orderRefundRecordRequest: OrderRefundRecordRequest;
 };
-export type AttachOrderDocumentApiResponse =
-  /** status 200 Successful Response */ StaffOrderDetail;
+export type AttachOrderDocumentApiResponse = /** status 200 Successful Response */ StaffOrderDetail;
 export type AttachOrderDocumentApiArg = {
   orderId: string;
   orderDocumentRequest: OrderDocumentRequest;
 };
-export type RemoveOrderDocumentApiResponse =
-  /** status 200 Successful Response */ StaffOrderDetail;
+export type RemoveOrderDocumentApiResponse = /** status 200 Successful Response */ StaffOrderDetail;
 export type RemoveOrderDocumentApiArg = {
   orderId: string;
   key: string;
 };
-export type CreateFinanceApplicationApiResponse =
-  /** status 201 Successful Response */ ApplicationDetail;
+export type CreateFinanceApplicationApiResponse = /** status 201 Successful Response */ ApplicationDetail;
 export type CreateFinanceApplicationApiArg = {
   financeApplicationCreate: FinanceApplicationCreateWrite;
 };
-export type SelectFinanceQuoteApiResponse =
-  /** status 200 Successful Response */ OrderDetail;
+export type SelectFinanceQuoteApiResponse = /** status 200 Successful Response */ OrderDetail;
 export type SelectFinanceQuoteApiArg = {
   orderId: string;
   financeQuoteSelection: FinanceQuoteSelection;
 };
-export type ListLoansApiResponse =
-  /** status 200 Successful Response */ PageLoanSummary;
+export type ListLoansApiResponse = /** status 200 Successful Response */ PageLoanSummary;
 export type ListLoansApiArg = {
   cursor?: string | null;
   limit?: number;
   stage?: LoanStage;
 };
-export type GetLoanApiResponse =
-  /** status 200 Successful Response */ LoanDetail;
+export type GetLoanApiResponse = /** status 200 Successful Response */ LoanDetail;
 export type GetLoanApiArg = {
   quoteId: string;
 };
-export type ApproveLoanApiResponse =
-  /** status 200 Successful Response */ LoanDetail;
+export type ApproveLoanApiResponse = /** status 200 Successful Response */ LoanDetail;
 export type ApproveLoanApiArg = {
   quoteId: string;
 };
-export type DeclineLoanApiResponse =
-  /** status 200 Successful Response */ LoanDetail;
+export type DeclineLoanApiResponse = /** status 200 Successful Response */ LoanDetail;
 export type DeclineLoanApiArg = {
   quoteId: string;
   loanDecline: LoanDecline;
 };
-export type ListOffersApiResponse =
-  /** status 200 Successful Response */ PageOfferSummary;
+export type ListOffersApiResponse = /** status 200 Successful Response */ PageOfferSummary;
 export type ListOffersApiArg = {
   cursor?: string | null;
   limit?: number;
@@ -1700,111 +1248,92 @@ export type ListOffersApiArg = {
   /** Only this VIN's open request. */
   openVin?: string | null;
 };
-export type CreateOfferApiResponse =
-  /** status 201 Successful Response */ OfferDetail;
+export type CreateOfferApiResponse = /** status 201 Successful Response */ OfferDetail;
 export type CreateOfferApiArg = {
   offerCreate: OfferCreate;
 };
-export type GetOfferApiResponse =
-  /** status 200 Successful Response */ OfferDetail;
+export type GetOfferApiResponse = /** status 200 Successful Response */ OfferDetail;
 export type GetOfferApiArg = {
   offerId: string;
 };
-export type AcceptOfferApiResponse =
-  /** status 200 Successful Response */ OfferDetail;
+export type AcceptOfferApiResponse = /** status 200 Successful Response */ OfferDetail;
 export type AcceptOfferApiArg = {
   offerId: string;
   body: OfferAcceptance | null;
 };
-export type DeclineOfferApiResponse =
-  /** status 200 Successful Response */ OfferDetail;
+export type DeclineOfferApiResponse = /** status 200 Successful Response */ OfferDetail;
 export type DeclineOfferApiArg = {
   offerId: string;
 };
-export type WithdrawOfferApiResponse =
-  /** status 200 Successful Response */ OfferDetail;
+export type WithdrawOfferApiResponse = /** status 200 Successful Response */ OfferDetail;
 export type WithdrawOfferApiArg = {
   offerId: string;
 };
-export type SetOfferBankAccountApiResponse =
-  /** status 200 Successful Response */ OfferDetail;
+export type SetOfferBankAccountApiResponse = /** status 200 Successful Response */ OfferDetail;
 export type SetOfferBankAccountApiArg = {
   offerId: string;
   bankAccountInput: BankAccountInput;
 };
-export type SetOfferPickupAddressApiResponse =
-  /** status 200 Successful Response */ OfferDetail;
+export type SetOfferPickupAddressApiResponse = /** status 200 Successful Response */ OfferDetail;
 export type SetOfferPickupAddressApiArg = {
   offerId: string;
   address: Address;
 };
-export type SetOfferDocumentsApiResponse =
-  /** status 200 Successful Response */ OfferDetail;
+export type SetOfferDocumentsApiResponse = /** status 200 Successful Response */ OfferDetail;
 export type SetOfferDocumentsApiArg = {
   offerId: string;
   offerDocumentsInput: OfferDocumentsInput;
 };
-export type ListOfferQueueApiResponse =
-  /** status 200 Successful Response */ PageOfferQueueItem;
+export type ListOfferQueueApiResponse = /** status 200 Successful Response */ PageOfferQueueItem;
 export type ListOfferQueueApiArg = {
   cursor?: string | null;
   limit?: number;
   queue?: OfferQueue;
 };
-export type GetStaffOfferApiResponse =
-  /** status 200 Successful Response */ StaffOfferDetail;
+export type GetStaffOfferApiResponse = /** status 200 Successful Response */ StaffOfferDetail;
 export type GetStaffOfferApiArg = {
   offerId: string;
 };
-export type PriceOfferApiResponse =
-  /** status 200 Successful Response */ StaffOfferDetail;
+export type PriceOfferApiResponse = /** status 200 Successful Response */ StaffOfferDetail;
 export type PriceOfferApiArg = {
   offerId: string;
   offerPriceInput: OfferPriceInput;
 };
-export type RefuseOfferApiResponse =
-  /** status 200 Successful Response */ StaffOfferDetail;
+export type RefuseOfferApiResponse = /** status 200 Successful Response */ StaffOfferDetail;
 export type RefuseOfferApiArg = {
   offerId: string;
   offerNoteInput: OfferNoteInput;
 };
-export type RequestOfferDocumentsApiResponse =
-  /** status 200 Successful Response */ StaffOfferDetail;
+export type RequestOfferDocumentsApiResponse = /** status 200 Successful Response */ StaffOfferDetail;
 export type RequestOfferDocumentsApiArg = {
   offerId: string;
   offerNoteInput: OfferNoteInput;
 };
-export type RecordOfferShortfallApiResponse =
-  /** status 200 Successful Response */ StaffOfferDetail;
+export type RecordOfferShortfallApiResponse = /** status 200 Successful Response */ StaffOfferDetail;
 export type RecordOfferShortfallApiArg = {
   offerId: string;
-  "Idempotency-Key": string;
+  'Idempotency-Key': string;
   shortfallInput: ShortfallInput;
 };
-export type StartOfferPickupApiResponse =
-  /** status 200 Successful Response */ StaffOfferDetail;
+export type StartOfferPickupApiResponse = /** status 200 Successful Response */ StaffOfferDetail;
 export type StartOfferPickupApiArg = {
   offerId: string;
 };
-export type PassOfferInspectionApiResponse =
-  /** status 200 Successful Response */ StaffOfferDetail;
+export type PassOfferInspectionApiResponse = /** status 200 Successful Response */ StaffOfferDetail;
 export type PassOfferInspectionApiArg = {
   offerId: string;
 };
-export type ReviseOfferApiResponse =
-  /** status 200 Successful Response */ StaffOfferDetail;
+export type ReviseOfferApiResponse = /** status 200 Successful Response */ StaffOfferDetail;
 export type ReviseOfferApiArg = {
   offerId: string;
   offerRevisionInput: OfferRevisionInput;
 };
-export type RejectOfferApiResponse =
-  /** status 200 Successful Response */ StaffOfferDetail;
+export type RejectOfferApiResponse = /** status 200 Successful Response */ StaffOfferDetail;
 export type RejectOfferApiArg = {
   offerId: string;
   offerNoteInput: OfferNoteInput;
 };
-export type RecordOfferPayoutApiResponse =
-  /** status 200 Successful Response */ StaffOfferDetail;
+export type RecordOfferPayoutApiResponse = /** status 200 Successful Response */ StaffOfferDetail;
 export type RecordOfferPayoutApiArg = {
   offerId: string;
   payoutId: string;
@@ -1814,23 +1343,19 @@ export type DownloadOfferBillOfSaleApiResponse = unknown;
 export type DownloadOfferBillOfSaleApiArg = {
   offerId: string;
 };
-export type GetPricesAfterTradeApiResponse =
-  /** status 200 Successful Response */ PricesAfterTrade;
+export type GetPricesAfterTradeApiResponse = /** status 200 Successful Response */ PricesAfterTrade;
 export type GetPricesAfterTradeApiArg = {
   offerId: string;
   priceCents: number[];
 };
-export type GetLatestFinanceApplicationApiResponse =
-  /** status 200 Successful Response */ LatestApplication;
+export type GetLatestFinanceApplicationApiResponse = /** status 200 Successful Response */ LatestApplication;
 export type GetLatestFinanceApplicationApiArg = void;
-export type ListNotificationsApiResponse =
-  /** status 200 Successful Response */ PageNotificationDetail;
+export type ListNotificationsApiResponse = /** status 200 Successful Response */ PageNotificationDetail;
 export type ListNotificationsApiArg = {
   cursor?: string | null;
   limit?: number;
 };
-export type CountUnreadNotificationsApiResponse =
-  /** status 200 Successful Response */ UnreadCount;
+export type CountUnreadNotificationsApiResponse = /** status 200 Successful Response */ UnreadCount;
 export type CountUnreadNotificationsApiArg = void;
 export type MarkAllNotificationsReadApiResponse = unknown;
 export type MarkAllNotificationsReadApiArg = void;
@@ -1838,26 +1363,22 @@ export type MarkNotificationReadApiResponse = unknown;
 export type MarkNotificationReadApiArg = {
   notificationId: string;
 };
-export type ListThreadsApiResponse =
-  /** status 200 Successful Response */ PageThreadSummary;
+export type ListThreadsApiResponse = /** status 200 Successful Response */ PageThreadSummary;
 export type ListThreadsApiArg = {
   cursor?: string | null;
   limit?: number;
 };
-export type GetThreadApiResponse =
-  /** status 200 Successful Response */ ThreadDetail;
+export type GetThreadApiResponse = /** status 200 Successful Response */ ThreadDetail;
 export type GetThreadApiArg = {
   threadRef: string;
 };
-export type ListMessagesApiResponse =
-  /** status 200 Successful Response */ PageMessageDetail;
+export type ListMessagesApiResponse = /** status 200 Successful Response */ PageMessageDetail;
 export type ListMessagesApiArg = {
   threadRef: string;
   cursor?: string | null;
   limit?: number;
 };
-export type SendMessageApiResponse =
-  /** status 201 Successful Response */ MessageDetail;
+export type SendMessageApiResponse = /** status 201 Successful Response */ MessageDetail;
 export type SendMessageApiArg = {
   threadRef: string;
   messageInput: MessageInput;
@@ -1866,8 +1387,7 @@ export type MarkThreadReadApiResponse = unknown;
 export type MarkThreadReadApiArg = {
   threadRef: string;
 };
-export type ListStaffThreadsApiResponse =
-  /** status 200 Successful Response */ PageThreadSummary;
+export type ListStaffThreadsApiResponse = /** status 200 Successful Response */ PageThreadSummary;
 export type ListStaffThreadsApiArg = {
   cursor?: string | null;
   limit?: number;
@@ -1877,16 +1397,13 @@ export type ResolveThreadApiResponse = unknown;
 export type ResolveThreadApiArg = {
   threadRef: string;
 };
-export type ListSavedSearchesApiResponse =
-  /** status 200 Successful Response */ SavedSearchDetail[];
+export type ListSavedSearchesApiResponse = /** status 200 Successful Response */ SavedSearchDetail[];
 export type ListSavedSearchesApiArg = void;
-export type SaveSearchApiResponse =
-  /** status 200 Successful Response */ SavedSearchDetail;
+export type SaveSearchApiResponse = /** status 200 Successful Response */ SavedSearchDetail;
 export type SaveSearchApiArg = {
   savedSearchCreate: SavedSearchCreate;
 };
-export type GetSavedSearchApiResponse =
-  /** status 200 Successful Response */ SavedSearchDetail;
+export type GetSavedSearchApiResponse = /** status 200 Successful Response */ SavedSearchDetail;
 export type GetSavedSearchApiArg = {
   savedSearchId: string;
 };
@@ -1899,34 +1416,29 @@ export type SetSavedSearchAlertApiArg = {
   savedSearchId: string;
   alertSetting: AlertSetting;
 };
-export type GetSavedVehicleAlertsApiResponse =
-  /** status 200 Successful Response */ SavedVehicleAlertSettings;
+export type GetSavedVehicleAlertsApiResponse = /** status 200 Successful Response */ SavedVehicleAlertSettings;
 export type GetSavedVehicleAlertsApiArg = void;
 export type SetSavedVehicleAlertApiResponse = unknown;
 export type SetSavedVehicleAlertApiArg = {
-  kind: "price_drop" | "available_again";
+  kind: 'price_drop' | 'available_again';
   alertSetting: AlertSetting;
 };
-export type ListStaffContentApiResponse =
-  /** status 200 Successful Response */ PageContentSummary;
+export type ListStaffContentApiResponse = /** status 200 Successful Response */ PageContentSummary;
 export type ListStaffContentApiArg = {
   cursor?: string | null;
   limit?: number;
   searchQuery?: string;
   status?: PublicationStatus | null;
 };
-export type CreateContentItemApiResponse =
-  /** status 201 Successful Response */ ContentDetail;
+export type CreateContentItemApiResponse = /** status 201 Successful Response */ ContentDetail;
 export type CreateContentItemApiArg = {
   contentInput: ContentInput;
 };
-export type GetStaffContentItemApiResponse =
-  /** status 200 Successful Response */ ContentDetail;
+export type GetStaffContentItemApiResponse = /** status 200 Successful Response */ ContentDetail;
 export type GetStaffContentItemApiArg = {
   contentId: string;
 };
-export type UpdateContentItemApiResponse =
-  /** status 200 Successful Response */ ContentDetail;
+export type UpdateContentItemApiResponse = /** status 200 Successful Response */ ContentDetail;
 export type UpdateContentItemApiArg = {
   contentId: string;
   contentInput: ContentInput;
@@ -1935,14 +1447,12 @@ export type DeleteContentItemApiResponse = unknown;
 export type DeleteContentItemApiArg = {
   contentId: string;
 };
-export type ApplyContentActionApiResponse =
-  /** status 200 Successful Response */ ContentDetail;
+export type ApplyContentActionApiResponse = /** status 200 Successful Response */ ContentDetail;
 export type ApplyContentActionApiArg = {
   contentId: string;
   action: PublicationAction;
 };
-export type ListContentApiResponse =
-  /** status 200 Successful Response */ PageContentSummary;
+export type ListContentApiResponse = /** status 200 Successful Response */ PageContentSummary;
 export type ListContentApiArg = {
   cursor?: string | null;
   limit?: number;
@@ -1950,31 +1460,26 @@ export type ListContentApiArg = {
   topic?: Topic[];
   format?: ContentFormat | null;
 };
-export type GetContentItemApiResponse =
-  /** status 200 Successful Response */ ContentDetail;
+export type GetContentItemApiResponse = /** status 200 Successful Response */ ContentDetail;
 export type GetContentItemApiArg = {
   contentId: string;
 };
-export type ListStaffEventsApiResponse =
-  /** status 200 Successful Response */ PageEventSummary;
+export type ListStaffEventsApiResponse = /** status 200 Successful Response */ PageEventSummary;
 export type ListStaffEventsApiArg = {
   cursor?: string | null;
   limit?: number;
   searchQuery?: string;
   status?: PublicationStatus | null;
 };
-export type CreateEventApiResponse =
-  /** status 201 Successful Response */ EventDetail;
+export type CreateEventApiResponse = /** status 201 Successful Response */ EventDetail;
 export type CreateEventApiArg = {
   eventInput: EventInput;
 };
-export type GetStaffEventApiResponse =
-  /** status 200 Successful Response */ EventDetail;
+export type GetStaffEventApiResponse = /** status 200 Successful Response */ EventDetail;
 export type GetStaffEventApiArg = {
   eventId: string;
 };
-export type UpdateEventApiResponse =
-  /** status 200 Successful Response */ EventDetail;
+export type UpdateEventApiResponse = /** status 200 Successful Response */ EventDetail;
 export type UpdateEventApiArg = {
   eventId: string;
   eventInput: EventInput;
@@ -1983,14 +1488,12 @@ export type DeleteEventApiResponse = unknown;
 export type DeleteEventApiArg = {
   eventId: string;
 };
-export type ApplyEventActionApiResponse =
-  /** status 200 Successful Response */ EventDetail;
+export type ApplyEventActionApiResponse = /** status 200 Successful Response */ EventDetail;
 export type ApplyEventActionApiArg = {
   eventId: string;
   action: PublicationAction;
 };
-export type ListStaffPlacesApiResponse =
-  /** status 200 Successful Response */ PagePlaceSummary;
+export type ListStaffPlacesApiResponse = /** status 200 Successful Response */ PagePlaceSummary;
 export type ListStaffPlacesApiArg = {
   cursor?: string | null;
   limit?: number;
@@ -1998,23 +1501,19 @@ export type ListStaffPlacesApiArg = {
   status?: PublicationStatus | null;
   category?: PlaceCategory | null;
 };
-export type CreatePlaceApiResponse =
-  /** status 201 Successful Response */ PlaceDetail;
+export type CreatePlaceApiResponse = /** status 201 Successful Response */ PlaceDetail;
 export type CreatePlaceApiArg = {
   placeInput: PlaceInput;
 };
-export type ParseGpxApiResponse =
-  /** status 200 Successful Response */ ImportedRoute;
+export type ParseGpxApiResponse = /** status 200 Successful Response */ ImportedRoute;
 export type ParseGpxApiArg = {
   bodyParseGpx: BodyParseGpx;
 };
-export type GetStaffPlaceApiResponse =
-  /** status 200 Successful Response */ PlaceDetail;
+export type GetStaffPlaceApiResponse = /** status 200 Successful Response */ PlaceDetail;
 export type GetStaffPlaceApiArg = {
   placeId: string;
 };
-export type UpdatePlaceApiResponse =
-  /** status 200 Successful Response */ PlaceDetail;
+export type UpdatePlaceApiResponse = /** status 200 Successful Response */ PlaceDetail;
 export type UpdatePlaceApiArg = {
   placeId: string;
   placeInput: PlaceInput;
@@ -2023,14 +1522,12 @@ export type DeletePlaceApiResponse = unknown;
 export type DeletePlaceApiArg = {
   placeId: string;
 };
-export type ApplyPlaceActionApiResponse =
-  /** status 200 Successful Response */ PlaceDetail;
+export type ApplyPlaceActionApiResponse = /** status 200 Successful Response */ PlaceDetail;
 export type ApplyPlaceActionApiArg = {
   placeId: string;
   action: PublicationAction;
 };
-export type ListEventsApiResponse =
-  /** status 200 Successful Response */ PageEventSummary;
+export type ListEventsApiResponse = /** status 200 Successful Response */ PageEventSummary;
 export type ListEventsApiArg = {
   cursor?: string | null;
   limit?: number;
@@ -2038,8 +1535,7 @@ export type ListEventsApiArg = {
   lng: number;
   radiusMiles: number;
 };
-export type GetEventApiResponse =
-  /** status 200 Successful Response */ EventDetail;
+export type GetEventApiResponse = /** status 200 Successful Response */ EventDetail;
 export type GetEventApiArg = {
   eventId: string;
 };
@@ -2047,8 +1543,7 @@ export type DownloadEventCalendarApiResponse = unknown;
 export type DownloadEventCalendarApiArg = {
   eventId: string;
 };
-export type ListPlacesApiResponse =
-  /** status 200 Successful Response */ PageNearbyPlace;
+export type ListPlacesApiResponse = /** status 200 Successful Response */ PageNearbyPlace;
 export type ListPlacesApiArg = {
   cursor?: string | null;
   limit?: number;
@@ -2057,8 +1552,7 @@ export type ListPlacesApiArg = {
   radiusMiles: number;
   category: PlaceCategory;
 };
-export type GetPlaceApiResponse =
-  /** status 200 Successful Response */ PlaceDetail;
+export type GetPlaceApiResponse = /** status 200 Successful Response */ PlaceDetail;
 export type GetPlaceApiArg = {
   placeId: string;
 };
@@ -2066,65 +1560,53 @@ export type DownloadRouteGpxApiResponse = unknown;
 export type DownloadRouteGpxApiArg = {
   placeId: string;
 };
-export type MergeGuestPreferencesApiResponse =
-  /** status 200 Successful Response */ ProfileDetail;
+export type MergeGuestPreferencesApiResponse = /** status 200 Successful Response */ ProfileDetail;
 export type MergeGuestPreferencesApiArg = {
   guestPreferences: GuestPreferences;
 };
-export type GetAccountDeletionApiResponse =
-  /** status 200 Successful Response */ AccountDeletionStatus;
+export type GetAccountDeletionApiResponse = /** status 200 Successful Response */ AccountDeletionStatus;
 export type GetAccountDeletionApiArg = void;
-export type RequestAccountDeletionApiResponse =
-  /** status 200 Successful Response */ AccountDeletionResult;
+export type RequestAccountDeletionApiResponse = /** status 200 Successful Response */ AccountDeletionResult;
 export type RequestAccountDeletionApiArg = void;
 export type WithdrawAccountDeletionApiResponse = unknown;
 export type WithdrawAccountDeletionApiArg = void;
-export type ListWorkQueueApiResponse =
-  /** status 200 Successful Response */ WorkQueuePage;
+export type ListWorkQueueApiResponse = /** status 200 Successful Response */ WorkQueuePage;
 export type ListWorkQueueApiArg = {
   cursor?: string | null;
   limit?: number;
   category?: WorkCategory | null;
 };
-export type SearchRecordsApiResponse =
-  /** status 200 Successful Response */ RecordSearchResults;
+export type SearchRecordsApiResponse = /** status 200 Successful Response */ RecordSearchResults;
 export type SearchRecordsApiArg = {
   searchQuery: string;
 };
-export type GetOfferComparablesApiResponse =
-  /** status 200 Successful Response */ OfferComparables;
+export type GetOfferComparablesApiResponse = /** status 200 Successful Response */ OfferComparables;
 export type GetOfferComparablesApiArg = {
   offerId: string;
 };
-export type GetOfferListingApiResponse =
-  /** status 200 Successful Response */ OfferListing;
+export type GetOfferListingApiResponse = /** status 200 Successful Response */ OfferListing;
 export type GetOfferListingApiArg = {
   offerId: string;
 };
-export type CreateOfferListingApiResponse =
-  /** status 200 Successful Response */ OfferListing;
+export type CreateOfferListingApiResponse = /** status 200 Successful Response */ OfferListing;
 export type CreateOfferListingApiArg = {
   offerId: string;
 };
-export type PreviewInventoryImportApiResponse =
-  /** status 200 Successful Response */ ImportReport;
+export type PreviewInventoryImportApiResponse = /** status 200 Successful Response */ ImportReport;
 export type PreviewInventoryImportApiArg = {
   bodyPreviewInventoryImport: BodyPreviewInventoryImport;
 };
-export type ImportInventoryApiResponse =
-  /** status 200 Successful Response */ ImportCounts;
+export type ImportInventoryApiResponse = /** status 200 Successful Response */ ImportCounts;
 export type ImportInventoryApiArg = {
   bodyImportInventory: BodyImportInventory;
 };
-export type ListLedgerApiResponse =
-  /** status 200 Successful Response */ PageLedgerReportLine;
+export type ListLedgerApiResponse = /** status 200 Successful Response */ PageLedgerReportLine;
 export type ListLedgerApiArg = {
   cursor?: string | null;
   limit?: number;
   period?: LedgerPeriod;
 };
-export type GetLedgerTotalsApiResponse =
-  /** status 200 Successful Response */ LedgerTotals;
+export type GetLedgerTotalsApiResponse = /** status 200 Successful Response */ LedgerTotals;
 export type GetLedgerTotalsApiArg = {
   period?: LedgerPeriod;
 };
@@ -2133,7 +1615,7 @@ export type ExportLedgerApiArg = {
   period?: LedgerPeriod;
 };
 export type Health = {
-  status: "ok";
+  status: 'ok';
 };
 export type ErrorBody = {
   code: string;
@@ -2152,10 +1634,8 @@ export type StorePolicy = {
   trade_credit_validity_days: number;
   payout_cutoff: string;
 };
-export type VehicleType =
-  "motorcycle" | "atv" | "utv" | "snowmobile" | "watercraft" | "other";
-export type VehicleStatus =
-  "draft" | "listed" | "reserved" | "sold" | "archived";
+export type VehicleType = 'motorcycle' | 'atv' | 'utv' | 'snowmobile' | 'watercraft' | 'other';
+export type VehicleStatus = 'draft' | 'listed' | 'reserved' | 'sold' | 'archived';
 export type VehicleSummary = {
   id: string;
   type: VehicleType;
@@ -2180,8 +1660,8 @@ export type VehiclePage = {
   /** The text searched in place of a misspelt search_query. */
   corrected_query: string | null;
 };
-export type VinFormat = "standard" | "older" | "off_road_or_imported";
-export type TitleStatus = "clean" | "rebuilt" | "salvage" | "bill_of_sale";
+export type VinFormat = 'standard' | 'older' | 'off_road_or_imported';
+export type TitleStatus = 'clean' | 'rebuilt' | 'salvage' | 'bill_of_sale';
 export type Flaw = {
   description: string;
   photo_key: string;
@@ -2225,7 +1705,7 @@ export type PageVehicleSummary = {
   items: VehicleSummary[];
   next_cursor: string | null;
 };
-export type VehicleAction = "list" | "unlist" | "archive";
+export type VehicleAction = 'list' | 'unlist' | 'archive';
 export type InventoryVehicle = {
   id: string;
   type: VehicleType;
@@ -2264,7 +1744,7 @@ export type VehicleCreate = {
   photo_keys?: string[];
   title_status?: TitleStatus | null;
   condition_report?: ConditionReport | null;
-  status?: "draft" | "listed";
+  status?: 'draft' | 'listed';
 };
 export type VehicleUpdate = {
   vin: string;
@@ -2282,38 +1762,25 @@ export type VehicleUpdate = {
   title_status?: TitleStatus | null;
   condition_report?: ConditionReport | null;
 };
-export type ContentType = "image/jpeg" | "application/pdf";
+export type ContentType = 'image/jpeg' | 'application/pdf';
 export type UploadedMedia = {
   key: string;
   content_type: ContentType;
 };
-export type MediaPurpose =
-  | "vehicle_photo"
-  | "content_image"
-  | "place_image"
-  | "offer_photo"
-  | "document";
+export type MediaPurpose = 'vehicle_photo' | 'content_image' | 'place_image' | 'offer_photo' | 'document';
 export type BodyUploadMedia = {
   file: Blob;
   purpose: MediaPurpose;
 };
-export type Rendition = "small" | "full";
+export type Rendition = 'small' | 'full';
 export type CodeReceipt = {
   resend_delay_seconds: number;
 };
 export type CodeRequest = {
   email: string;
 };
-export type Role = "user" | "staff";
-export type Topic =
-  | "diy"
-  | "touring"
-  | "sport"
-  | "cruisers"
-  | "off_road"
-  | "gear"
-  | "safety"
-  | "new_riders";
+export type Role = 'user' | 'staff';
+export type Topic = 'diy' | 'touring' | 'sport' | 'cruisers' | 'off_road' | 'gear' | 'safety' | 'new_riders';
 export type ProfileDetail = {
   id: string;
   email: string;
@@ -2379,81 +1846,69 @@ export type OrderPreviewRequest = {
   trade_offer_id?: string | null;
 };
 export type OrderStatus =
-  | "pending_payment"
-  | "paid"
-  | "paperwork"
-  | "scheduled"
-  | "delivered"
-  | "refund_requested"
-  | "refunded"
-  | "cancelled";
+  'pending_payment' | 'paid' | 'paperwork' | 'scheduled' | 'delivered' | 'refund_requested' | 'refunded' | 'cancelled';
 export type OrderPaymentState =
-  | "unpaid"
-  | "deposit_paid"
-  | "financing_selected"
-  | "paid_in_full"
-  | "refund_due"
-  | "closed";
+  'unpaid' | 'deposit_paid' | 'financing_selected' | 'paid_in_full' | 'refund_due' | 'closed';
 export type Address = {
   name: string;
   phone: string;
   street: string;
   city: string;
   state:
-    | "AK"
-    | "AL"
-    | "AR"
-    | "AZ"
-    | "CA"
-    | "CO"
-    | "CT"
-    | "DC"
-    | "DE"
-    | "FL"
-    | "GA"
-    | "HI"
-    | "IA"
-    | "ID"
-    | "IL"
-    | "IN"
-    | "KS"
-    | "KY"
-    | "LA"
-    | "MA"
-    | "MD"
-    | "ME"
-    | "MI"
-    | "MN"
-    | "MO"
-    | "MS"
-    | "MT"
-    | "NC"
-    | "ND"
-    | "NE"
-    | "NH"
-    | "NJ"
-    | "NM"
-    | "NV"
-    | "NY"
-    | "OH"
-    | "OK"
-    | "OR"
-    | "PA"
-    | "RI"
-    | "SC"
-    | "SD"
-    | "TN"
-    | "TX"
-    | "UT"
-    | "VA"
-    | "VT"
-    | "WA"
-    | "WI"
-    | "WV"
-    | "WY";
+    | 'AK'
+    | 'AL'
+    | 'AR'
+    | 'AZ'
+    | 'CA'
+    | 'CO'
+    | 'CT'
+    | 'DC'
+    | 'DE'
+    | 'FL'
+    | 'GA'
+    | 'HI'
+    | 'IA'
+    | 'ID'
+    | 'IL'
+    | 'IN'
+    | 'KS'
+    | 'KY'
+    | 'LA'
+    | 'MA'
+    | 'MD'
+    | 'ME'
+    | 'MI'
+    | 'MN'
+    | 'MO'
+    | 'MS'
+    | 'MT'
+    | 'NC'
+    | 'ND'
+    | 'NE'
+    | 'NH'
+    | 'NJ'
+    | 'NM'
+    | 'NV'
+    | 'NY'
+    | 'OH'
+    | 'OK'
+    | 'OR'
+    | 'PA'
+    | 'RI'
+    | 'SC'
+    | 'SD'
+    | 'TN'
+    | 'TX'
+    | 'UT'
+    | 'VA'
+    | 'VT'
+    | 'WA'
+    | 'WI'
+    | 'WV'
+    | 'WY';
   zip: string;
 };
-export type QuoteStatus = "offered" | "selected" | "approved" | "declined";
+export type QuoteStatus = 'offered' | 'selected' | 'approved' | 'declined';
 export type QuoteTerms = {
   id: string;
   status: QuoteStatus;
@@ -2468,16 +1923,16 @@ export type QuoteTerms = {
   decline_reasons: string[];
 };
 export type PaymentKind =
-  | "card_deposit"
-  | "bank_transfer"
-  | "lender_funding"
-  | "shortfall"
-  | "card_refund"
-  | "transfer_refund"
-  | "lender_refund"
-  | "shortfall_refund"
-  | "payout"
-  | "lien_payoff";
+  | 'card_deposit'
+  | 'bank_transfer'
+  | 'lender_funding'
+  | 'shortfall'
+  | 'card_refund'
+  | 'transfer_refund'
+  | 'lender_refund'
+  | 'shortfall_refund'
+  | 'payout'
+  | 'lien_payoff';
 export type LedgerLine = {
   id: string;
   kind: PaymentKind;
@@ -2485,33 +1940,33 @@ export type LedgerLine = {
   created_at: string;
 };
 export type OrderEventKind =
-  | "placed"
-  | "deposit_paid"
-  | "covered_by_trade"
-  | "financing_selected"
-  | "financing_approved"
-  | "financing_declined"
-  | "payment_received"
-  | "late_payment_received"
-  | "balance_overdue"
-  | "balance_extended"
-  | "paperwork_started"
-  | "document_attached"
-  | "document_removed"
-  | "delivery_scheduled"
-  | "delivered"
-  | "title_sent"
-  | "title_received"
-  | "expired"
-  | "cancelled"
-  | "trade_failed_inspection"
-  | "refund_requested"
-  | "refund_withdrawn"
-  | "refund_rejected"
-  | "shortfall_received"
-  | "refunded"
-  | "refund_sent";
-export type OrderActor = "buyer" | "staff" | "lender" | "system";
+  | 'placed'
+  | 'deposit_paid'
+  | 'covered_by_trade'
+  | 'financing_selected'
+  | 'financing_approved'
+  | 'financing_declined'
+  | 'payment_received'
+  | 'late_payment_received'
+  | 'balance_overdue'
+  | 'balance_extended'
+  | 'paperwork_started'
+  | 'document_attached'
+  | 'document_removed'
+  | 'delivery_scheduled'
+  | 'delivered'
+  | 'title_sent'
+  | 'title_received'
+  | 'expired'
+  | 'cancelled'
+  | 'trade_failed_inspection'
+  | 'refund_requested'
+  | 'refund_withdrawn'
+  | 'refund_rejected'
+  | 'shortfall_received'
+  | 'refunded'
+  | 'refund_sent';
+export type OrderActor = 'buyer' | 'staff' | 'lender' | 'system';
 export type OrderEventLine = {
   id: string;
   created_at: string;
@@ -2522,38 +1977,33 @@ export type OrderEventLine = {
   note: string;
 };
 export type OrderStepKind =
-  | "pay_deposit"
-  | "confirm_payment"
-  | "decide_loan"
-  | "fund_loan"
-  | "send_balance"
-  | "send_trade_paperwork"
-  | "start_paperwork"
-  | "schedule_delivery"
-  | "deliver"
-  | "send_title"
-  | "confirm_title"
-  | "pay_shortfall"
-  | "review_refund"
-  | "send_refund";
+  | 'pay_deposit'
+  | 'confirm_payment'
+  | 'decide_loan'
+  | 'fund_loan'
+  | 'send_balance'
+  | 'send_trade_paperwork'
+  | 'start_paperwork'
+  | 'schedule_delivery'
+  | 'deliver'
+  | 'send_title'
+  | 'confirm_title'
+  | 'pay_shortfall'
+  | 'review_refund'
+  | 'send_refund';
 export type OrderNextStep = {
   kind: OrderStepKind;
   actor: OrderActor;
   due_at: string | null;
 };
 export type OrderAction =
-  | "pay_deposit"
-  | "select_financing"
-  | "cancel"
-  | "confirm_title"
-  | "request_refund"
-  | "withdraw_refund";
+  'pay_deposit' | 'select_financing' | 'cancel' | 'confirm_title' | 'request_refund' | 'withdraw_refund';
 export type OrderDocument = {
   key: string;
   title: string;
   content_type: ContentType;
 };
-export type ReadingUnit = "miles" | "engine_hours";
+export type ReadingUnit = 'miles' | 'engine_hours';
 export type OrderGuarantee = {
   ends_at: string;
   delivery_reading: number;
@@ -2659,21 +2109,21 @@ export type RefundRequest = {
   note?: string;
 };
 export type StaffOrderAction =
-  | "record_transfer"
-  | "record_funding"
-  | "record_shortfall"
-  | "start_paperwork"
-  | "schedule_delivery"
-  | "record_delivery"
-  | "record_title_sent"
-  | "record_title_received"
-  | "complete_refund"
-  | "record_refund"
-  | "extend_balance"
-  | "edit_documents"
-  | "reject_refund"
-  | "fail_trade_inspection"
-  | "cancel";
+  | 'record_transfer'
+  | 'record_funding'
+  | 'record_shortfall'
+  | 'start_paperwork'
+  | 'schedule_delivery'
+  | 'record_delivery'
+  | 'record_title_sent'
+  | 'record_title_received'
+  | 'complete_refund'
+  | 'record_refund'
+  | 'extend_balance'
+  | 'edit_documents'
+  | 'reject_refund'
+  | 'fail_trade_inspection'
+  | 'cancel';
 export type StaffOrderDetail = {
   price_cents: number;
   trade_credit_cents: number;
@@ -2727,7 +2177,7 @@ export type StaffOrderDetail = {
 export type OrderPaymentRequest = {
   /** Refuse the action if `version` has changed. */
   expected_version?: number | null;
-  kind: "bank_transfer" | "lender_funding" | "shortfall";
+  kind: 'bank_transfer' | 'lender_funding' | 'shortfall';
   amount_cents: number;
 };
 export type OrderDateRequest = {
@@ -2772,8 +2222,7 @@ export type OrderDocumentRequest = {
   key: string;
   title: string;
 };
-export type ApplicationStatus =
-  "submitted" | "quoted" | "selected" | "approved" | "declined";
+export type ApplicationStatus = 'submitted' | 'quoted' | 'selected' | 'approved' | 'declined';
 export type ComparedQuote = {
   id: string;
   status: QuoteStatus;
@@ -2798,8 +2247,7 @@ export type ApplicationDetail = {
   amount_cents: number;
   quotes: ComparedQuote[];
 };
-export type Employment =
-  "employed" | "self_employed" | "military" | "retired" | "student" | "other";
+export type Employment = 'employed' | 'self_employed' | 'military' | 'retired' | 'student' | 'other';
 export type FinanceApplicationCreate = {
   legal_name: string;
   date_of_birth: string;
@@ -2810,7 +2258,7 @@ export type FinanceApplicationCreate = {
   /** Monthly rent or mortgage payment. */
   housing_cents: number;
   /** The consent text that the applicant accepted. */
-  consent_version: "credit-check-1";
+  consent_version: 'credit-check-1';
   /** The vehicle of a purchase that is not yet an order. */
   vehicle_id?: string | null;
   trade_offer_id?: string | null;
@@ -2828,7 +2276,7 @@ export type FinanceApplicationCreateWrite = {
   /** Monthly rent or mortgage payment. */
   housing_cents: number;
   /** The consent text that the applicant accepted. */
-  consent_version: "credit-check-1";
+  consent_version: 'credit-check-1';
   /** The vehicle of a purchase that is not yet an order. */
   vehicle_id?: string | null;
   trade_offer_id?: string | null;
@@ -2838,12 +2286,7 @@ export type FinanceApplicationCreateWrite = {
 export type FinanceQuoteSelection = {
   finance_quote_id: string;
 };
-export type LoanStage =
-  | "awaiting_decision"
-  | "awaiting_funding"
-  | "funded"
-  | "declined"
-  | "cancelled";
+export type LoanStage = 'awaiting_decision' | 'awaiting_funding' | 'funded' | 'declined' | 'cancelled';
 export type LoanSummary = {
   /** The id of the quote. */
   id: string;
@@ -2886,24 +2329,16 @@ export type LoanDetail = {
 export type LoanDecline = {
   reasons: string[];
 };
-export type OfferKind = "sell" | "trade";
+export type OfferKind = 'sell' | 'trade';
 export type OfferStatus =
-  | "submitted"
-  | "offered"
-  | "accepted"
-  | "declined"
-  | "expired"
-  | "inspecting"
-  | "paid"
-  | "applied"
-  | "cancelled";
+  'submitted' | 'offered' | 'accepted' | 'declined' | 'expired' | 'inspecting' | 'paid' | 'applied' | 'cancelled';
 export type OfferProceeds = {
   offer_cents: number;
   lien_payoff_cents: number;
   seller_payout_cents: number;
   shortfall_cents: number;
 };
-export type OfferCancellationReason = "no_offer" | "withdrawn" | "rejected";
+export type OfferCancellationReason = 'no_offer' | 'withdrawn' | 'rejected';
 export type OfferSummary = {
   id: string;
   created_at: string;
@@ -2929,30 +2364,16 @@ export type PageOfferSummary = {
   next_cursor: string | null;
 };
 export type DamageType =
-  | "scratches"
-  | "dents_or_cracks"
-  | "rust"
-  | "worn_tires"
-  | "torn_seat"
-  | "leaks"
-  | "engine"
-  | "electrical"
-  | "crash";
+  'scratches' | 'dents_or_cracks' | 'rust' | 'worn_tires' | 'torn_seat' | 'leaks' | 'engine' | 'electrical' | 'crash';
 export type DeductionDetail = {
   damage_type: DamageType | null;
   description: string;
   amount_cents: number;
   photo_keys: string[];
 };
-export type OfferRequirement =
-  "bank_account" | "pickup_address" | "documents" | "shortfall";
-export type PayoutKind =
-  | "sale_proceeds"
-  | "trade_excess"
-  | "trade_credit"
-  | "lien_payoff"
-  | "shortfall_refund";
-export type PayoutStatus = "scheduled" | "confirming" | "sent" | "failed";
+export type OfferRequirement = 'bank_account' | 'pickup_address' | 'documents' | 'shortfall';
+export type PayoutKind = 'sale_proceeds' | 'trade_excess' | 'trade_credit' | 'lien_payoff' | 'shortfall_refund';
+export type PayoutStatus = 'scheduled' | 'confirming' | 'sent' | 'failed';
 export type PayoutDetail = {
   id: string;
   kind: PayoutKind;
@@ -2961,13 +2382,7 @@ export type PayoutDetail = {
   send_on: string;
 };
 export type SellerOfferAction =
-  | "accept"
-  | "decline"
-  | "withdraw"
-  | "set_bank_account"
-  | "set_pickup_address"
-  | "set_documents"
-  | "get_bill_of_sale";
+  'accept' | 'decline' | 'withdraw' | 'set_bank_account' | 'set_pickup_address' | 'set_documents' | 'get_bill_of_sale';
 export type OfferDetail = {
   id: string;
   created_at: string;
@@ -3074,16 +2489,16 @@ export type PageOfferQueueItem = {
   items: OfferQueueItem[];
   next_cursor: string | null;
 };
-export type OfferQueue = "pricing" | "pickup" | "payouts" | "all";
+export type OfferQueue = 'pricing' | 'pickup' | 'payouts' | 'all';
 export type StaffOfferAction =
-  | "price"
-  | "refuse"
-  | "request_documents"
-  | "record_shortfall"
-  | "start_pickup"
-  | "pass_inspection"
-  | "revise"
-  | "reject";
+  | 'price'
+  | 'refuse'
+  | 'request_documents'
+  | 'record_shortfall'
+  | 'start_pickup'
+  | 'pass_inspection'
+  | 'revise'
+  | 'reject';
 export type OfferHistoryEntry = {
   created_at: string;
   status: OfferStatus;
@@ -3173,8 +2588,7 @@ export type PricesAfterTrade = {
 export type LatestApplication = {
   application: ApplicationDetail | null;
 };
-export type TargetType =
-  "order" | "offer" | "thread" | "vehicle" | "saved_search" | "saved_vehicles";
+export type TargetType = 'order' | 'offer' | 'thread' | 'vehicle' | 'saved_search' | 'saved_vehicles';
 export type NotificationDetail = {
   id: string;
   title: string;
@@ -3191,8 +2605,8 @@ export type PageNotificationDetail = {
 export type UnreadCount = {
   unread_count: number;
 };
-export type SubjectType = "order" | "offer";
-export type Party = "customer" | "staff";
+export type SubjectType = 'order' | 'offer';
+export type Party = 'customer' | 'staff';
 export type MessageDetail = {
   id: string;
   sender_party: Party;
@@ -3267,8 +2681,7 @@ export type SavedVehicleAlertSettings = {
   price_drop: boolean;
   available_again: boolean;
 };
-export type ContentFormat =
-  "article" | "video" | "infographic" | "quiz" | "slideshow" | "diy";
+export type ContentFormat = 'article' | 'video' | 'infographic' | 'quiz' | 'slideshow' | 'diy';
 export type ContentSummary = {
   id: string;
   format: ContentFormat;
@@ -3287,54 +2700,54 @@ export type PageContentSummary = {
   items: ContentSummary[];
   next_cursor: string | null;
 };
-export type PublicationStatus = "draft" | "published";
+export type PublicationStatus = 'draft' | 'published';
 export type HeadingBlock = {
-  kind: "heading";
+  kind: 'heading';
   text: string;
 };
 export type ImageBlock = {
-  kind: "image";
+  kind: 'image';
   image_key: string;
   caption: string;
 };
 export type LinkBlock = {
-  kind: "link";
+  kind: 'link';
   label: string;
   url: string;
 };
 export type ListBlock = {
-  kind: "list";
+  kind: 'list';
   is_numbered: boolean;
   items: string[];
 };
 export type ParagraphBlock = {
-  kind: "paragraph";
+  kind: 'paragraph';
   text: string;
 };
 export type TipBlock = {
-  kind: "tip";
+  kind: 'tip';
   text: string;
 };
 export type ArticleBody = {
-  format: "article";
+  format: 'article';
   blocks: (
     | ({
-        kind: "heading";
+        kind: 'heading';
       } & HeadingBlock)
     | ({
-        kind: "image";
+        kind: 'image';
       } & ImageBlock)
     | ({
-        kind: "link";
+        kind: 'link';
       } & LinkBlock)
     | ({
-        kind: "list";
+        kind: 'list';
       } & ListBlock)
     | ({
-        kind: "paragraph";
+        kind: 'paragraph';
       } & ParagraphBlock)
     | ({
-        kind: "tip";
+        kind: 'tip';
       } & TipBlock)
   )[];
 };
@@ -3344,15 +2757,15 @@ export type DiyStep = {
   image_key: string | null;
 };
 export type DiyBody = {
-  format: "diy";
-  difficulty: "easy" | "moderate" | "advanced";
+  format: 'diy';
+  difficulty: 'easy' | 'moderate' | 'advanced';
   duration_minutes: number | null;
   tools: string[];
   safety_note: string;
   steps: DiyStep[];
 };
 export type InfographicBody = {
-  format: "infographic";
+  format: 'infographic';
   image_key: string | null;
   /** What the image says, for readers who cannot see it. */
   description: string;
@@ -3367,7 +2780,7 @@ export type QuizQuestion = {
   answers: QuizAnswer[];
 };
 export type QuizBody = {
-  format: "quiz";
+  format: 'quiz';
   questions: QuizQuestion[];
 };
 export type Slide = {
@@ -3376,11 +2789,11 @@ export type Slide = {
   caption: string;
 };
 export type SlideshowBody = {
-  format: "slideshow";
+  format: 'slideshow';
   slides: Slide[];
 };
 export type VideoBody = {
-  format: "video";
+  format: 'video';
   /** The URL of an MP4 file or HLS playlist. A URL that starts with '/' is relative to this server. */
   video_id: string | null;
   transcript: string;
@@ -3400,22 +2813,22 @@ export type ContentDetail = {
   published_at: string | null;
   body:
     | ({
-        format: "article";
+        format: 'article';
       } & ArticleBody)
     | ({
-        format: "diy";
+        format: 'diy';
       } & DiyBody)
     | ({
-        format: "infographic";
+        format: 'infographic';
       } & InfographicBody)
     | ({
-        format: "quiz";
+        format: 'quiz';
       } & QuizBody)
     | ({
-        format: "slideshow";
+        format: 'slideshow';
       } & SlideshowBody)
     | ({
-        format: "video";
+        format: 'video';
       } & VideoBody);
 };
 export type ContentInput = {
@@ -3425,35 +2838,35 @@ export type ContentInput = {
   cover_key?: string | null;
   body:
     | ({
-        format: "article";
+        format: 'article';
       } & ArticleBody)
     | ({
-        format: "diy";
+        format: 'diy';
       } & DiyBody)
     | ({
-        format: "infographic";
+        format: 'infographic';
       } & InfographicBody)
     | ({
-        format: "quiz";
+        format: 'quiz';
       } & QuizBody)
     | ({
-        format: "slideshow";
+        format: 'slideshow';
       } & SlideshowBody)
     | ({
-        format: "video";
+        format: 'video';
       } & VideoBody);
 };
-export type PublicationAction = "publish" | "unpublish";
-export type EventKind = "rally" | "charity_ride" | "event";
+export type PublicationAction = 'publish' | 'unpublish';
+export type EventKind = 'rally' | 'charity_ride' | 'event';
 export type EventTimeZone =
-  | "America/New_York"
-  | "America/Chicago"
-  | "America/Denver"
-  | "America/Phoenix"
-  | "America/Los_Angeles"
-  | "America/Anchorage"
-  | "Pacific/Honolulu"
-  | "America/Puerto_Rico";
+  | 'America/New_York'
+  | 'America/Chicago'
+  | 'America/Denver'
+  | 'America/Phoenix'
+  | 'America/Los_Angeles'
+  | 'America/Anchorage'
+  | 'Pacific/Honolulu'
+  | 'America/Puerto_Rico';
 export type EventSummary = {
   id: string;
   published_at: string | null;
@@ -3507,7 +2920,7 @@ export type EventInput = {
   ends_at: string;
   time_zone: EventTimeZone;
 };
-export type PlaceCategory = "sight" | "route" | "bar";
+export type PlaceCategory = 'sight' | 'route' | 'bar';
 export type PlaceSummary = {
   id: string;
   published_at: string | null;
@@ -3578,14 +2991,7 @@ export type GuestPreferences = {
   home_zip: string | null;
 };
 export type OutstandingReason =
-  | "payment"
-  | "delivery"
-  | "title"
-  | "guarantee"
-  | "refund"
-  | "pickup"
-  | "trade_credit"
-  | "payout";
+  'payment' | 'delivery' | 'title' | 'guarantee' | 'refund' | 'pickup' | 'trade_credit' | 'payout';
 export type OutstandingItem = {
   subject_type: SubjectType;
   subject_id: string;
@@ -3601,28 +3007,28 @@ export type AccountDeletionResult = {
   is_completed: boolean;
 };
 export type WorkKind =
-  | "price_sale"
-  | "price_trade"
-  | "revise_trade"
-  | "inspect_sale"
-  | "send_lien_payoff"
-  | "resolve_failed_payout"
-  | "answer_message"
-  | "record_loan_decision"
-  | "record_funding"
-  | "collect_balance"
-  | "collect_shortfall"
-  | "collect_trade_paperwork"
-  | "start_paperwork"
-  | "schedule_delivery"
-  | "deliver"
-  | "review_refund"
-  | "send_refund"
-  | "send_title"
-  | "trace_title"
-  | "start_pickup"
-  | "create_listing";
-export type WorkTarget = "offer" | "order" | "loan" | "thread";
+  | 'price_sale'
+  | 'price_trade'
+  | 'revise_trade'
+  | 'inspect_sale'
+  | 'send_lien_payoff'
+  | 'resolve_failed_payout'
+  | 'answer_message'
+  | 'record_loan_decision'
+  | 'record_funding'
+  | 'collect_balance'
+  | 'collect_shortfall'
+  | 'collect_trade_paperwork'
+  | 'start_paperwork'
+  | 'schedule_delivery'
+  | 'deliver'
+  | 'review_refund'
+  | 'send_refund'
+  | 'send_title'
+  | 'trace_title'
+  | 'start_pickup'
+  | 'create_listing';
+export type WorkTarget = 'offer' | 'order' | 'loan' | 'thread';
 export type WorkItem = {
   kind: WorkKind;
   /** The type of the record on which staff act. */
@@ -3636,15 +3042,7 @@ export type WorkItem = {
   id: string;
 };
 export type WorkCategory =
-  | "pricing"
-  | "payouts"
-  | "messages"
-  | "finance"
-  | "balances"
-  | "deliveries"
-  | "refunds"
-  | "titles"
-  | "intake";
+  'pricing' | 'payouts' | 'messages' | 'finance' | 'balances' | 'deliveries' | 'refunds' | 'titles' | 'intake';
 export type WorkCategoryCount = {
   category: WorkCategory;
   item_count: number;
@@ -3662,9 +3060,8 @@ export type RecordSearchResults = {
   vehicles: VehicleSummary[];
   has_more: boolean;
 };
-export type ComparableScope = "model" | "make";
-export type ComparableKind =
-  "open_offer" | "accepted_offer" | "unaccepted_offer" | "sale";
+export type ComparableScope = 'model' | 'make';
+export type ComparableKind = 'open_offer' | 'accepted_offer' | 'unaccepted_offer' | 'sale';
 export type Comparable = {
   /** The id of the order for a sale, and of the offer otherwise. */
   id: string;
@@ -3693,21 +3090,21 @@ export type OfferListing = {
   vehicle_id: string | null;
 };
 export type ImportField =
-  | "vin"
-  | "vin_format"
-  | "type"
-  | "year"
-  | "make"
-  | "model"
-  | "trim"
-  | "name"
-  | "mileage"
-  | "mileage_unit"
-  | "engine_hours"
-  | "condition"
-  | "price_cents"
-  | "title_status"
-  | "description";
+  | 'vin'
+  | 'vin_format'
+  | 'type'
+  | 'year'
+  | 'make'
+  | 'model'
+  | 'trim'
+  | 'name'
+  | 'mileage'
+  | 'mileage_unit'
+  | 'engine_hours'
+  | 'condition'
+  | 'price_cents'
+  | 'title_status'
+  | 'description';
 export type ImportColumn = {
   header: string;
   /** Null when the import ignores the column. */
@@ -3724,7 +3121,7 @@ export type ImportRowError = {
   code: string;
   message: string;
 };
-export type ImportOutcome = "create" | "update" | "unchanged" | "has_order";
+export type ImportOutcome = 'create' | 'update' | 'unchanged' | 'has_order';
 export type ImportRowPreview = {
   row_number: number;
   outcome: ImportOutcome;
@@ -3793,8 +3190,7 @@ export type PageLedgerReportLine = {
   items: LedgerReportLine[];
   next_cursor: string | null;
 };
-export type LedgerPeriod =
-  "this_month" | "last_month" | "this_year" | "last_year" | "all";
+export type LedgerPeriod = 'this_month' | 'last_month' | 'this_year' | 'last_year' | 'all';
 export type LedgerTotals = {
   received_cents: number;
   sent_cents: number;
