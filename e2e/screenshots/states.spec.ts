@@ -1,0 +1,117 @@
+import type { Page, Route } from '@playwright/test';
+
+import { expect, test } from '@/e2e/support/browserTest';
+
+const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
+
+/** The deep link of every screen that opens with a request, by who may see it. */
+const PATHS = {
+  public: [
+    'shop',
+    'learn',
+    'ride',
+    'account',
+    'account/topics',
+    'vehicles/:id',
+    'content/:id',
+    'events/:id',
+    'places/:id',
+  ],
+  user: [
+    'account/profile',
+    'account/delete',
+    'saved',
+    'searches',
+    'searches/:id',
+    'vehicles/:id/checkout',
+    'orders',
+    'orders/:id',
+    'orders/:id/deposit',
+    'orders/:id/documents',
+    'orders/:id/financing',
+    'orders/:id/refund',
+    'offers/:id',
+    'messages',
+    'messages/:id',
+    'notifications',
+  ],
+  staff: [
+    'staff',
+    'staff/queue',
+    'staff/ledger',
+    'staff/messages',
+    'staff/vehicles',
+    'staff/vehicles/:id',
+    'staff/offers',
+    'staff/offers/:id',
+    'staff/orders',
+    'staff/orders/:id',
+    'staff/loans',
+    'staff/loans/:id',
+    'staff/content',
+    'staff/content/:id',
+    'staff/ride',
+    'staff/events/:id',
+    'staff/places/:id',
+  ],
+};
+
+function buildCaptureName(path: string, state: string): string {
+  return `states/${path.replace(':id', 'detail').replaceAll('/', '-')}-${state}`;
+}
+
+/** Leaves the matching requests pending. Returns a function that fails them, and every later one. */
+async function suspendRequests(page: Page, isSuspended: (url: URL) => boolean): Promise<() => Promise<void>> {
+  const pendingRoutes: Route[] = [];
+  await page.route(isSuspended, (route) => void pendingRoutes.push(route));
+  return async () => {
+    await page.route(isSuspended, (route) => route.abort());
+    await Promise.all(pendingRoutes.map((route) => route.abort()));
+  };
+}
+
+for (const path of Object.values(PATHS).flat()) {
+  test(`${path} loading, failing, offline and empty`, async ({ page, context, testApi, openApp, capture }) => {
+    const user = await (PATHS.staff.includes(path) ? testApi.signInAsStaff() : testApi.signIn());
+    await user.client.patch('/profile', { home_zip: '28801', topics: ['diy'] });
+    const loadingIndicators = page.getByRole('progressbar', { name: 'Loading' });
+    const retryButtons = page.getByRole('button', { name: 'Try again' });
+    // Other screens need the profile before they send their own request.
+    const failRequests = await suspendRequests(
+      page,
+      (url) => url.origin === testApi.url && (url.pathname !== '/profile' || path.startsWith('account')),
+    );
+
+    await openApp(path.replace(':id', UNKNOWN_ID), { user });
+    await expect(loadingIndicators.first()).toBeVisible();
+    await capture(buildCaptureName(path, 'loading'));
+
+    await failRequests();
+    await expect(retryButtons.first()).toBeVisible();
+    await capture(buildCaptureName(path, 'error'));
+
+    await context.setOffline(true);
+    await expect(page.getByText(/^You're offline/).last()).toBeVisible();
+    await capture(buildCaptureName(path, 'offline'));
+
+    await page.unrouteAll();
+    await context.setOffline(false);
+    await expect(retryButtons).toHaveCount(0);
+    await expect(loadingIndicators).toHaveCount(0);
+    await capture(buildCaptureName(path, 'empty'));
+  });
+}
+
+for (const path of [...PATHS.user, 'staff']) {
+  test(`${path} signed out`, async ({ page, openApp, capture }) => {
+    await openApp(path.replace(':id', UNKNOWN_ID));
+    await expect(page.getByText('Sign in to see this')).toBeVisible();
+    await capture(buildCaptureName(path, 'signed-out'));
+  });
+}
+
+test('staff refused to a rider', async ({ page, testApi, openApp, capture }) => {
+  await openApp('staff', { user: await testApi.signIn() });
+  await expect(page.getByText('Staff only')).toBeVisible();
+  await capture(buildCaptureName('staff', 'refused'));
+});
