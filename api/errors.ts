@@ -29,6 +29,11 @@ export function getFieldErrors(error: unknown): FieldError[] {
   return hasErrorCode(error, 'invalid_input') ? (error.details.fields as FieldError[]) : [];
 }
 
+/** Whether the record does not exist. A link that was cut short has a malformed id, which the server reports as 422. */
+export function isNotFound(error: unknown): boolean {
+  return isApiError(error) && (error.status === 404 || getFieldErrors(error)[0]?.code === 'uuid_parsing');
+}
+
 /** Drops the axios error itself, whose `config` holds the request body and the token. */
 export function convertToApiError(error: unknown): ApiError {
   if (!isAxiosError(error)) throw error;

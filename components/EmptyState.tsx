@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { spacing, type Tone } from '@/constants/theme';
@@ -7,6 +7,9 @@ import { spacing, type Tone } from '@/constants/theme';
 import { IconCircle } from './IconCircle';
 import { Stack } from './Stack';
 import { Text } from './Text';
+
+// Below this window height, the full-size icon would push the buttons out of view.
+const MIN_TALL_WINDOW_HEIGHT = 700;
 
 type Props = {
   icon: IconName;
@@ -18,9 +21,10 @@ type Props = {
 };
 
 export function EmptyState({ icon, title, message, tone, children }: Props) {
+  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   return (
-    <Stack style={styles.container}>
-      <IconCircle icon={icon} size={120} tone={tone} />
+    <Stack style={[styles.container, isTallWindow && styles.tallContainer]}>
+      <IconCircle icon={icon} size={isTallWindow ? 120 : 72} tone={tone} />
       <Text variant="sectionTitle" align="center" role="heading">
         {title}
       </Text>
@@ -33,12 +37,7 @@ export function EmptyState({ icon, title, message, tone, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  container: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: spacing.xl,
-    paddingVertical: spacing.xxl,
-  },
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.lg },
+  tallContainer: { paddingHorizontal: spacing.xl, paddingVertical: spacing.xxl },
   actions: { minWidth: 232, marginTop: spacing.xs },
 });

@@ -1,22 +1,30 @@
 import { useTranslation } from 'react-i18next';
 
-import { isApiError } from '@/api/errors';
+import { isApiError, isNotFound } from '@/api/errors';
 import { getErrorMessage } from '@/hooks/errorMessages';
 
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
-type Props = { error: unknown; onRetry: () => void };
+type Props = {
+  error: unknown;
+  onRetry: () => void;
+  /** Offered in place of a retry when the record does not exist. */
+  onBack?: () => void;
+};
 
-export function ErrorState({ error, onRetry }: Props) {
+export function ErrorState({ error, onRetry, onBack }: Props) {
   const { t } = useTranslation();
-  const status = isApiError(error) ? error.status : undefined;
-  if (status === 404) {
-    return <EmptyState icon="magnify-close" title={t('common.notFound')} message={getErrorMessage(error)} />;
+  if (isNotFound(error)) {
+    return (
+      <EmptyState icon="magnify-close" title={t('common.notFound')} message={getErrorMessage(error)}>
+        {onBack && <Button variant="outline" label={t('common.goBack')} onPress={onBack} />}
+      </EmptyState>
+    );
   }
   return (
     <EmptyState
-      icon={status === null ? 'cloud-off-outline' : 'alert-circle-outline'}
+      icon={isApiError(error) && error.status === null ? 'cloud-off-outline' : 'alert-circle-outline'}
       title={t('common.loadFailed')}
       message={getErrorMessage(error)}
     >

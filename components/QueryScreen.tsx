@@ -1,6 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { isApiError } from '@/api/errors';
+import { isNotFound } from '@/api/errors';
 
 import { ErrorState } from './ErrorState';
 import { Screen } from './Screen';
@@ -17,11 +18,16 @@ type Props<Data> = {
 
 /** Shows the loading and error states of a screen about one record. Cached data outlives a failed refresh. */
 export function QueryScreen<Data>({ query, title, skeleton = <RowsSkeleton rowCount={3} />, children }: Props<Data>) {
-  const isGone = isApiError(query.error) && query.error.status === 404;
-  if (query.currentData !== undefined && !isGone) return children(query.currentData);
+  const navigation = useNavigation();
+
+  if (query.currentData !== undefined && !isNotFound(query.error)) return children(query.currentData);
   return (
     <Screen title={title}>
-      {query.error && !query.isFetching ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton}
+      {query.error && !query.isFetching ? (
+        <ErrorState error={query.error} onRetry={query.refetch} onBack={navigation.goBack} />
+      ) : (
+        skeleton
+      )}
     </Screen>
   );
 }

@@ -53,6 +53,15 @@ describe('price after trade', () => {
   });
 });
 
+test('a link that was cut short says so and leads back to the Shop', async () => {
+  await renderApp({ path: 'vehicles/3f2a' });
+  await screen.findByText(/That link isn't complete/);
+
+  await press('Go back');
+
+  expect(await screen.findByText('No vehicles for sale yet')).toBeOnTheScreen();
+});
+
 test('a card shows a lowered price', async () => {
   const staff = await testApi.signInAsStaff();
   await setVehiclePrice(staff, await createListedVehicle(staff, { price_cents: 850_000 }), 790_000);

@@ -14,7 +14,6 @@ import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import type { ScreenProps } from '@/utils/routes';
 
 import { useTradePrices } from '../useTradePrices';
-import { VehicleCardsSkeleton } from '../VehicleCard';
 import { BuyBar } from './BuyBar';
 import { ConditionReportCard } from './ConditionReportCard';
 import { HistoryCard } from './HistoryCard';
@@ -22,6 +21,7 @@ import { PaymentEstimate } from './PaymentEstimate';
 import { PhotoCarousel } from './PhotoCarousel';
 import { VehicleHeader } from './VehicleHeader';
 import { VehicleOverview } from './VehicleOverview';
+import { VehicleSkeleton } from './VehicleSkeleton';
 
 const PHOTO_ASPECT_RATIO = 5 / 4;
 
@@ -33,7 +33,7 @@ export function VehicleScreen({ route }: ScreenProps<'Vehicle'>) {
     <QueryScreen
       query={{ ...query, currentData: query.currentData ?? summary }}
       title={t('shop.vehicle.title')}
-      skeleton={<VehicleCardsSkeleton />}
+      skeleton={<VehicleSkeleton />}
     >
       {(vehicle) => (
         <VehicleView vehicle={vehicle} detail={query.currentData} error={query.error} onRefresh={query.refetch} />
