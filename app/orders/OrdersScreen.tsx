@@ -20,7 +20,7 @@ export function OrdersScreen({ navigation }: ScreenProps<'Orders'>) {
     return 'number' in item ? (
       <OrderRow
         order={item}
-        description={joinDetails(t('orders.numberedTitle', { number: item.number }), formatCents(item.due_cents))}
+        description={joinDetails(item.number, formatCents(item.due_cents))}
         status={<OrderStatusChips order={item} />}
         onPress={() => navigation.navigate('Order', { orderId: item.id })}
       />
