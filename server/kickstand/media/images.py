@@ -12,7 +12,7 @@ MAX_PIXEL_COUNT = 210_000_000
 # A HEIC or progressive JPEG is held at full scale while it is decoded, at several bytes a pixel.
 MAX_FULL_SCALE_PIXEL_COUNT = 60_000_000
 # The small rendition's quality keeps the photos of the first Shop screen under 500 KB.
-JPEG_QUALITY = {Rendition.FULL: 80, Rendition.SMALL: 60}
+JPEG_QUALITY = {Rendition.FULL: 80, Rendition.SMALL: 50}
 MAX_EDGE_PIXELS = {Rendition.FULL: 2_560, Rendition.SMALL: 960}
 
 register_heif_opener()
