@@ -25,7 +25,7 @@ export function KindTile({ kind, onPress }: { kind: OfferKind; onPress: () => vo
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, gap: spacing.xs },
+  tile: { flexGrow: 1, gap: spacing.xs },
   circle: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -3,26 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import type { PageOfferSummary } from '@/api/generated/endpoints';
 import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
+import { ErrorNotice } from '@/components/Notice';
 import { OfferRow } from '@/components/offer/OfferRow';
 import { RowsSkeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
-import { getErrorMessage } from '@/hooks/errorMessages';
 
 type Props = { query: { currentData?: PageOfferSummary; error?: unknown; refetch: () => unknown } };
 
 export function RecentOffers({ query: { currentData: page, error, refetch } }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const unloadedState = error ? (
-    <Notice
-      tone="error"
-      message={getErrorMessage(error)}
-      action={<Button variant="text" label={t('common.retry')} onPress={refetch} />}
-    />
-  ) : (
-    <RowsSkeleton rowCount={1} />
-  );
+  const unloadedState = error ? <ErrorNotice error={error} onRetry={refetch} /> : <RowsSkeleton rowCount={1} />;
   return (
     <>
       <Text variant="sectionTitle" role="heading">

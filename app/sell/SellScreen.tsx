@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { type OfferKind, useListOffersQuery } from '@/api/generated/endpoints';
+import { Columns } from '@/components/Columns';
 import { NotificationButton } from '@/components/NotificationButton';
-import { Row } from '@/components/Stack';
 import { TabScreen } from '@/components/TabScreen';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useIsSignedIn } from '@/hooks/useSession';
@@ -44,16 +43,12 @@ export function SellScreen() {
       {hasDraft ? (
         <DraftCard />
       ) : (
-        <Row gap="md" style={styles.tiles}>
+        <Columns gap="md">
           <KindTile kind="sell" onPress={() => openWizard('sell')} />
           <KindTile kind="trade" onPress={() => openWizard('trade')} />
-        </Row>
+        </Columns>
       )}
       {showsOffers ? <RecentOffers query={query} /> : <HowItWorksCard />}
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  tiles: { alignItems: 'stretch' },
-});

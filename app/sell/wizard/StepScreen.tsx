@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { Stack } from '@/components/Stack';
-import { Text } from '@/components/Text';
+import { StepHeading } from '@/components/StepHeading';
 import { useAppSelector } from '@/store/hooks';
 import { selectSellDraft } from '@/store/sellDraftSlice';
 
@@ -43,12 +43,7 @@ export function StepScreen({ heading, introduction, footer, children }: Props) {
       footer={footer}
     >
       <Stack gap="lg">
-        <Stack gap="xs">
-          <Text variant="screenTitle" role="heading">
-            {heading}
-          </Text>
-          <Text color="textSecondary">{introduction}</Text>
-        </Stack>
+        <StepHeading title={heading} message={introduction} />
         {children}
       </Stack>
     </Screen>

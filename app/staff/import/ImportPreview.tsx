@@ -4,11 +4,12 @@ import { Divider } from 'react-native-paper';
 
 import type { ImportReport } from '@/api/generated/endpoints';
 import { Card } from '@/components/Card';
+import { Columns } from '@/components/Columns';
 import { Notice } from '@/components/Notice';
 import { ReceiptRow } from '@/components/ReceiptRow';
 import { Text } from '@/components/Text';
 
-import { CounterTile, CounterTiles } from '../CounterTiles';
+import { CounterTile } from '../CounterTile';
 import { ErrorRow, VehicleRow } from './ImportRows';
 
 function Footnote({ children }: { children: string }) {
@@ -33,7 +34,7 @@ export function ImportPreview({ report }: { report: ImportReport }) {
 
   return (
     <>
-      <CounterTiles>
+      <Columns>
         <CounterTile count={report.create_count} label={t('staff.import.counter.create')} />
         <CounterTile count={report.update_count} label={t('staff.import.counter.update')} />
         <CounterTile
@@ -41,7 +42,7 @@ export function ImportPreview({ report }: { report: ImportReport }) {
           label={t('staff.import.counter.invalid')}
           color={report.invalid_count > 0 ? 'error' : 'text'}
         />
-      </CounterTiles>
+      </Columns>
       {notes.length > 0 && <Notice message={notes.join('\n')} />}
       {report.errors.length > 0 && (
         <Card title={t('staff.import.errorsTitle')}>

@@ -6,6 +6,7 @@ import { Divider } from 'react-native-paper';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { Columns } from '@/components/Columns';
 import { ErrorState } from '@/components/ErrorState';
 import { InfoRow } from '@/components/InfoRow';
 import { ErrorNotice } from '@/components/Notice';
@@ -15,7 +16,7 @@ import { Text } from '@/components/Text';
 import { spacing } from '@/constants/theme';
 import { useIsOffline } from '@/hooks/useIsOffline';
 
-import { CounterTile, CounterTiles } from '../CounterTiles';
+import { CounterTile } from '../CounterTile';
 import { formatShortTime } from './deadline';
 import { countItems } from './itemCounts';
 import type { useWorkQueue } from './useWorkQueue';
@@ -43,8 +44,8 @@ export function QueueSummary({ query }: { query: ReturnType<typeof useWorkQueue>
   const cutoffTime = formatShortTime(new Date(page.next_payout_cutoff_at));
   return (
     <>
-      {!isOffline && <ErrorNotice error={error} />}
-      <CounterTiles>
+      {!isOffline && <ErrorNotice error={error} onRetry={query.refetch} />}
+      <Columns>
         {COUNTED_CATEGORIES.map((category) => (
           <CounterTile
             key={category}
@@ -53,7 +54,7 @@ export function QueueSummary({ query }: { query: ReturnType<typeof useWorkQueue>
             onPress={() => navigation.navigate('StaffQueue', { category })}
           />
         ))}
-      </CounterTiles>
+      </Columns>
       <Row style={styles.heading}>
         <Text variant="sectionTitle" role="heading">
           {t('staff.queue.upNext')}
