@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from functools import lru_cache
 from typing import Any
 
-from sqlalchemy import ColumnElement, bindparam, null, true
+from sqlalchemy import ARRAY, ColumnElement, String, all_, bindparam, case, false, null, true
 from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlmodel import func, select
 from sqlmodel.sql.expression import Select
@@ -32,6 +32,14 @@ FILTER_CONDITIONS: dict[str, ColumnElement[bool]] = {
     "price_min_cents": listed.price_cents >= bindparam("price_min_cents"),
     "price_max_cents": listed.price_cents <= bindparam("price_max_cents"),
     "mileage_max": listed.mileage <= bindparam("mileage_max"),
+}
+CONDITIONS = FILTER_CONDITIONS | {
+    "longest_term": listed.search_text.like(bindparam("longest_term")),
+    # The planner takes the words of "africa twin" as independent, expects few matches, and sorts them all.
+    # CASE hides the selectivity of the other terms, so it estimates from the longest one alone.
+    "other_terms": case(
+        (listed.search_text.like(all_(bindparam("other_terms", type_=ARRAY(String)))), true()), else_=false()
+    ),
 }
 
 
@@ -67,13 +75,15 @@ def _build_filter_values(query: VehicleQuery) -> dict[str, Any]:
     """Return the bound value of each filter that is set, and of each search term."""
     values = {name: getattr(query, name) for name in FILTER_CONDITIONS}
     values["make"] = [build_search_key(make) for make in query.make]
-    values |= {f"term_{index}": pattern for index, pattern in enumerate(build_term_patterns(query.search_query))}
+    if terms := sorted(map(build_search_key, query.search_query.split()), key=len):
+        *other_patterns, longest_pattern = (f"%{term}%" for term in terms)
+        values |= {"longest_term": longest_pattern, "other_terms": other_patterns}
     return {name: value for name, value in values.items() if value not in (None, [])}
 
 
 @lru_cache(maxsize=256)
 def _build_statement(value_names: tuple[str, ...], sort: VehicleSort, *, has_cursor: bool) -> AnySelect:
-    conditions = [FILTER_CONDITIONS.get(name, listed.search_text.like(bindparam(name))) for name in value_names]
+    conditions = [CONDITIONS[name] for name in value_names]
     matches = select(true()).select_from(listed_vehicles_view).where(*conditions)
     match_count = select(func.count()).select_from(matches.limit(bindparam("count_limit")).subquery()).scalar_subquery()
     total_count = (null() if has_cursor else match_count).label("total_count")

@@ -73,6 +73,8 @@ def create_vehicles() -> None:
     )
     create_trigram_index("vehicles", "vin")
     create_search_view("vehicles", ["vin", "search_text"])
+    # A make builds few types, which the planner must know to choose an index for both filters.
+    op.execute("CREATE STATISTICS vehicles_type_make_key (mcv) ON type, make_key FROM vehicles")
     enable_row_security("vehicles")
     # A vehicle that was published stays readable, so that a saved or shared one can say that it is gone.
     grant_rows("vehicles", [GUEST, USER], ["SELECT"], where="status <> 'draft' AND listed_at IS NOT NULL")
