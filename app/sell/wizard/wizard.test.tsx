@@ -155,7 +155,7 @@ test('a draft uploads its photos again when the server no longer has them', asyn
   await press('Continue');
   await screen.findByText('Ready for your offer?');
   await screen.unmount();
-  await testApi.deleteAllRows();
+  await testApi.reset();
 
   await renderApp({ path: 'sell/new', user: await testApi.signIn(), device });
   await press('Get my offer');
