@@ -42,6 +42,8 @@ export function HomeScreen() {
           tabBarActiveTintColor: colors.text,
           tabBarInactiveTintColor: colors.textSecondary,
           tabBarLabelPosition: 'below-icon',
+          // The bar has a fixed height, which enlarged labels would overflow.
+          tabBarAllowFontScaling: false,
           tabBarLabelStyle: styles.label,
           tabBarIconStyle: styles.iconFrame,
           tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: spacing.xs },

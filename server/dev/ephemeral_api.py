@@ -1,5 +1,6 @@
 """An API on a temporary database and a free port, for the app's tests."""
 
+import logging
 import os
 import socket
 import sys
@@ -61,6 +62,8 @@ def run_ephemeral_api() -> None:
     with create_temporary_database() as database_url, socket.create_server(("127.0.0.1", 0)) as listener:
         api_url = f"http://127.0.0.1:{listener.getsockname()[1]}"
         os.environ.update(DATABASE_URL=database_url, DATABASE_POOL_SIZE="4", PUBLIC_URL=api_url, SMTP_PORT="0")
+        # Tests cause provider failures on purpose, and each one logs a warning.
+        logging.basicConfig(level=logging.ERROR)
         app = create_dev_app()
         app.include_router(router)
 
