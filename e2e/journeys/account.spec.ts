@@ -49,6 +49,7 @@ test('replies from support arrive live', async ({ page, testApi, openApp }) => {
   await press(page, 'Send');
   await sendMessage(staff, order.id, 'Friday it is.');
 
-  await expect(page.getByText('Friday it is.')).toBeVisible();
+  // The notification list under this screen quotes the same text.
+  await expect(page.getByText('Friday it is.').filter({ visible: true })).toBeVisible();
   await expectNoAccessibilityViolations(page);
 });

@@ -7,7 +7,7 @@ from uuid import uuid4
 
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import Connection, NullPool, create_engine, text
+from sqlalchemy import Connection, NullPool, create_engine, make_url, text
 from sqlmodel import SQLModel
 
 from dev.settings import SERVER_DIRECTORY, get_data_directory, get_database_url
@@ -40,7 +40,7 @@ def drop_database(database_url: str) -> None:
 @contextmanager
 def create_temporary_database(revision: str = "head") -> Iterator[str]:
     """Yield the URL of a new, migrated database on the server at DATABASE_URL, and drop it afterwards."""
-    url = parse_database_url(get_database_url()).set(database=f"kickstand_test_{uuid4().hex}")
+    url = make_url(get_database_url()).set(database=f"kickstand_test_{uuid4().hex}")
     database_url = url.render_as_string(hide_password=False)
     try:
         prepare_database(database_url, revision)
