@@ -17,7 +17,9 @@ class QueryParser(Generic[ModelT]):
         self._model = model
         self._list_names = {name for name, field in model.model_fields.items() if get_origin(field.annotation) is list}
         properties = model.model_json_schema(ref_template="#/components/schemas/{model}")["properties"]
-        parameters = [{"name": name, "in": "query", "schema": schema} for name, schema in properties.items()]
+        parameters = [
+            {"name": name, "in": "query", "required": False, "schema": schema} for name, schema in properties.items()
+        ]
         self.openapi_extra = {"parameters": parameters}
 
     def parse_request(self, request: Request) -> ModelT:
