@@ -1,7 +1,12 @@
 import { readFileSync } from 'node:fs';
+import { Agent } from 'node:http';
 import path from 'node:path';
 
-import { type AxiosInstance, create, isAxiosError } from 'axios';
+import axios, { type AxiosInstance, create, isAxiosError } from 'axios';
+
+// The server closes a connection after five idle seconds. A process that is busy loading or rendering a screen misses
+// the close, and its next request on that connection fails with ECONNRESET.
+axios.defaults.httpAgent = new Agent({ keepAlive: false });
 
 export const TEST_PHOTO_PATH = path.resolve(__dirname, '../../assets/sell-banner.jpg');
 
