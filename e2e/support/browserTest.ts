@@ -9,16 +9,22 @@ const SETTLE_DELAY_MS = 600;
 
 type OpenOptions = { user?: TestUser; isOnboarded?: boolean };
 
+export type BrowserOptions = {
+  /** The emulated text size setting of the phone; 2 is 200%. */
+  fontScale: number;
+};
+
 type Fixtures = {
   /** The real API, emptied before each test. */
   testApi: TestApi;
   /** Launches the preview at a deep link path, on a device with empty storage. */
   openApp: (path: string, options?: OpenOptions) => Promise<void>;
-  /** Writes `screenshots/<width>/<name>.png`. */
+  /** Writes `screenshots/<width>/<name>.png`, or `screenshots/large-text/<name>.png` when `fontScale` exceeds 1. */
   capture: (name: string) => Promise<void>;
 };
 
-export const test = baseTest.extend<Fixtures, { workerApi: TestApi }>({
+export const test = baseTest.extend<BrowserOptions & Fixtures, { workerApi: TestApi }>({
+  fontScale: [1, { option: true }],
   workerApi: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
     async ({}, provide) => {
@@ -32,11 +38,12 @@ export const test = baseTest.extend<Fixtures, { workerApi: TestApi }>({
     await workerApi.reset();
     await provide(workerApi);
   },
-  async openApp({ page, testApi }, provide) {
+  async openApp({ page, testApi, fontScale }, provide) {
     const uncaughtErrors: Error[] = [];
     page.on('pageerror', (error) => uncaughtErrors.push(error));
     await provide(async (path, { user, isOnboarded = true } = {}) => {
       const storageEntries = [['api-url', testApi.url]];
+      if (fontScale !== 1) storageEntries.push(['font-scale', String(fontScale)]);
       if (user) storageEntries.push(['session-token', user.token]);
       if (isOnboarded) storageEntries.push(buildOnboardedStorage());
       // Storage is written from a page of the same origin that does not start the app.
@@ -49,13 +56,14 @@ export const test = baseTest.extend<Fixtures, { workerApi: TestApi }>({
     });
     expect(uncaughtErrors).toEqual([]);
   },
-  async capture({ page }, provide) {
+  async capture({ page, fontScale }, provide) {
+    const outputDirectory = `screenshots/${fontScale > 1 ? 'large-text' : page.viewportSize()?.width}`;
     await provide(async (name) => {
       await page.waitForTimeout(SETTLE_DELAY_MS);
       await page.waitForFunction(() =>
         [...document.images].every((image) => image.complete || !image.checkVisibility() || image.loading === 'lazy'),
       );
-      await page.screenshot({ path: `screenshots/${page.viewportSize()?.width}/${name}.png`, animations: 'disabled' });
+      await page.screenshot({ path: `${outputDirectory}/${name}.png`, animations: 'disabled' });
     });
   },
 });
