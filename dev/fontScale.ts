@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Dimensions, StyleSheet, Text, TextInput, type TextProps } from 'react-native';
+import { Dimensions, type ScaledSize, StyleSheet, Text, TextInput, type TextProps } from 'react-native';
 
 type ForwardRefComponent = { render: (props: TextProps, ref: unknown) => ReactNode };
 
@@ -14,7 +14,7 @@ function scaleTextProps(props: TextProps, fontScale: number): TextProps {
 /** Emulates a phone's text size setting. react-native-web has none: it always reports and renders a scale of 1. */
 export function emulateFontScale(fontScale: number): void {
   Dimensions.get('window').fontScale = fontScale;
-  Dimensions.addEventListener('change', ({ window }) => Object.assign(window, { fontScale }));
+  Dimensions.addEventListener('change', ({ window }: { window: ScaledSize }) => Object.assign(window, { fontScale }));
 
   for (const component of [Text, TextInput] as unknown as ForwardRefComponent[]) {
     const { render } = component;
