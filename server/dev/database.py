@@ -7,7 +7,7 @@ from uuid import uuid4
 
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import Connection, NullPool, create_engine, make_url, text
+from sqlalchemy import Connection, Engine, NullPool, create_engine, event, make_url, text
 from sqlmodel import SQLModel
 
 from dev.settings import SERVER_DIRECTORY, get_data_directory, get_database_url
@@ -59,10 +59,37 @@ def terminate_connections(connection: Connection, database_name: str) -> None:
 
 
 def delete_all_rows(connection: Connection) -> None:
-    for table in reversed(SQLModel.metadata.sorted_tables):
-        connection.execute(table.delete())
+    """Empty every table in one round trip. On tables this small, DELETE is faster than TRUNCATE."""
+    tables = reversed(SQLModel.metadata.sorted_tables)
+    connection.exec_driver_sql(";".join(f"DELETE FROM {table.name}" for table in tables))  # noqa: S608 - model names
+
+
+def disable_synchronous_commit(connection: Connection) -> None:
+    """Let `connection` and later ones commit without a disk flush. A test database need not survive a crash."""
+    quoted_name = connection.dialect.identifier_preparer.quote(str(connection.engine.url.database))
+    connection.exec_driver_sql(f"ALTER DATABASE {quoted_name} SET synchronous_commit = off")
+    connection.exec_driver_sql("SET synchronous_commit = off")
+
+
+@contextmanager
+def record_statements() -> Iterator[list[object]]:
+    """Collect the SQL statements that any engine executes inside the block."""
+    statements: list[object] = []
+
+    def record_statement(**arguments: object) -> None:
+        statements.append(arguments["statement"])
+
+    event.listen(Engine, "before_cursor_execute", record_statement, named=True)
+    try:
+        yield statements
+    finally:
+        event.remove(Engine, "before_cursor_execute", record_statement)
+
+
+def connect_as_owner(database_url: str) -> Connection:
+    """Open an autocommit connection that keeps the URL's own role, and so bypasses the row rules."""
+    return create_engine(parse_database_url(database_url), poolclass=NullPool, isolation_level="AUTOCOMMIT").connect()
 
 
 def _connect_to_maintenance_database(database_url: str) -> Connection:
-    url = parse_database_url(database_url).set(database="postgres")
-    return create_engine(url, poolclass=NullPool, isolation_level="AUTOCOMMIT").connect()
+    return connect_as_owner(make_url(database_url).set(database="postgres").render_as_string(hide_password=False))

@@ -12,16 +12,14 @@ from typing import Annotated, Any
 import uvicorn
 from fastapi import APIRouter, Depends, Request
 from httpx2 import ASGITransport, AsyncClient
-from sqlalchemy import NullPool, create_engine
 
 from dev.api import create_dev_app
-from dev.database import create_temporary_database, delete_all_rows
+from dev.database import connect_as_owner, create_temporary_database, delete_all_rows, disable_synchronous_commit
 from dev.demo.client import DemoEnvironment
 from dev.demo.content import seed_content
 from dev.demo.ride_guides import seed_ride_guides
 from dev.demo.vehicle_catalog import DEMO_VEHICLES
 from dev.demo.vehicles import seed_vehicles
-from kickstand.core.database import parse_database_url
 from kickstand.core.dependencies import Context
 
 # These routes empty or fill the database, so only the temporary one has them.
@@ -37,9 +35,8 @@ Environment = Annotated[DemoEnvironment, Depends(open_demo_environment)]
 
 
 @router.delete("/rows", status_code=HTTPStatus.NO_CONTENT)
-def delete_rows(context: Context) -> None:
-    with create_engine(parse_database_url(context.settings.database_url), poolclass=NullPool).begin() as connection:
-        delete_all_rows(connection)
+def delete_rows(request: Request) -> None:
+    delete_all_rows(request.app.state.owner_connection)
 
 
 @router.post("/demo-vehicles")
@@ -59,13 +56,19 @@ async def publish_demo_content(environment: Environment) -> None:
 
 def run_ephemeral_api() -> None:
     """Print the API's URL, then serve until standard input closes."""
-    with create_temporary_database() as database_url, socket.create_server(("127.0.0.1", 0)) as listener:
+    with (
+        create_temporary_database() as database_url,
+        connect_as_owner(database_url) as owner_connection,
+        socket.create_server(("127.0.0.1", 0)) as listener,
+    ):
+        disable_synchronous_commit(owner_connection)
         api_url = f"http://127.0.0.1:{listener.getsockname()[1]}"
         os.environ.update(DATABASE_URL=database_url, DATABASE_POOL_SIZE="4", PUBLIC_URL=api_url, SMTP_PORT="0")
         # Tests cause provider failures on purpose, and each one logs a warning.
         logging.basicConfig(level=logging.ERROR)
         app = create_dev_app()
         app.include_router(router)
+        app.state.owner_connection = owner_connection
 
         server = uvicorn.Server(uvicorn.Config(app, log_level="warning", timeout_graceful_shutdown=2))
         server_thread = Thread(target=server.run, args=([listener],))

@@ -1,11 +1,19 @@
+from dataclasses import replace
+
 import pytest
 import uvicorn
 from httpx2 import ASGITransport, AsyncClient
 from hypothesis import settings as hypothesis_settings
-from sqlalchemy import NullPool, create_engine
+from obstore.store import LocalStore
 
 from dev.accounts import create_test_login
-from dev.database import create_temporary_database, delete_all_rows
+from dev.database import (
+    connect_as_owner,
+    create_temporary_database,
+    delete_all_rows,
+    disable_synchronous_commit,
+    terminate_connections,
+)
 from dev.mail_sink import MailSink
 from dev.providers import create_fake_providers
 from dev.settings import build_dev_settings
@@ -27,18 +35,28 @@ def database_url():
         yield database_url
 
 
-@pytest.fixture
-def database(database_url):
-    """An emptied database, through an autocommit connection of its owner, who bypasses the row rules."""
-    with create_engine(database_url, poolclass=NullPool, isolation_level="AUTOCOMMIT").connect() as connection:
-        delete_all_rows(connection)
+@pytest.fixture(scope="session")
+def owner_connection(database_url):
+    with connect_as_owner(database_url) as connection:
+        disable_synchronous_commit(connection)
         yield connection
 
 
 @pytest.fixture
-def settings(database_url, tmp_path):
-    overrides = {"media_url": (tmp_path / "media").as_uri(), "database_pool_size": 5}
-    return build_dev_settings(database_url).model_copy(update=overrides)
+def database(owner_connection):
+    """An emptied database, through an autocommit connection of its owner, who bypasses the row rules."""
+    delete_all_rows(owner_connection)
+    return owner_connection
+
+
+@pytest.fixture(scope="session")
+def default_settings(database_url):
+    return build_dev_settings(database_url).model_copy(update={"database_pool_size": 5})
+
+
+@pytest.fixture
+def settings(default_settings, tmp_path):
+    return default_settings.model_copy(update={"media_url": (tmp_path / "media").as_uri()}, deep=True)
 
 
 @pytest.fixture
@@ -54,11 +72,21 @@ async def mail_sink(settings):
         yield sink
 
 
-@pytest.fixture
-async def app(database, settings, providers, mail_sink):
-    app = create_app(settings, providers)
+@pytest.fixture(scope="session")
+async def shared_app(default_settings, tmp_path_factory):
+    """Tests share the routes, the connection pools and the engines' caches of compiled SQL, which are slow to build."""
+    app = create_app(default_settings, create_fake_providers(tmp_path_factory.mktemp("providers")))
     async with app.router.lifespan_context(app):
         yield app
+
+
+@pytest.fixture
+def app(shared_app, database, settings, providers, mail_sink):
+    """The shared app, with an empty database and this test's own settings, providers and media store."""
+    media_store = LocalStore.from_url(settings.media_url, mkdir=True)
+    state = shared_app.state
+    state.context = replace(state.context, settings=settings, providers=providers, media_store=media_store)
+    return shared_app
 
 
 @pytest.fixture
@@ -75,6 +103,15 @@ async def api_url(app):
 @pytest.fixture
 def context(app):
     return app.state.context
+
+
+@pytest.fixture
+async def drop_connections(database, context):
+    """Return a function that terminates the app's database connections."""
+    yield lambda: terminate_connections(database, database.engine.url.database)
+    # The pools outlive this test, and must not hand a terminated connection to the next one.
+    await context.engine.dispose()
+    await context.public_engine.dispose()
 
 
 @pytest.fixture

@@ -1,8 +1,8 @@
 from alembic import command
 from alembic.script import ScriptDirectory
-from sqlalchemy import MetaData, NullPool, create_engine, insert, select
+from sqlalchemy import MetaData, insert, select
 
-from dev.database import build_alembic_config, create_temporary_database
+from dev.database import build_alembic_config, connect_as_owner, create_temporary_database
 from tests.records import create_records
 
 
@@ -23,8 +23,7 @@ async def test_every_upgrade_keeps_the_rows_of_a_populated_database(rider, staff
 
     with create_temporary_database(revision="base") as database_url:
         config = build_alembic_config(database_url)
-        engine = create_engine(database_url, poolclass=NullPool, isolation_level="AUTOCOMMIT")
-        with engine.connect() as connection:
+        with connect_as_owner(database_url) as connection:
             # Each table is filled as soon as it exists, so every later revision runs on its rows.
             for script in reversed(list(ScriptDirectory.from_config(config).walk_revisions())):
                 command.upgrade(config, script.revision)

@@ -6,7 +6,6 @@ import pytest
 from httpx2 import AsyncClient, TransportError
 
 from benchmarks.api_process import run_api_process
-from dev.database import terminate_connections
 from dev.fake_payment_provider import PaymentBehavior
 from kickstand.payments import attempts
 from tests.helpers import read_error, read_json
@@ -17,13 +16,13 @@ REFUND = ("card_refund", 50_000)
 
 
 @pytest.fixture
-def drop_connections_after(providers, database, monkeypatch):
+def drop_connections_after(providers, drop_connections, monkeypatch):
     def patch_operation(operation_name):
         operation = getattr(providers.payments, operation_name)
 
         async def call_and_drop_connections(**arguments):
             result = await operation(**arguments)
-            terminate_connections(database, database.engine.url.database)
+            drop_connections()
             return result
 
         monkeypatch.setattr(providers.payments, operation_name, call_and_drop_connections)

@@ -1,8 +1,9 @@
 from datetime import datetime, time, timedelta
 
 import pytest
-from sqlalchemy import event, update
+from sqlalchemy import update
 
+from dev.database import record_statements
 from kickstand.offers.models import OfferRequest, Payout
 from kickstand.orders.models import Order
 from tests.financing.factories import create_loan
@@ -179,15 +180,12 @@ async def test_refund_item_has_only_the_amount_that_staff_send(rider, staff):
     assert (item["kind"], item["amount_cents"]) == ("send_refund", 800_000)
 
 
-async def test_query_count_does_not_grow_with_the_queue(rider, staff, context):
-    statements = []
-    event.listen(context.engine.sync_engine, "after_cursor_execute", lambda *arguments: statements.append(arguments))
-
+async def test_query_count_does_not_grow_with_the_queue(rider, staff):
     async def add_work_and_count_queries():
         await orders.create_delivered_order(rider, staff)
         await offers.create_inspecting_offer(rider, staff)
-        statements.clear()
-        await fetch_queue(staff)
+        with record_statements() as statements:
+            await fetch_queue(staff)
         return len(statements)
 
     assert await add_work_and_count_queries() == await add_work_and_count_queries()
