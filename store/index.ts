@@ -10,6 +10,7 @@ import type { DeviceAdapters } from '@/device';
 import { apiUrlConfigured, connectionSlice } from './connectionSlice';
 import { updateConnectivity } from './connectivity';
 import { createDraftFilesTransform } from './draftFilesTransform';
+import { outboxSlice } from './outboxSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { rideSlice } from './rideSlice';
 import { sellDraftSlice } from './sellDraftSlice';
@@ -20,6 +21,7 @@ import { shopSlice } from './shopSlice';
 const rootReducer = combineSlices(
   api,
   connectionSlice,
+  outboxSlice,
   preferencesSlice,
   rideSlice,
   sellDraftSlice,
@@ -32,7 +34,7 @@ const persistConfig = {
   key: 'kickstand',
   version: 1,
   storage: AsyncStorage,
-  whitelist: [preferencesSlice.name, rideSlice.name, sellDraftSlice.name],
+  whitelist: [outboxSlice.name, preferencesSlice.name, rideSlice.name, sellDraftSlice.name],
   // The default timeout would replace a draft with the initial state when storage is slow.
   timeout: 0,
 };

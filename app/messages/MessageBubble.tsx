@@ -32,12 +32,12 @@ export function OutgoingBubble({ message, onRetry, onDiscard }: OutgoingProps) {
   const { t } = useTranslation();
   return (
     <Bubble body={message.body} isOwn>
-      {message.error ? (
+      {!message.isSending ? (
         <>
           <Text variant="secondary" color="error" align="right" role="alert">
-            {t('messages.notSent', { reason: getErrorMessage(message.error) })}
+            {t('messages.notSent', { reason: message.error ? getErrorMessage(message.error) : '' })}
           </Text>
-          <Row gap="lg">
+          <Row gap="lg" isWrapping>
             <Button variant="dangerText" label={t('messages.discard')} onPress={onDiscard} />
             <Button variant="text" icon="refresh" label={t('common.retry')} onPress={onRetry} requiresNetwork />
           </Row>

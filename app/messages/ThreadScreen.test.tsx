@@ -31,6 +31,7 @@ async function renderFailedMessage(body: string) {
   await press('Send');
   await screen.findByText(/^Not sent/);
   requestFailure.mockRestore();
+  return device;
 }
 
 test('sends a message and clears the field', async () => {
@@ -52,8 +53,19 @@ test('retries a failed message', async () => {
   await waitFor(async () => expect(await listStoredBodies()).toEqual(['Is it still available?']));
 });
 
-test('asks before leaving a failed message', async () => {
-  await renderFailedMessage('Is it still available?');
+test('sends a failed message after a restart', async () => {
+  const device = await renderFailedMessage('Is it still available?');
+  await screen.unmount();
+  await renderApp({ path: `messages/${threadRef}`, device });
+
+  await press('Try again');
+
+  await waitFor(async () => expect(await listStoredBodies()).toEqual(['Is it still available?']));
+});
+
+test('asks before leaving a message that is being typed', async () => {
+  await renderApp({ path: `messages/${threadRef}`, user: rider });
+  await fillField('Write a message', 'Is it still');
 
   await press('Back');
 

@@ -32,14 +32,13 @@ export function ThreadScreen({ route }: ScreenProps<'Thread'>) {
 function Conversation({ thread }: { thread: ThreadDetail }) {
   const { t } = useTranslation();
   const query = useMessagePagesInfiniteQuery(thread.id);
-  const outgoing = useOutgoingMessages(thread);
   const [draft, setDraft] = useState('');
   const isStaffView = thread.viewer_party === 'staff';
 
   const sentMessages = flattenPages(query.currentData);
-  // A request can time out after the server has stored its message.
-  const unsentMessages = outgoing.messages.filter(({ id }) => !sentMessages.some((message) => message.id === id));
-  useDiscardGuard(draft.trim() !== '' || unsentMessages.length > 0);
+  const outgoing = useOutgoingMessages(thread, sentMessages);
+
+  useDiscardGuard(draft.trim() !== '');
   useReadReceipt(thread, sentMessages[0]?.id);
 
   function sendDraft() {
@@ -65,10 +64,10 @@ function Conversation({ thread }: { thread: ThreadDetail }) {
     >
       <MessageList
         query={query}
-        messages={[...unsentMessages, ...sentMessages]}
+        messages={[...outgoing.messages, ...sentMessages]}
         viewerParty={thread.viewer_party}
         renderMessage={(message) => {
-          const unsentMessage = unsentMessages.find(({ id }) => id === message.id);
+          const unsentMessage = outgoing.messages.find(({ id }) => id === message.id);
           return unsentMessage ? (
             <OutgoingBubble
               message={unsentMessage}
