@@ -162,6 +162,17 @@ test('a trade-in worth more than the price needs no card', async () => {
   expect(await findOpenedOrder()).toMatchObject({ status: 'paid', trade_credit_cents: 1_000_000, payments: [] });
 });
 
+test('the review leads back to the trade-in', async () => {
+  await createAcceptedOffer(rider, staff, { kind: 'trade' });
+  await openTradeStep(rider, vehicle);
+  await press(/MT-07/, 'radio');
+  await enterCard();
+
+  await press('Edit trade-in');
+
+  expect(await screen.findByText('Trading something in?')).toBeOnTheScreen();
+});
+
 test('negative equity is added to the amount due', async () => {
   await createAcceptedOffer(rider, staff, { kind: 'trade', offer_cents: 300_000, lien_payoff_cents: 450_000 });
   await openTradeStep(rider, vehicle);

@@ -108,6 +108,17 @@ export function ReviewStep({ checkout, preview, submission, progress }: StepProp
           trailing={renderEditButton('address')}
         />
         <Divider />
+        {preview.trade && payment.method !== 'trade' && (
+          <>
+            <InfoRow
+              icon="swap-horizontal"
+              title={t('checkout.trade.title')}
+              description={formatVehicleTitle(preview.trade)}
+              trailing={renderEditButton('trade')}
+            />
+            <Divider />
+          </>
+        )}
         <InfoRow
           icon={paymentText.icon}
           title={paymentText.title}

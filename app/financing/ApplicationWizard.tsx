@@ -4,10 +4,10 @@ import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { getFieldErrors, isApiError } from '@/api/errors';
+import { getFieldErrors, hasErrorCode, isApiError } from '@/api/errors';
 import type { Address, ApplicationDetail, FinanceApplicationCreate } from '@/api/generated/endpoints';
 import { Button } from '@/components/Button';
-import { EMPTY_ADDRESS, formatPhoneNumber } from '@/components/form/addressSchema';
+import { buildAddressValues, EMPTY_ADDRESS } from '@/components/form/addressSchema';
 import { SubmitError } from '@/components/form/SubmitError';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
@@ -69,7 +69,7 @@ export function ApplicationWizard({
     resolver: zodResolver(applicationSchema),
     defaultValues: {
       ...EMPTY_ANSWERS,
-      address: address ? { ...address, phone: formatPhoneNumber(address.phone) } : EMPTY_ADDRESS,
+      address: address ? buildAddressValues(address) : EMPTY_ADDRESS,
     },
     mode: 'onTouched',
   });
@@ -120,7 +120,13 @@ export function ApplicationWizard({
     setStepIndex(Math.max(invalidStepIndex, 0));
   }
 
-  if (routing) return <RoutingStatus routing={routing} onRetry={goBack} onPayByCard={onPayByCard} />;
+  function retryApplication() {
+    // A refusal asks the buyer to check the answers of the first step.
+    if (routing?.status === 'failed' && hasErrorCode(routing.error, 'lender_refused')) setStepIndex(0);
+    setRouting(undefined);
+  }
+
+  if (routing) return <RoutingStatus routing={routing} onRetry={retryApplication} onPayByCard={onPayByCard} />;
 
   return (
     <Screen

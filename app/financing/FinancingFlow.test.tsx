@@ -59,6 +59,16 @@ test('after a routing failure the SSN is asked for again and the other answers r
   expect(await screen.findByLabelText('Yearly income before tax')).toHaveDisplayValue('$72,000');
 });
 
+test('a retry after the lenders refuse the details opens the step that holds them', async () => {
+  await setLenderMode(testApi, 'refusing');
+  await openConsentStep();
+  await submitApplication();
+
+  await press('Try again');
+
+  expect(await screen.findByLabelText('Date of birth')).toHaveDisplayValue('04/12/1988');
+});
+
 test('an SSN that the server rejects is marked beside its field', async () => {
   await openConsentStep();
 

@@ -1,19 +1,14 @@
+import { secondsInHour } from 'date-fns/constants';
 import { isPast } from 'date-fns/isPast';
-import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { OrderDetail } from '@/api/generated/endpoints';
+import { Countdown } from '@/components/Countdown';
 import { HighlightPanel } from '@/components/HighlightPanel';
-import { Icon } from '@/components/Icon';
-import { Row } from '@/components/Stack';
-import { Text } from '@/components/Text';
-import { useCountdown } from '@/hooks/useCountdown';
 import { formatDate, formatDateTime, formatMinutesAndSeconds } from '@/utils/dates';
 import { formatCents } from '@/utils/money';
 
 import { findLastEvent } from './timelineSteps';
-
-const SECONDS_PER_HOUR = 3_600;
 
 type Props = { order: OrderDetail; onReservationEnd: () => unknown };
 
@@ -36,6 +31,12 @@ export function NextStepPanel({ order, onReservationEnd }: Props) {
   const isLate = kind !== 'pay_deposit' && dueAt !== null && isPast(dueAt);
   const messageKey = kind === 'deliver' && order.trade ? 'deliver.messageWithTrade' : (`${kind}.message` as const);
 
+  function formatReservationTime(secondsLeft: number) {
+    return secondsLeft < secondsInHour
+      ? t('orders.nextStep.countdown', { time: formatMinutesAndSeconds(secondsLeft) })
+      : t('orders.nextStep.deadline', { time: formatDateTime(order.payment_due_at) });
+  }
+
   return (
     <HighlightPanel
       overline={t(`orders.nextStep.overline.${actor}`)}
@@ -43,30 +44,10 @@ export function NextStepPanel({ order, onReservationEnd }: Props) {
       titleVariant="price"
       message={t(isLate ? 'orders.nextStep.late' : `orders.nextStep.${messageKey}`, values)}
     >
-      {kind === 'pay_deposit' && <ReservationCountdown endsAt={order.payment_due_at} onEnd={onReservationEnd} />}
+      {kind === 'pay_deposit' && (
+        <Countdown deadline={order.payment_due_at} formatLabel={formatReservationTime} onDeadline={onReservationEnd} />
+      )}
     </HighlightPanel>
-  );
-}
-
-function ReservationCountdown({ endsAt, onEnd }: { endsAt: string; onEnd: () => unknown }) {
-  const { t } = useTranslation();
-  const secondsLeft = useCountdown(Date.parse(endsAt));
-  const hasEnded = secondsLeft === 0;
-  const reportEnd = useEffectEvent(onEnd);
-
-  useEffect(() => {
-    if (hasEnded) reportEnd();
-  }, [hasEnded]);
-
-  return (
-    <Row gap="xs">
-      <Icon name="timer-outline" size={18} color="primary" />
-      <Text variant="bodyStrong" color="textInverse">
-        {secondsLeft < SECONDS_PER_HOUR
-          ? t('orders.nextStep.countdown', { time: formatMinutesAndSeconds(secondsLeft) })
-          : t('orders.nextStep.deadline', { time: formatDateTime(endsAt) })}
-      </Text>
-    </Row>
   );
 }
 

@@ -8,6 +8,7 @@ import { OrderMoneyCards } from '@/components/order/OrderMoneyCards';
 import { OrderRow } from '@/components/order/OrderRow';
 import { formatPaymentState } from '@/components/order/orderText';
 import { RefundLines } from '@/components/order/RefundLines';
+import { TransferCard } from '@/components/payment/TransferCard';
 import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
 import { Timeline } from '@/components/Timeline';
@@ -21,7 +22,6 @@ import { ExitActions, hasNextStepAction, NextStepActions } from './OrderActions'
 import { OrderDetailsCard } from './OrderDetailsCard';
 import { OrderNotice } from './OrderNotice';
 import { buildTimelineSteps } from './timelineSteps';
-import { TransferCard } from './TransferCard';
 
 export function OrderScreen({ route }: ScreenProps<'Order'>) {
   const { t } = useTranslation();
@@ -49,7 +49,13 @@ function LoadedOrder({ order, onRefresh }: { order: OrderDetail; onRefresh: () =
     >
       <NextStepPanel order={order} onReservationEnd={onRefresh} />
       <OrderNotice order={order} />
-      <TransferCard order={order} />
+      {order.transfer_instructions !== null && (
+        <TransferCard
+          instructions={order.transfer_instructions}
+          amountCents={order.next_step?.kind === 'pay_shortfall' ? order.refund.shortfall_cents : order.balance_cents}
+          reference={order.number}
+        />
+      )}
       <OrderRow
         order={order}
         description={joinDetails(formatCents(order.due_cents), formatPaymentState(order))}

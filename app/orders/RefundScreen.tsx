@@ -11,19 +11,14 @@ import {
   useRequestRefundMutation,
 } from '@/api/generated/endpoints';
 import { limits } from '@/api/generated/limits';
-import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { SubmitError } from '@/components/form/SubmitError';
+import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { Notice } from '@/components/Notice';
 import { OrderRow } from '@/components/order/OrderRow';
 import { formatReading, sumRefundCents } from '@/components/order/orderText';
 import { RefundLines } from '@/components/order/RefundLines';
 import { QueryScreen } from '@/components/QueryScreen';
-import { Screen } from '@/components/Screen';
-import { showSubmitError } from '@/hooks/errorMessages';
-import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useFeedback } from '@/hooks/useFeedback';
 import { createTextSchema, createWholeNumberSchema } from '@/utils/fieldSchemas';
 import { formatCents } from '@/utils/money';
 import { parseWholeNumber } from '@/utils/numbers';
@@ -51,7 +46,7 @@ export function RefundScreen({ route }: ScreenProps<'OrderRefund'>) {
 function RefundForm({ order, guarantee }: { order: OrderDetail; guarantee: OrderGuarantee }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { confirm, showToast } = useFeedback();
+
   const [requestRefund] = useRequestRefundMutation();
   const { delivery_reading: deliveryReading, max_reading: maxReading } = guarantee;
   const readings = { delivery: formatReading(order, deliveryReading), maximum: formatReading(order, maxReading) };
@@ -62,40 +57,29 @@ function RefundForm({ order, guarantee }: { order: OrderDetail; guarantee: Order
     note: createTextSchema(limits.RefundRequest.note),
   });
   const form = useForm({ resolver: zodResolver(schema), mode: 'onTouched', defaultValues: { reading: '', note: '' } });
-  const { isDirty, isValid, isSubmitting } = form.formState;
-  const allowLeaving = useDiscardGuard(isDirty);
+  const { isValid } = form.formState;
   const reading = parseWholeNumber(useWatch({ control: form.control, name: 'reading' }));
 
-  const submit = form.handleSubmit(async (refundRequest) => {
-    const isConfirmed = await confirm({
-      title: t('orders.refund.confirmTitle'),
-      message: t('orders.refund.confirmMessage', {
-        context: order.refund.shortfall_cents > 0 ? 'shortfall' : undefined,
-        amount: formatCents(sumRefundCents(order)),
-        shortfall: formatCents(order.refund.shortfall_cents),
-      }),
-      confirmLabel: t('orders.refund.confirm'),
-    });
-    if (!isConfirmed) return;
-    try {
-      await requestRefund({ orderId: order.id, refundRequest }).unwrap();
-      showToast(t('orders.refund.requested'));
-      allowLeaving();
-      navigation.dispatch(StackActions.popTo('Order', { orderId: order.id }));
-    } catch (error) {
-      showSubmitError(form, error);
-    }
-  });
+  const question = {
+    title: t('orders.refund.confirmTitle'),
+    message: t('orders.refund.confirmMessage', {
+      context: order.refund.shortfall_cents > 0 ? 'shortfall' : undefined,
+      amount: formatCents(sumRefundCents(order)),
+      shortfall: formatCents(order.refund.shortfall_cents),
+    }),
+    confirmLabel: t('orders.refund.confirm'),
+  };
 
   return (
-    <Screen
+    <FormScreen
       title={t('orders.refund.title')}
-      footer={
-        <>
-          <SubmitError control={form.control} />
-          <Button label={t('orders.action.requestRefund')} onPress={submit} isLoading={isSubmitting} requiresNetwork />
-        </>
-      }
+      background="background"
+      form={form}
+      submitLabel={t('orders.action.requestRefund')}
+      buildQuestion={() => question}
+      sendRequest={(refundRequest) => requestRefund({ orderId: order.id, refundRequest }).unwrap()}
+      successMessage={t('orders.refund.requested')}
+      onSaved={() => navigation.dispatch(StackActions.popTo('Order', { orderId: order.id }))}
     >
       <OrderRow order={order} description={order.number} />
       <Card>
@@ -117,6 +101,6 @@ function RefundForm({ order, guarantee }: { order: OrderDetail; guarantee: Order
       <Card title={t('orders.refund.figures')}>
         <RefundLines order={order} />
       </Card>
-    </Screen>
+    </FormScreen>
   );
 }

@@ -17,6 +17,8 @@ type Props<Values extends FieldValues, Output, Result> = {
   title: string;
   form: UseFormReturn<Values, unknown, Output>;
   submitLabel: string;
+  /** `background` when the fields sit in cards. */
+  background?: 'background' | 'surface';
   isDestructive?: boolean;
   /** Given for an action that moves money or cannot be undone. */
   buildQuestion?: (values: Output) => Question | Promise<Question>;
@@ -33,6 +35,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
   title,
   form,
   submitLabel,
+  background = 'surface',
   isDestructive,
   buildQuestion,
   sendRequest,
@@ -61,7 +64,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
   return (
     <Screen
       title={title}
-      background="surface"
+      background={background}
       footer={
         <>
           <SubmitError control={form.control} />

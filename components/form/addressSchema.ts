@@ -37,3 +37,7 @@ export function formatAddress({
 export function formatPhoneNumber(digits: string): string {
   return digits.replace(/^1?(\d{3})(\d{3})(\d{4})$/, '($1) $2-$3');
 }
+
+export function buildAddressValues(address: Address): AddressValues {
+  return { ...address, phone: formatPhoneNumber(address.phone) };
+}

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { OrderDetail } from '@/api/generated/endpoints';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { InfoRow } from '@/components/InfoRow';
@@ -10,16 +9,16 @@ import { colors, radii, spacing } from '@/constants/theme';
 import { useDevice } from '@/device';
 import { formatCents } from '@/utils/money';
 
-export function TransferCard({ order }: { order: OrderDetail }) {
+type Props = { instructions: string; amountCents: number; reference: string };
+
+/** The operator's bank details, for a customer who owes it a transfer. */
+export function TransferCard({ instructions, amountCents, reference }: Props) {
   const { t } = useTranslation();
   const { sharing } = useDevice();
-  if (order.transfer_instructions === null) return null;
-
-  const amountCents = order.next_step?.kind === 'pay_shortfall' ? order.refund.shortfall_cents : order.balance_cents;
   const details = [
-    order.transfer_instructions,
+    instructions,
     t('orders.transfer.amount', { amount: formatCents(amountCents) }),
-    t('orders.transfer.reference', { number: order.number }),
+    t('orders.transfer.reference', { reference }),
   ].join('\n');
 
   return (

@@ -11,6 +11,7 @@ import { selectHasSellDraft, selectSellDraft } from '@/store/sellDraftSlice';
 import { formatCents } from '@/utils/money';
 import { normalizeVin } from '@/utils/vin';
 
+import { useOpenCheckoutParams } from '../useOpenCheckoutParams';
 import { useOfferAnswers } from './useOfferAnswers';
 import { findMissingStep, type PaperworkStep } from '../paperwork/steps';
 import { startDraftFromOffer } from '../wizard/draftThunks';
@@ -70,7 +71,7 @@ export function OfferFooter({ offer, action }: { offer: OfferDetail; action: Pri
         </ButtonRow>
       );
     case 'shop':
-      return <TradeCreditButton />;
+      return <TradeCreditButton offerId={offer.id} />;
     case 'request_again':
       return <Button label={t('sell.offer.requestAgain')} onPress={requestAgain} />;
     default:
@@ -84,15 +85,15 @@ export function OfferFooter({ offer, action }: { offer: OfferDetail; action: Pri
 }
 
 /** A trade requested during checkout returns there, where the buyer's answers are still filled in. */
-function TradeCreditButton() {
+function TradeCreditButton({ offerId }: { offerId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const checkout = navigation.getState()?.routes.find(({ name }) => name === 'Checkout');
+  const checkoutParams = useOpenCheckoutParams();
 
-  return checkout ? (
+  return checkoutParams ? (
     <Button
       label={t('sell.offer.returnToCheckout')}
-      onPress={() => navigation.dispatch(StackActions.popTo(checkout.name, checkout.params))}
+      onPress={() => navigation.dispatch(StackActions.popTo('Checkout', { ...checkoutParams, tradeOfferId: offerId }))}
     />
   ) : (
     <Button

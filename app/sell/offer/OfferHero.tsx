@@ -1,17 +1,15 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { OfferDetail } from '@/api/generated/endpoints';
-import { Icon } from '@/components/Icon';
+import { Countdown } from '@/components/Countdown';
 import { MediaImage } from '@/components/MediaImage';
 import { getOfferStage, isOfferClosed } from '@/components/offer/offerStage';
 import { formatTimeLeft } from '@/components/offer/timeLeft';
-import { Row, Stack } from '@/components/Stack';
+import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { VEHICLE_TYPE_ICONS } from '@/components/vehicle/vehicleTypes';
 import { colors, radii, spacing } from '@/constants/theme';
-import { useCountdown } from '@/hooks/useCountdown';
 import { formatDateTime } from '@/utils/dates';
 import { formatCents } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
@@ -42,7 +40,7 @@ export function OfferHero({ offer, onDeadline }: Props) {
           {joinDetails(formatVehicleTitle(offer), formatVehicleUsage(offer))}
         </Text>
         {amountCents !== null && (
-          <Text variant="display" color="primary" align="center" maxFontSizeMultiplier={1.3}>
+          <Text variant="display" color="primary" align="center">
             {formatCents(amountCents)}
           </Text>
         )}
@@ -57,40 +55,24 @@ export function OfferHero({ offer, onDeadline }: Props) {
             {t(`sell.stage.${stage}.heading`)}
           </Text>
         )}
-        {offer.deadline ? (
-          <Countdown
-            deadline={offer.deadline}
-            subject={stage === 'credit' ? 'credit' : 'offer'}
-            onDeadline={onDeadline}
-          />
-        ) : (
+        {stage !== 'offered' && (
           <Text variant="secondary" color="textInverseSecondary" align="center">
             {message}
           </Text>
         )}
+        {offer.deadline && (
+          <Countdown
+            deadline={offer.deadline}
+            formatLabel={(secondsLeft) =>
+              t(`sell.offer.countdown.${stage === 'credit' ? 'credit' : 'offer'}`, {
+                duration: formatTimeLeft(secondsLeft, 2),
+              })
+            }
+            onDeadline={onDeadline}
+          />
+        )}
       </Stack>
     </View>
-  );
-}
-
-type CountdownProps = { deadline: string; subject: 'offer' | 'credit'; onDeadline: () => unknown };
-
-function Countdown({ deadline, subject, onDeadline }: CountdownProps) {
-  const { t } = useTranslation();
-  const secondsLeft = useCountdown(Date.parse(deadline));
-  const hasEnded = secondsLeft === 0;
-
-  useEffect(() => {
-    if (hasEnded) onDeadline();
-  }, [hasEnded, onDeadline]);
-
-  return (
-    <Row gap="xs">
-      <Icon name="clock-outline" size={18} color="textInverse" />
-      <Text variant="secondaryStrong" color="textInverse" style={styles.countdown}>
-        {t(`sell.offer.countdown.${subject}`, { duration: formatTimeLeft(secondsLeft, 2) })}
-      </Text>
-    </Row>
   );
 }
 
@@ -98,5 +80,4 @@ const styles = StyleSheet.create({
   card: { overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.text },
   photo: { aspectRatio: 2 },
   panel: { alignItems: 'center', padding: spacing.lg },
-  countdown: { flexShrink: 1 },
 });

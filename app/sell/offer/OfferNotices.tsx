@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { OfferDetail } from '@/api/generated/endpoints';
-import { Card } from '@/components/Card';
-import { InfoRow } from '@/components/InfoRow';
 import { Notice } from '@/components/Notice';
-import { Text } from '@/components/Text';
+import { TransferCard } from '@/components/payment/TransferCard';
 import { formatCents } from '@/utils/money';
 
 export function OfferNotices({ offer }: { offer: OfferDetail }) {
@@ -22,16 +20,19 @@ export function OfferNotices({ offer }: { offer: OfferDetail }) {
           message={t(`sell.offer.shortfallWarning.${offer.kind}`, { amount: formatCents(shortfallCents) })}
         />
       )}
-      {offer.shortfall_due_cents > 0 && (
-        <Card>
-          <InfoRow
+      {offer.transfer_instructions !== null && (
+        <>
+          <Notice
+            tone="primary"
             icon="bank-transfer"
-            title={t('sell.offer.shortfallDue', { amount: formatCents(offer.shortfall_due_cents) })}
-            description={t('sell.offer.shortfallDueDetail')}
+            message={t('sell.offer.shortfallDue', { amount: formatCents(offer.shortfall_due_cents) })}
           />
-          <Text selectable>{offer.transfer_instructions}</Text>
-          <Notice message={t('sell.offer.shortfallReference', { vin: offer.vin })} />
-        </Card>
+          <TransferCard
+            instructions={offer.transfer_instructions}
+            amountCents={offer.shortfall_due_cents}
+            reference={offer.vin}
+          />
+        </>
       )}
     </>
   );

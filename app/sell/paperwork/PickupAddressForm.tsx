@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import { useSetOfferPickupAddressMutation } from '@/api/generated/endpoints';
 import { AddressFields } from '@/components/form/AddressFields';
-import { addressSchema, EMPTY_ADDRESS } from '@/components/form/addressSchema';
+import { addressSchema, buildAddressValues, EMPTY_ADDRESS } from '@/components/form/addressSchema';
 import { FormScreen } from '@/components/form/FormScreen';
 import { OfferRow } from '@/components/offer/OfferRow';
 import { Text } from '@/components/Text';
@@ -22,7 +22,11 @@ export function PickupAddressForm({ offer, onSaved }: PaperworkFormProps) {
   const form = useForm({
     resolver: zodResolver(pickupSchema),
     mode: 'onTouched',
-    defaultValues: { address: offer.pickup_address ?? { ...EMPTY_ADDRESS, name: profile?.name ?? '', zip: offer.zip } },
+    defaultValues: {
+      address: offer.pickup_address
+        ? buildAddressValues(offer.pickup_address)
+        : { ...EMPTY_ADDRESS, name: profile?.name ?? '', zip: offer.zip },
+    },
   });
 
   return (

@@ -9,6 +9,7 @@ import { StepHeading } from '@/components/StepHeading';
 import { useAppSelector } from '@/store/hooks';
 import { selectSellDraft } from '@/store/sellDraftSlice';
 
+import { useOpenCheckoutParams } from '../useOpenCheckoutParams';
 import { WIZARD_STEPS } from './steps';
 import { useWizardSteps } from './useWizardSteps';
 
@@ -18,15 +19,13 @@ export function StepScreen({ heading, introduction, footer, children }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { stepIndex } = useWizardSteps();
+  const checkoutParams = useOpenCheckoutParams();
   const kind = useAppSelector((state) => selectSellDraft(state).values.kind);
 
   function closeWizard() {
     // A buyer who came for a trade-in value returns to checkout, which holds what they typed.
-    const checkoutRoute = navigation.getState()?.routes.find(({ name }) => name === 'Checkout');
     navigation.dispatch(
-      checkoutRoute
-        ? StackActions.popTo('Checkout', checkoutRoute.params)
-        : StackActions.popTo('Home', { screen: 'Sell' }),
+      checkoutParams ? StackActions.popTo('Checkout', checkoutParams) : StackActions.popTo('Home', { screen: 'Sell' }),
     );
   }
 

@@ -8,12 +8,15 @@ import {
   type DraftPhoto,
   draftPhotosAdded,
   draftPhotoUploaded,
+  draftStepChanged,
   draftValuesChanged,
   selectSellDraft,
 } from '@/store/sellDraftSlice';
 import { uploadMedia } from '@/store/uploads';
 
-import { listFreeSlots } from './photoSlots';
+import { listFreeSlots, MIN_PHOTO_COUNT } from './photoSlots';
+import { requestSchema } from './schemas';
+import { WIZARD_STEPS } from './steps';
 
 export function addDraftPhotos(files: LocalFile[], startSlotIndex: number): AppThunk<Promise<void>> {
   return async (dispatch, getState, { device }) => {
@@ -34,6 +37,15 @@ export function uploadDraftPhoto({ id, file, key }: DraftPhoto): AppThunk<Promis
     const media = await dispatch(uploadMedia(file, 'offer_photo'));
     dispatch(draftPhotoUploaded({ id, key: media.key }));
     return media.key;
+  };
+}
+
+/** Opens the next step, or the review when the draft is complete, as it is after an edit that began there. */
+export function advanceDraftStep(): AppThunk {
+  return (dispatch, getState) => {
+    const { stepIndex, values, photos } = selectSellDraft(getState());
+    const isComplete = photos.length >= MIN_PHOTO_COUNT && requestSchema.safeParse(values).success;
+    dispatch(draftStepChanged(isComplete ? WIZARD_STEPS.indexOf('review') : stepIndex + 1));
   };
 }
 

@@ -115,6 +115,19 @@ test('a guest who signs in at review has the request sent', async () => {
   expect(page.items).toMatchObject([{ year: 2007, make: 'Yamaha', model: 'YZF-R6', mileage: 12_345 }]);
 });
 
+test('an edit from the review returns to the review', async () => {
+  const device = await renderApp({ path: 'sell/new' });
+  await openPhotosStep();
+  await addPhotos(device);
+  await press('Continue');
+  await press('Edit 2007 Yamaha YZF-R6');
+
+  await fillField('Mileage', '13,000');
+  await press('Continue');
+
+  expect(await screen.findByLabelText('Mileage: 13,000 mi')).toBeOnTheScreen();
+});
+
 test('a draft made offline can be sent after reconnecting', async () => {
   const device = createTestDevice();
   device.setOffline(true);
@@ -163,7 +176,7 @@ test('a draft uploads its photos again when the server no longer has them', asyn
   expect(await screen.findByText("We're working on your offer")).toBeOnTheScreen();
 });
 
-test('a trade accepted during checkout returns to it', async () => {
+test('a trade accepted during checkout is selected there', async () => {
   const [rider, staff] = await Promise.all([testApi.signIn(), testApi.signInAsStaff()]);
   const offer = await createPricedOffer(rider, staff, { kind: 'trade' });
   await openTradeStep(rider, await createListedVehicle(staff));
@@ -175,7 +188,7 @@ test('a trade accepted during checkout returns to it', async () => {
 
   await press('Back to checkout');
 
-  expect(await screen.findByText(/\$4,000 offer/)).toBeOnTheScreen();
+  expect(await screen.findByRole('radio', { name: /\$4,000 offer/ })).toBeChecked();
 });
 
 test('starting over deletes the draft and its files', async () => {

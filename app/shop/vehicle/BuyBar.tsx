@@ -12,9 +12,14 @@ import { formatCents } from '@/utils/money';
 
 import { TradePriceLabel } from '../TradePriceLabel';
 
-type Props = { vehicle: VehicleSummary; tradePrice: OrderPrice | undefined };
+type Props = {
+  vehicle: VehicleSummary;
+  tradePrice: OrderPrice | undefined;
+  /** The trade-in that `tradePrice` includes, which checkout starts with. */
+  tradeOfferId: string | undefined;
+};
 
-export function BuyBar({ vehicle: { id, status, price_cents }, tradePrice }: Props) {
+export function BuyBar({ vehicle: { id, status, price_cents }, tradePrice, tradeOfferId }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requireSignIn = useRequireSignIn();
@@ -22,9 +27,7 @@ export function BuyBar({ vehicle: { id, status, price_cents }, tradePrice }: Pro
     <BottomBar>
       <Row gap="lg" isWrapping>
         <View accessible style={styles.price}>
-          <Text variant="screenTitle" maxFontSizeMultiplier={1.4}>
-            {formatCents(price_cents)}
-          </Text>
+          <Text variant="screenTitle">{formatCents(price_cents)}</Text>
           {tradePrice ? (
             <TradePriceLabel price={tradePrice} />
           ) : (
@@ -36,7 +39,7 @@ export function BuyBar({ vehicle: { id, status, price_cents }, tradePrice }: Pro
         <Button
           label={status === 'listed' ? t('shop.vehicle.buy') : t(`shop.unavailable.${status}.label`)}
           isDisabled={status !== 'listed'}
-          onPress={() => requireSignIn(() => navigation.navigate('Checkout', { vehicleId: id }))}
+          onPress={() => requireSignIn(() => navigation.navigate('Checkout', { vehicleId: id, tradeOfferId }))}
           style={styles.button}
         />
       </Row>

@@ -31,7 +31,7 @@ export function PaymentEstimate({ principalCents, tradeCreditCents }: Props) {
   return (
     <Card title={t('shop.estimate.title')}>
       <Row accessible isWrapping style={styles.amount}>
-        <Text variant="display" maxFontSizeMultiplier={1.3}>
+        <Text variant="display">
           {formatExactCents(calculateMonthlyPaymentCents(principalCents, aprBasisPoints, termMonths))}
         </Text>
         <Text color="textSecondary">{t('shop.estimate.perMonth')}</Text>

@@ -28,7 +28,7 @@ export function VehicleHeader({ vehicle, isOpaque }: Props) {
       <View style={[styles.statusBar, { height: insets.top }]} />
       <Row style={[styles.row, isOpaque && styles.opaqueRow]}>
         <IconButton icon="chevron-left" label={t('common.back')} fill={fill} onPress={navigation.goBack} />
-        <Text variant="cardTitle" numberOfLines={1} style={styles.title}>
+        <Text variant="cardTitle" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.title}>
           {isOpaque && `${vehicle.year} ${vehicle.model}`}
         </Text>
         <IconButton

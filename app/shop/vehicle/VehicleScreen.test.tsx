@@ -1,9 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { ADDRESS_ANSWERS } from '@/e2e/factories/financing';
 import { createAcceptedOffer } from '@/e2e/factories/offers';
 import { createConditionReport, setVehiclePrice } from '@/e2e/factories/shop';
 import { createListedVehicle } from '@/e2e/factories/vehicles';
+import { fillFields } from '@/e2e/support/checkoutSteps';
 import { press, renderApp, testApi } from '@/e2e/support/renderApp';
 
 describe('price after trade', () => {
@@ -42,6 +44,17 @@ describe('price after trade', () => {
 
     expect(screen.getByText('$231.99')).toBeOnTheScreen();
     expect(screen.getByText(/on the \$12,000 left to pay, with \$3,000 of trade-in credit/)).toBeOnTheScreen();
+  });
+
+  test('checkout starts with the trade that the price includes', async () => {
+    await renderApp(await arrangeTrade({ offer_cents: 300_000 }));
+    await screen.findByLabelText('Left to pay: $12,000');
+
+    await press('Buy');
+    await fillFields(ADDRESS_ANSWERS);
+    await press('Continue');
+
+    expect(await screen.findByLabelText('Amount due: $12,000')).toBeOnTheScreen();
   });
 
   test('a trade that covers the price leaves no payment to estimate', async () => {

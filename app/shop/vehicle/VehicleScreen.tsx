@@ -85,7 +85,7 @@ function VehicleView({ vehicle, detail, error, onRefresh }: Props) {
         </View>
       </ScrollView>
       <OfflineBanner />
-      <BuyBar vehicle={vehicle} tradePrice={tradePrice} />
+      <BuyBar vehicle={vehicle} tradePrice={tradePrice} tradeOfferId={tradePrices?.trade.id} />
     </View>
   );
 }
