@@ -34,7 +34,11 @@ export function Chip({ label, onPress, icon, isSelected = false, kind = 'radio',
     >
       <Row style={[styles.chip, (isSelected || kind === 'removable') && styles.selected]}>
         {icon && <Icon name={icon} size={18} />}
-        <Text variant="secondaryStrong" color={isDisabled && !isSelected ? 'textSecondary' : 'text'}>
+        <Text
+          variant="secondaryStrong"
+          color={isDisabled && !isSelected ? 'textSecondary' : 'text'}
+          style={styles.label}
+        >
           {label}
         </Text>
         {kind === 'removable' && <Icon name="close" size={16} />}
@@ -59,7 +63,7 @@ export function ChipRow({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  touchTarget: { maxWidth: '100%', minHeight: sizes.touchTarget, justifyContent: 'center' },
   chip: {
     minHeight: sizes.chip,
     gap: 6,
@@ -69,6 +73,7 @@ const styles = StyleSheet.create({
     borderColor: colors.background,
     backgroundColor: colors.background,
   },
+  label: { flexShrink: 1 },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
   row: { flexGrow: 0, marginHorizontal: -spacing.lg },
   rowContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },

@@ -1,17 +1,16 @@
 import { Children, isValidElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { spacing } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { Stack } from './Stack';
-
-const MAX_FONT_SCALE = 1.4;
 
 type Props = { children: ReactNode; weights?: number[]; gap?: keyof typeof spacing };
 
 /** Places its children side by side, with widths in proportion to `weights`. Enlarged text stacks them instead. */
 export function Columns({ children, weights = [], gap = 'sm' }: Props) {
-  const isStacked = useWindowDimensions().fontScale > MAX_FONT_SCALE;
+  const isStacked = useHasLargeText();
   return (
     <Stack gap={gap} style={!isStacked && styles.row}>
       {Children.toArray(children)

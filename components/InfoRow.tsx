@@ -2,12 +2,15 @@ import type { ReactNode } from 'react';
 
 import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { Icon } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const SMALL_ICON_SIZE = 36;
 
 type Props = {
   icon: IconName;
@@ -21,9 +24,13 @@ type Props = {
 };
 
 export function InfoRow({ icon, title, description, tone, trailing, onPress }: Props) {
+  const hasLargeText = useHasLargeText();
   const row = (
     <Row gap="md">
-      <IconCircle icon={icon} tone={tone} />
+      {/* Large text needs the width more than a row with a control needs its icon. */}
+      {!(hasLargeText && trailing) && (
+        <IconCircle icon={icon} tone={tone} size={hasLargeText ? SMALL_ICON_SIZE : undefined} />
+      )}
       <Stack gap="none" isFlexible>
         <Text variant="cardTitle">{title}</Text>
         {description !== undefined && (

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { colors, radii, spacing, type Tone, tones } from '@/constants/theme';
 import { getErrorMessage } from '@/hooks/errorMessages';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -24,9 +25,10 @@ type Props = { message: string; tone?: Tone; icon?: IconName; action?: ReactNode
 
 export function Notice({ message, tone = 'info', icon = TONE_ICONS[tone], action }: Props) {
   const { foreground, background } = tones[tone];
+  const hasLargeText = useHasLargeText();
   useAnnouncement(tone === 'error' ? message : null);
   return (
-    <Row style={[styles.notice, { backgroundColor: colors[background] }]}>
+    <Row isWrapping={hasLargeText} style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Icon name={icon} size={20} color={foreground} />
       <Text
         variant="secondary"
@@ -37,7 +39,7 @@ export function Notice({ message, tone = 'info', icon = TONE_ICONS[tone], action
       >
         {message}
       </Text>
-      {action}
+      {action && <View style={hasLargeText && styles.actionLine}>{action}</View>}
     </Row>
   );
 }
@@ -53,4 +55,5 @@ export function ErrorNotice({ error, onRetry }: { error: unknown; onRetry?: () =
 const styles = StyleSheet.create({
   notice: { padding: spacing.md, borderRadius: radii.tile },
   message: { flex: 1 },
+  actionLine: { width: '100%', alignItems: 'flex-end' },
 });

@@ -30,6 +30,7 @@ export function SearchField({ label, value, onChange, autoFocus }: Props) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={1.5}
         style={styles.input}
       />
       {value !== '' && (

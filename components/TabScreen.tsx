@@ -28,7 +28,7 @@ export function TabScreen({ title, headerAction, headerContent, isScrollable = t
       <View style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
         <Row style={styles.titleRow}>
           {typeof title === 'string' ? (
-            <Text variant="screenTitle" role="heading" maxFontSizeMultiplier={1.4}>
+            <Text variant="screenTitle" role="heading">
               {title}
             </Text>
           ) : (

@@ -1,6 +1,6 @@
 import { Text as NativeText, type TextProps } from 'react-native';
 
-import { type ColorName, colors, typography } from '@/constants/theme';
+import { type ColorName, colors, maxFontScales, typography } from '@/constants/theme';
 
 type Props = TextProps & {
   variant?: keyof typeof typography;
@@ -9,5 +9,11 @@ type Props = TextProps & {
 };
 
 export function Text({ variant = 'body', color = 'text', align, style, ...props }: Props) {
-  return <NativeText {...props} style={[typography[variant], { color: colors[color], textAlign: align }, style]} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={maxFontScales[variant]}
+      {...props}
+      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+    />
+  );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { radii, spacing } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -31,14 +32,16 @@ export function ThumbnailRow({
   status,
   onPress,
 }: Props) {
+  const hasLargeText = useHasLargeText();
+
   return (
     <Card onPress={onPress} style={styles.card}>
-      <Row gap="md">
+      <Row gap="md" style={hasLargeText && styles.topAligned}>
         <MediaImage
           mediaKey={photoKey}
           isPrivate={isPhotoPrivate}
           fallbackIcon={fallbackIcon}
-          style={styles.thumbnail}
+          style={[styles.thumbnail, hasLargeText && styles.smallThumbnail]}
         />
         <View style={styles.text}>
           <Text variant="cardTitle">{title}</Text>
@@ -53,7 +56,7 @@ export function ThumbnailRow({
             </Row>
           )}
         </View>
-        {onPress && <Icon name="chevron-right" color="textSecondary" />}
+        {onPress && !hasLargeText && <Icon name="chevron-right" color="textSecondary" />}
       </Row>
     </Card>
   );
@@ -62,6 +65,8 @@ export function ThumbnailRow({
 const styles = StyleSheet.create({
   card: { padding: spacing.md },
   thumbnail: { width: 84, height: 64, borderRadius: radii.tile },
+  smallThumbnail: { width: 56, height: 44 },
+  topAligned: { alignItems: 'flex-start' },
   text: { flex: 1 },
   status: { marginTop: spacing.xs },
 });

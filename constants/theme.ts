@@ -69,6 +69,14 @@ export const typography = {
   },
 } as const satisfies Record<string, TextStyle>;
 
+/** As in the system's own text styles, headings grow less than body text, so that a word still fits on a line. */
+export const maxFontScales: Partial<Record<keyof typeof typography, number>> = {
+  display: 1.3,
+  screenTitle: 1.45,
+  price: 1.6,
+  sectionTitle: 1.8,
+};
+
 export const paperTheme: MD3Theme = {
   ...PaperDefaultTheme,
   fonts: configureFonts({ config: { fontFamily: fontFamilies.regular, fontWeight: '400', letterSpacing: 0 } }),

@@ -7,6 +7,7 @@ import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { colors, radii, spacing } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { type ControlledFieldProps, Field } from './Field';
 
@@ -29,6 +30,8 @@ export function RadioCard({
   trailing,
   children,
 }: RadioCardProps) {
+  const hasLargeText = useHasLargeText();
+
   return (
     <Touchable
       role="radio"
@@ -47,8 +50,9 @@ export function RadioCard({
             </Text>
           )}
         </View>
-        {trailing}
+        {!hasLargeText && trailing}
       </Row>
+      {hasLargeText && trailing && <Row>{trailing}</Row>}
       {children}
     </Touchable>
   );
