@@ -60,9 +60,9 @@ export function connectToTestApi(url: string) {
   };
 }
 
-export async function uploadTestPhoto(user: TestUser, purpose: string): Promise<string> {
+export async function uploadTestPhoto(user: TestUser, purpose: string, photoPath = TEST_PHOTO_PATH): Promise<string> {
   const formData = new FormData();
-  formData.append('file', new File([readFileSync(TEST_PHOTO_PATH)], 'photo.jpg', { type: 'image/jpeg' }));
+  formData.append('file', new File([readFileSync(photoPath)], 'photo.jpg', { type: 'image/jpeg' }));
   formData.append('purpose', purpose);
   return (await user.client.post('/media', formData)).key;
 }
