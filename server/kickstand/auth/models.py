@@ -52,4 +52,4 @@ class UserSession(Record, table=True):
     __tablename__ = "user_sessions"
 
     user_id: UUID = Field(foreign_key="profiles.id", ondelete="CASCADE", index=True)
-    expires_at: datetime
+    expires_at: datetime = Field(index=True)

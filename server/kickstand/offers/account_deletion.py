@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlmodel import col, or_, select
+from sqlmodel import col, exists, or_, select
 
 from kickstand.core.database import DatabaseSession
 from kickstand.core.settings import Settings
@@ -24,7 +24,7 @@ async def cancel_unaccepted_offers(session: DatabaseSession, settings: Settings,
 async def list_outstanding_offers(session: DatabaseSession, user_id: UUID) -> Sequence[OfferRequest]:
     """Return the offers with an agreed vehicle still to collect, or with money still to send."""
     is_agreed = col(OfferRequest.status).not_in(UNACCEPTED_STATUSES) & IS_OPEN
-    has_unsent_payout = col(OfferRequest.id).in_(select(Payout.offer_id).where(Payout.status != PayoutStatus.SENT))
+    has_unsent_payout = exists().where(col(Payout.offer_id) == OfferRequest.id, col(Payout.status) != PayoutStatus.SENT)
     statement = select(OfferRequest).where(OfferRequest.user_id == user_id, or_(is_agreed, has_unsent_payout))
     return (await session.exec(statement.order_by(col(OfferRequest.created_at)))).all()
 

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import and_, case, col, select
+from sqlmodel import and_, case, col, literal, select
 from sqlmodel.sql.expression import Select
 
 from kickstand.core.database import DatabaseSession
@@ -17,11 +17,13 @@ from kickstand.orders.schemas import StaffOrderAction
 from kickstand.orders.service import format_order_number
 from kickstand.orders.state import load_order_state
 
-# The last two values are the keyset's columns.
-LoanRow = tuple[LenderQuote, FinanceApplication, Order, LoanStage, datetime, UUID]
+# The last three values are the keysets' columns.
+LoanRow = tuple[LenderQuote, FinanceApplication, Order, LoanStage, datetime, UUID, int]
 
-IS_APPROVED = col(LenderQuote.status) == QuoteStatus.APPROVED
-IS_CANCELLED = col(Order.status) == OrderStatus.CANCELLED
+# An approved quote stays attached to its order. Saying so lets the order's partial indexes serve the list.
+IS_APPROVED = and_(LenderQuote.status == QuoteStatus.APPROVED, col(Order.finance_quote_id).is_not(None))
+# A prepared statement's generic plan matches a partial index only to a literal value.
+IS_CANCELLED = col(Order.status) == literal(OrderStatus.CANCELLED.value, literal_execute=True)
 # The conditions are mutually exclusive.
 STAGE_CONDITIONS = {
     LoanStage.AWAITING_DECISION: col(LenderQuote.status) == QuoteStatus.SELECTED,
@@ -30,16 +32,23 @@ STAGE_CONDITIONS = {
     LoanStage.DECLINED: col(LenderQuote.status) == QuoteStatus.DECLINED,
     LoanStage.CANCELLED: and_(IS_APPROVED, IS_CANCELLED),
 }
-OPEN_STAGES = {LoanStage.AWAITING_DECISION, LoanStage.AWAITING_FUNDING}
 
 OLDEST_FIRST = Keyset(col(LenderQuote.selected_at), col(LenderQuote.id))
 NEWEST_FIRST = Keyset(col(LenderQuote.selected_at), col(LenderQuote.id), is_descending=True)
+NEWEST_ORDER_FIRST = Keyset(col(Order.number), is_descending=True)
+# The order's columns decide whether a loan is funded or cancelled, so those lists follow an index of orders.
+KEYSET_BY_STAGE = {
+    LoanStage.AWAITING_DECISION: OLDEST_FIRST,
+    LoanStage.AWAITING_FUNDING: OLDEST_FIRST,
+    LoanStage.FUNDED: NEWEST_ORDER_FIRST,
+    LoanStage.DECLINED: NEWEST_FIRST,
+    LoanStage.CANCELLED: NEWEST_ORDER_FIRST,
+}
 
 
 async def list_loans(session: DatabaseSession, query: LoanQuery) -> Page[LoanSummary]:
     statement = _select_loans().where(STAGE_CONDITIONS[query.stage])
-    keyset = OLDEST_FIRST if query.stage in OPEN_STAGES else NEWEST_FIRST
-    return await fetch_page(session, statement, keyset, query, _build_summary)
+    return await fetch_page(session, statement, KEYSET_BY_STAGE[query.stage], query, _build_summary)
 
 
 async def get_loan(session: DatabaseSession, quote_id: UUID) -> LoanDetail:
@@ -67,9 +76,8 @@ async def get_loan_order_id(session: DatabaseSession, quote_id: UUID) -> UUID:
 
 def _select_loans() -> Select[*LoanRow]:
     stage = case(*((condition, stage.value) for stage, condition in STAGE_CONDITIONS.items())).label("stage")
-    statement: Select[*LoanRow] = Select(
-        LenderQuote, FinanceApplication, Order, stage, col(LenderQuote.selected_at), col(LenderQuote.id)
-    )
+    cursor_columns = col(LenderQuote.selected_at), col(LenderQuote.id), col(Order.number)
+    statement: Select[*LoanRow] = Select(LenderQuote, FinanceApplication, Order, stage, *cursor_columns)
     return (
         statement.select_from(LenderQuote)
         .join(FinanceApplication)
@@ -79,7 +87,7 @@ def _select_loans() -> Select[*LoanRow]:
 
 
 def _build_summary(row: LoanRow) -> LoanSummary:
-    quote, application, order, stage, selected_at, quote_id = row
+    quote, application, order, stage, selected_at, quote_id, _ = row
     return LoanSummary.model_validate(
         {
             "id": quote_id,

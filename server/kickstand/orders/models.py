@@ -79,6 +79,21 @@ class Order(Record, table=True):
         Index(None, "payment_due_at", postgresql_where=IS_UNPAID),
         Index(None, "balance_due_at", postgresql_where=text("balance_due_at IS NOT NULL")),
         Index(None, "status_changed_at", postgresql_where=text("is_refund_due")),
+        Index(
+            "ix_orders_funded_loans",
+            "number",
+            postgresql_where=text("finance_quote_id IS NOT NULL AND balance_due_at IS NULL AND status <> 'cancelled'"),
+        ),
+        Index(
+            "ix_orders_cancelled_loans",
+            "number",
+            postgresql_where=text("finance_quote_id IS NOT NULL AND status = 'cancelled'"),
+        ),
+        Index(
+            "ix_orders_unreminded_balances",
+            "balance_due_at",
+            postgresql_where=text("balance_due_at IS NOT NULL AND NOT is_balance_reminder_sent"),
+        ),
     )
 
     number: int = Field(default=None, unique=True, sa_column_args=[Identity(start=10_001)])

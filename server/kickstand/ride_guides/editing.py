@@ -1,6 +1,6 @@
 """Staff changes to events and places."""
 
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -16,7 +16,7 @@ from kickstand.core.text_search import select_matching_ids
 from kickstand.media.models import MediaPurpose
 from kickstand.media.service import check_media_keys
 from kickstand.ride_guides.geometry import calculate_length_miles, sample_points
-from kickstand.ride_guides.models import Event, Guide, Place, PlaceCategory, PlaceSearchPoint
+from kickstand.ride_guides.models import MAX_EVENT_DURATION, Event, Guide, Place, PlaceCategory, PlaceSearchPoint
 from kickstand.ride_guides.schemas import (
     EventInput,
     EventSummary,
@@ -28,7 +28,6 @@ from kickstand.ride_guides.schemas import (
 )
 from kickstand.ride_guides.service import PLACE_SUMMARY_COLUMNS, get_event, get_place
 
-MAX_EVENT_DURATION = timedelta(days=366)
 SEARCH_POINT_INTERVAL_MILES = 1
 
 NEWEST_EVENTS_FIRST = Keyset(col(Event.created_at), col(Event.id), is_descending=True)

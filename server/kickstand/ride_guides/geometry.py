@@ -28,6 +28,16 @@ def calculate_length_miles(segments: list[Segment]) -> float:
     return sum(calculate_distance_miles(start, end) for segment in segments for start, end in pairwise(segment))
 
 
+def calculate_bounding_box(center: Point, radius_miles: float) -> tuple[Point, Point]:
+    """Return the south-west and north-east corners of a box that contains the circle."""
+    lat, lng = center
+    lat_delta = radius_miles / MILES_PER_DEGREE
+    lng_delta = lat_delta / math.cos(math.radians(min(abs(lat) + lat_delta, 90)))
+    # A circle that reaches a pole or the antimeridian is not within one shorter range of longitudes.
+    min_lng, max_lng = (lng - lng_delta, lng + lng_delta) if abs(lng) + lng_delta <= 180 else (-180.0, 180.0)
+    return (lat - lat_delta, min_lng), (lat + lat_delta, max_lng)
+
+
 def count_points(segments: list[Segment]) -> int:
     return sum(map(len, segments))
 

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -10,6 +10,9 @@ from sqlmodel import Field, SQLModel
 from kickstand.core.models import build_enum_type, build_trigram_index, get_current_time
 from kickstand.core.publication import PublishableRecord
 from kickstand.ride_guides.geometry import Segment
+
+MAX_EVENT_DURATION = timedelta(days=366)
+IS_PUBLISHED = text("published_at IS NOT NULL")
 
 
 class EventKind(StrEnum):
@@ -50,7 +53,9 @@ class Event(Guide, table=True):
     __tablename__ = "events"
     __table_args__ = (
         Index(None, "created_at", "id"),
-        Index(None, "ends_at", "lat", "lng", postgresql_where=text("published_at IS NOT NULL")),
+        Index(None, "lat", "lng", "ends_at", postgresql_where=IS_PUBLISHED),
+        # Where events are dense, a search reads this index in the list's order and stops at the end of the page.
+        Index(None, "starts_at", "id", "ends_at", "lat", "lng", postgresql_where=IS_PUBLISHED),
         build_trigram_index("events", "title"),
         build_trigram_index("events", "location_name"),
     )
@@ -94,7 +99,14 @@ class PlaceSearchPoint(SQLModel, table=True):
     """A point by which a published place is found: its pin, or one of the samples along its route."""
 
     __tablename__ = "place_search_points"
-    __table_args__ = (Index(None, "category", "lat", "lng", postgresql_include=["place_id"]),)
+    __table_args__ = (
+        Index(
+            "ix_place_search_points_position",
+            text("point(lng, lat)"),
+            postgresql_using="gist",
+            postgresql_include=["category", "lat", "lng", "place_id", "point_index"],
+        ),
+    )
 
     place_id: UUID = Field(foreign_key="places.id", ondelete="CASCADE", primary_key=True)
     point_index: int = Field(primary_key=True)

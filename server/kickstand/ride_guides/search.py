@@ -2,15 +2,16 @@
 
 import math
 
-from sqlalchemy import ColumnElement, Integer, cast
+from sqlalchemy import ColumnElement, Integer, cast, literal
 from sqlalchemy.dialects.postgresql import distinct_on
+from sqlalchemy.orm import Mapped
 from sqlmodel import col, func, select
 
 from kickstand.core.database import DatabaseSession
 from kickstand.core.models import get_current_time
 from kickstand.core.pagination import Keyset, Page, fetch_page
-from kickstand.ride_guides.geometry import EARTH_RADIUS_MILES, MILES_PER_DEGREE
-from kickstand.ride_guides.models import Event, Place, PlaceSearchPoint
+from kickstand.ride_guides.geometry import EARTH_RADIUS_MILES, calculate_bounding_box
+from kickstand.ride_guides.models import MAX_EVENT_DURATION, Event, Place, PlaceSearchPoint
 from kickstand.ride_guides.schemas import EventSummary, NearbyPlace, NearbyPlaceQuery, NearbyQuery
 from kickstand.ride_guides.service import PLACE_SUMMARY_COLUMNS
 
@@ -19,41 +20,33 @@ RADIUS_MARGIN_MILES = 1
 FEET_PER_MILE = 5_280
 
 SOONEST_FIRST = Keyset(col(Event.starts_at), col(Event.id))
+POINT_POSITION = func.point(PlaceSearchPoint.lng, PlaceSearchPoint.lat)
 
 Located = type[Event] | type[PlaceSearchPoint]
 
 
-def build_distance_miles(model: Located, query: NearbyQuery) -> ColumnElement[float]:
-    lat_term = func.power(func.sind((col(model.lat) - query.lat) * 0.5), 2)
-    lng_term = func.power(func.sind((col(model.lng) - query.lng) * 0.5), 2)
-    haversine = lat_term + math.cos(math.radians(query.lat)) * func.cosd(model.lat) * lng_term
-    return func.asin(func.sqrt(func.least(haversine, 1))) * (2 * EARTH_RADIUS_MILES)
-
-
-def build_radius_conditions(model: Located, query: NearbyQuery) -> list[ColumnElement[bool]]:
-    """Select a bounding box, which an index serves, and then the circle inside it."""
-    radius_miles = query.radius_miles + RADIUS_MARGIN_MILES
-    lat_delta = radius_miles / MILES_PER_DEGREE
-    lng_delta = lat_delta / math.cos(math.radians(min(abs(query.lat) + lat_delta, 90)))
-    conditions: list[ColumnElement[bool]] = [col(model.lat).between(query.lat - lat_delta, query.lat + lat_delta)]
-    # A box that reaches a pole or the antimeridian is not one range of longitudes.
-    if abs(query.lng) + lng_delta <= 180:
-        conditions.append(col(model.lng).between(query.lng - lng_delta, query.lng + lng_delta))
-    return [*conditions, build_distance_miles(model, query) <= radius_miles]
-
-
 async def list_upcoming_events(session: DatabaseSession, query: NearbyQuery) -> Page[EventSummary]:
+    now = get_current_time()
+    radius_miles = query.radius_miles + RADIUS_MARGIN_MILES
+    (min_lat, min_lng), (max_lat, max_lng) = calculate_bounding_box((query.lat, query.lng), radius_miles)
     statement = select(Event).where(
         col(Event.published_at).is_not(None),
-        Event.ends_at > get_current_time(),
-        *build_radius_conditions(Event, query),
+        Event.ends_at > now,
+        # These three follow from the others, and an index can evaluate them.
+        Event.starts_at > now - MAX_EVENT_DURATION,
+        _build_literal_range_condition(col(Event.lat), min_lat, max_lat),
+        _build_literal_range_condition(col(Event.lng), min_lng, max_lng),
+        _build_distance_miles(Event, query) <= radius_miles,
     )
     return await fetch_page(session, statement, SOONEST_FIRST, query, EventSummary.model_validate)
 
 
 async def list_nearest_places(session: DatabaseSession, query: NearbyPlaceQuery) -> Page[NearbyPlace]:
+    radius_miles: float = query.radius_miles + RADIUS_MARGIN_MILES
+    if not query.cursor:
+        radius_miles = await _narrow_radius_to_first_page(session, query, radius_miles)
     place_id = col(PlaceSearchPoint.place_id)
-    distance_feet = cast(build_distance_miles(PlaceSearchPoint, query) * FEET_PER_MILE, Integer).label("distance_feet")
+    distance_feet = cast(_build_distance_miles(PlaceSearchPoint, query) * FEET_PER_MILE, Integer).label("distance_feet")
     point_by_place = (
         select(
             place_id,
@@ -62,16 +55,55 @@ async def list_nearest_places(session: DatabaseSession, query: NearbyPlaceQuery)
             col(PlaceSearchPoint.lng).label("nearest_lng"),
         )
         .ext(distinct_on(place_id))
-        .where(PlaceSearchPoint.category == query.category, *build_radius_conditions(PlaceSearchPoint, query))
+        .where(*_build_point_conditions(query, radius_miles))
         .order_by(place_id, distance_feet)
         .subquery()
     )
     # Sorting before the join lets it stop at the end of the page, without reading every place in range.
     nearest_points = (
-        select(*point_by_place.c).order_by(point_by_place.c.distance_feet, point_by_place.c.place_id).subquery()
+        select(*point_by_place.c)
+        .where(point_by_place.c.distance_feet <= radius_miles * FEET_PER_MILE)
+        .order_by(point_by_place.c.distance_feet, point_by_place.c.place_id)
+        .subquery()
     )
     statement = select(*PLACE_SUMMARY_COLUMNS, *nearest_points.c).join(
         nearest_points, nearest_points.c.place_id == Place.id
     )
     nearest_first = Keyset(nearest_points.c.distance_feet, nearest_points.c.place_id)
     return await fetch_page(session, statement, nearest_first, query, NearbyPlace.model_validate)
+
+
+async def _narrow_radius_to_first_page(session: DatabaseSession, query: NearbyPlaceQuery, radius_miles: float) -> float:
+    """Return a radius that holds more than a page of places, so that the search reads no point beyond it.
+
+    The first points of any `limit + 1` places give such a radius. The index's planar order only makes it small.
+    """
+    statement = (
+        select(_build_distance_miles(PlaceSearchPoint, query))
+        .where(PlaceSearchPoint.point_index == 0, *_build_point_conditions(query, radius_miles))
+        .order_by(POINT_POSITION.op("<->")(func.point(query.lng, query.lat)))
+        .limit(query.limit + 1)
+    )
+    distances_miles = (await session.exec(statement)).all()
+    if len(distances_miles) <= query.limit:
+        return radius_miles
+    # The margin keeps the farthest place in range after its distance is rounded to feet.
+    return min(radius_miles, max(distances_miles) + RADIUS_MARGIN_MILES)
+
+
+def _build_literal_range_condition(column: Mapped[float], minimum: float, maximum: float) -> ColumnElement[bool]:
+    """The best index depends on the number of rows in the range, which a generic plan cannot see in a parameter."""
+    return column.between(literal(minimum, literal_execute=True), literal(maximum, literal_execute=True))
+
+
+def _build_point_conditions(query: NearbyPlaceQuery, radius_miles: float) -> list[ColumnElement[bool]]:
+    corners = calculate_bounding_box((query.lat, query.lng), radius_miles)
+    bounding_box = func.box(*(func.point(lng, lat) for lat, lng in corners))
+    return [col(PlaceSearchPoint.category) == query.category, POINT_POSITION.bool_op("<@")(bounding_box)]
+
+
+def _build_distance_miles(model: Located, query: NearbyQuery) -> ColumnElement[float]:
+    lat_term = func.power(func.sind((col(model.lat) - query.lat) * 0.5), 2)
+    lng_term = func.power(func.sind((col(model.lng) - query.lng) * 0.5), 2)
+    haversine = lat_term + math.cos(math.radians(query.lat)) * func.cosd(model.lat) * lng_term
+    return func.asin(func.sqrt(func.least(haversine, 1))) * (2 * EARTH_RADIUS_MILES)

@@ -14,6 +14,7 @@ from kickstand.messages.subjects import format_subject_title, get_subject_photo_
 from kickstand.offers.actions import OfferState, list_staff_actions
 from kickstand.offers.lifecycle import get_offer_cents
 from kickstand.offers.models import (
+    DEPOSIT_KINDS,
     IS_OPEN,
     OfferEvent,
     OfferKind,
@@ -23,7 +24,6 @@ from kickstand.offers.models import (
     PayoutKind,
     PayoutStatus,
 )
-from kickstand.offers.payouts import is_recordable
 from kickstand.offers.schemas import StaffOfferAction
 from kickstand.orders.next_step import calculate_deadline
 from kickstand.payments.models import LedgerEntry, PaymentKind
@@ -85,25 +85,25 @@ def _generate_request_items(state: OfferState, status_changed_at: datetime, sett
 
 
 async def _list_payout_items(session: DatabaseSession, settings: Settings) -> list[WorkItem]:
+    # A job sends each deposit, so one needs staff only after it has failed.
+    needs_staff = col(Payout.kind).not_in(DEPOSIT_KINDS) | (col(Payout.status) == PayoutStatus.FAILED)
     statement = (
         select(Payout, OfferRequest)
         .join(OfferRequest)
-        .where(Payout.status != PayoutStatus.SENT)
+        .where(Payout.status != PayoutStatus.SENT, needs_staff)
         .order_by(col(Payout.send_on))
         .limit(MAX_RECORDS_PER_SOURCE)
     )
     return [
-        _build_item(offer, kind, _get_cutoff_time(payout.send_on, settings), payout.amount_cents)
+        _build_item(offer, _get_work_kind(payout), _get_cutoff_time(payout.send_on, settings), payout.amount_cents)
         for payout, offer in await session.exec(statement)
-        if (kind := _find_payout_work_kind(payout))
     ]
 
 
-def _find_payout_work_kind(payout: Payout) -> WorkKind | None:
-    """A job sends each deposit, so one needs staff only after it has failed."""
-    if is_recordable(payout):
-        return WorkKind.SEND_LIEN_PAYOFF if payout.kind == PayoutKind.LIEN_PAYOFF else WorkKind.SEND_REFUND
-    return WorkKind.RESOLVE_FAILED_PAYOUT if payout.status == PayoutStatus.FAILED else None
+def _get_work_kind(payout: Payout) -> WorkKind:
+    if payout.kind in DEPOSIT_KINDS:
+        return WorkKind.RESOLVE_FAILED_PAYOUT
+    return WorkKind.SEND_LIEN_PAYOFF if payout.kind == PayoutKind.LIEN_PAYOFF else WorkKind.SEND_REFUND
 
 
 def _get_cutoff_time(day: date, settings: Settings) -> datetime:

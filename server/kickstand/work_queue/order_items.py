@@ -49,13 +49,14 @@ async def _load_open_order_states(session: DatabaseSession) -> list[OrderState]:
     statement = select(Order).where(IS_OPEN, Order.status != OrderStatus.PENDING_PAYMENT)
     orders = (await session.exec(statement.order_by(col(Order.created_at)).limit(MAX_RECORDS_PER_SOURCE))).all()
     order_ids = [order.id for order in orders]
+    refund_due_order_ids = [order.id for order in orders if order.is_refund_due]
 
     offers = select(OfferRequest).where(col(OfferRequest.id).in_({order.trade_offer_id for order in orders}))
     quotes = select(LenderQuote).where(col(LenderQuote.id).in_({order.finance_quote_id for order in orders}))
     entries = select(LedgerEntry).where(col(LedgerEntry.subject_id).in_(order_ids))
     refund_attempts = (
         select(PaymentAttempt)
-        .where(col(PaymentAttempt.subject_id).in_(order_ids), PaymentAttempt.kind == PaymentKind.CARD_REFUND)
+        .where(col(PaymentAttempt.subject_id).in_(refund_due_order_ids), PaymentAttempt.kind == PaymentKind.CARD_REFUND)
         .order_by(col(PaymentAttempt.created_at))
     )
     trades_by_id = {offer.id: build_trade_in(offer) for offer in await session.exec(offers)}

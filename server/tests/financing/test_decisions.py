@@ -51,6 +51,21 @@ async def test_recorded_funding_moves_the_loan_to_funded(rider, staff):
     assert await list_loan_order_ids(staff, "funded") == [order["id"]]
 
 
+async def test_funded_loans_page_from_the_newest_order(rider, other_rider, staff):
+    order_ids = []
+    for buyer in (rider, other_rider):
+        order, quotes = await create_loan(buyer, staff)
+        read_json(await post_approval(staff, quotes[0]))
+        await record_balance(staff, order)
+        order_ids.append(order["id"])
+
+    query = {"stage": "funded", "limit": 1}
+    first_page = read_json(await staff.get("/staff/loans", params=query))
+    second_page = read_json(await staff.get("/staff/loans", params=query | {"cursor": first_page["next_cursor"]}))
+
+    assert [loan["order_id"] for loan in first_page["items"] + second_page["items"]] == order_ids[::-1]
+
+
 async def test_approved_loan_of_a_cancelled_order_is_listed_as_cancelled(rider, staff):
     order, quotes = await create_loan(rider, staff)
     read_json(await post_approval(staff, quotes[0]))

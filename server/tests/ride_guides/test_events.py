@@ -25,6 +25,12 @@ async def test_event_is_upcoming_until_it_ends(staff, guest):
     assert read_titles(await fetch_events(guest)) == ["In progress"]
 
 
+async def test_longest_allowed_event_is_listed_on_its_last_day(staff, guest):
+    await create_event(staff, title="Season", **schedule_in_days(-365.5, 0.5))
+
+    assert read_titles(await fetch_events(guest)) == ["Season"]
+
+
 async def test_event_outside_the_radius_is_not_listed(staff, guest):
     await create_event(staff, **locate_north_of_origin(60))
 

@@ -75,6 +75,16 @@ async def test_pages_continue_outwards(staff, guest):
     assert (read_titles(first_page), read_titles(second_page)) == (["10 miles", "20 miles"], ["30 miles"])
 
 
+async def test_full_first_page_has_a_passing_route_that_starts_beyond_the_others(staff, guest):
+    for lat in [35.9, 36.0, 36.1]:
+        await create_route(staff, [[[lat, -82.55], [lat, -82.5]]])
+    passing_route = await create_route(staff, PASSING_ROUTE)
+
+    [route] = (await fetch_places(guest, category="route", radius_miles=250, limit=1))["items"]
+
+    assert route["id"] == passing_route["id"]
+
+
 async def test_search_crosses_the_antimeridian(staff, guest):
     await create_place(staff, title="Amchitka", lat=51.5, lng=179.5)
 

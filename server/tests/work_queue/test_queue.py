@@ -1,4 +1,4 @@
-from datetime import datetime, time, timedelta
+from datetime import date, datetime, time, timedelta
 
 import pytest
 from sqlalchemy import update
@@ -6,6 +6,7 @@ from sqlalchemy import update
 from dev.database import record_statements
 from kickstand.offers.models import OfferRequest, Payout
 from kickstand.orders.models import Order
+from kickstand.work_queue import offer_items
 from tests.financing.factories import create_loan
 from tests.helpers import advance_time, read_error, read_json
 from tests.messages.factories import send_message
@@ -113,6 +114,14 @@ async def test_failed_deposit_is_a_payout_item(rider, staff, database):
     database.execute(update(Payout).values(status="failed"))
 
     assert await list_kinds(staff, category="payouts") == ["resolve_failed_payout"]
+
+
+async def test_scheduled_deposit_does_not_count_toward_the_record_limit(rider, staff, database, monkeypatch):
+    monkeypatch.setattr(offer_items, "MAX_RECORDS_PER_SOURCE", 1)
+    await offers.create_collected_offer(rider, staff, offer_cents=600_000, lien_payoff_cents=520_000)
+    database.execute(update(Payout).where(Payout.kind == "sale_proceeds").values(status="scheduled", send_on=date.min))
+
+    assert await list_kinds(staff, category="payouts") == ["send_lien_payoff"]
 
 
 async def test_collected_vehicle_is_an_item_until_it_has_a_listing(rider, staff):
