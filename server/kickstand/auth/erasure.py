@@ -7,6 +7,7 @@ from kickstand.core.database import DatabaseSession
 
 # RFC 2606 reserves this domain, so no sign-in code can reach it.
 ERASED_EMAIL_SUFFIX = "@deleted.invalid"
+IS_PROFILE_ERASED = col(Profile.email).endswith(ERASED_EMAIL_SUFFIX)
 
 
 async def erase_profile(session: DatabaseSession, profile: Profile) -> None:

@@ -7,7 +7,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from psycopg.errors import UniqueViolation
-from sqlalchemy import URL, Connection, event, make_url, text
+from sqlalchemy import URL, Connection, event, make_url
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import SessionTransaction
@@ -35,25 +35,33 @@ class Identity:
 GUEST_IDENTITY = Identity(DatabaseRole.GUEST)
 SYSTEM_IDENTITY = Identity(DatabaseRole.SYSTEM)
 
-SET_IDENTITY_STATEMENT = text("SELECT set_config('role', :role, true), set_config('kickstand.user_id', :user_id, true)")
+SET_IDENTITY_SQL = "SELECT set_config('role', %s, true), set_config('kickstand.user_id', %s, true)"
 
 
 class IdentitySession(Session):
-    """A session that applies its identity to every transaction, because a commit resets local settings."""
+    """Sends its identity just before the first statement that needs it, so an unused identity costs no round trip."""
 
     identity = GUEST_IDENTITY
+    applied_identity: Identity | None = None
 
-
-def _apply_identity(connection: Connection, identity: Identity) -> None:
-    connection.execute(SET_IDENTITY_STATEMENT, {"role": identity.role.value, "user_id": str(identity.user_id or "")})
+    def apply_identity(self, connection: Connection, *_event_arguments: object) -> None:
+        if self.identity != self.applied_identity:
+            self.applied_identity = self.identity
+            connection.exec_driver_sql(SET_IDENTITY_SQL, (self.identity.role.value, str(self.identity.user_id or "")))
 
 
 @event.listens_for(IdentitySession, "after_begin")
-def _apply_identity_after_begin(
-    session: IdentitySession, transaction: SessionTransaction, connection: Connection
-) -> None:
-    if session.identity != GUEST_IDENTITY and not transaction.nested:
-        _apply_identity(connection, session.identity)
+def _track_identity(session: IdentitySession, transaction: SessionTransaction, connection: Connection) -> None:
+    if not transaction.nested:
+        # The settings are local, so each transaction starts in the connection's own role.
+        session.applied_identity = GUEST_IDENTITY
+        event.listen(connection, "before_cursor_execute", session.apply_identity)
+
+
+@event.listens_for(IdentitySession, "after_rollback")
+def _invalidate_applied_identity(session: IdentitySession) -> None:
+    # A rollback to a savepoint restores the settings from before it.
+    session.applied_identity = None
 
 
 class DatabaseSession(AsyncSession):
@@ -69,11 +77,10 @@ class DatabaseSession(AsyncSession):
         return self.sync_session.identity
 
     async def set_identity(self, identity: Identity) -> None:
-        # Pending changes are written under the identity that made them.
-        await self.flush()
-        if identity != self.identity and self.in_transaction():
-            await self.run_sync(lambda session: _apply_identity(session.connection(), identity))
-        self.sync_session.identity = identity
+        if identity != self.identity:
+            # Pending changes are written under the identity that made them.
+            await self.flush()
+            self.sync_session.identity = identity
 
 
 @asynccontextmanager

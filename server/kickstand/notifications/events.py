@@ -4,11 +4,13 @@ from enum import StrEnum
 from uuid import UUID
 
 from pydantic import BaseModel
+from sqlalchemy import String, bindparam
 from sqlmodel import func, select
 
 from kickstand.core.database import DatabaseSession
 
 EVENT_CHANNEL = "kickstand_events"
+PUBLISH_EVENT = select(func.pg_notify(EVENT_CHANNEL, bindparam("event", type_=String)))
 
 
 class EventTopic(StrEnum):
@@ -33,4 +35,4 @@ async def publish_event(
 ) -> None:
     """Tell the open apps of `user_id`, and of all staff if `to_staff`, that a record changed."""
     event = LiveEvent(topic=topic, record_id=record_id, user_id=user_id, to_staff=to_staff)
-    await session.exec(select(func.pg_notify(EVENT_CHANNEL, event.model_dump_json())))
+    await session.exec(PUBLISH_EVENT, params={"event": event.model_dump_json()})

@@ -32,6 +32,8 @@ from kickstand.pricing import calculate_price_breakdown
 from kickstand.vehicles.models import Vehicle
 from kickstand.vehicles.service import get_vehicle
 
+INSERT_ORDER = select(Order).from_statement(insert(Order).on_conflict_do_nothing().returning(Order))
+
 
 async def preview_order(session: DatabaseSession, settings: Settings, request: OrderPreviewRequest) -> OrderPreview:
     vehicle = await get_vehicle(session, request.vehicle_id)
@@ -117,18 +119,17 @@ async def _insert_order(
     idempotency_key: str,
     preview: OrderPreview,
 ) -> Order:
-    values = Order(
-        **preview.price.model_dump(),
-        idempotency_key=idempotency_key,
-        buyer_id=buyer_id,
-        vehicle_id=request.vehicle_id,
-        vehicle=preview.vehicle.model_dump(mode="json"),
-        trade_offer_id=request.trade_offer_id,
-        address=request.address.model_dump(),
-        deposit_cents=preview.deposit_cents,
-        payment_due_at=get_current_time() + timedelta(minutes=settings.reservation_minutes),
-    ).model_dump(exclude={"number"})
-    order = await session.scalar(insert(Order).values(values).on_conflict_do_nothing().returning(Order))
+    values = preview.price.model_dump() | {
+        "idempotency_key": idempotency_key,
+        "buyer_id": buyer_id,
+        "vehicle_id": request.vehicle_id,
+        "vehicle": preview.vehicle.model_dump(mode="json"),
+        "trade_offer_id": request.trade_offer_id,
+        "address": request.address.model_dump(),
+        "deposit_cents": preview.deposit_cents,
+        "payment_due_at": get_current_time() + timedelta(minutes=settings.reservation_minutes),
+    }
+    order: Order | None = await session.scalar(INSERT_ORDER, values)
     if order is None:
         raise ConflictError("unpaid_order_exists", f"buyer_id={buyer_id} placed another order at the same time")
     return order

@@ -4,6 +4,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import select
 
 from kickstand.core.database import DatabaseRole, DatabaseSession, use_system_role
@@ -12,6 +13,11 @@ from kickstand.core.models import get_current_time
 from kickstand.orders.models import Order, OrderStatus
 from kickstand.orders.schemas import OrderVehicle
 from kickstand.vehicles.text import format_vehicle_title
+
+LOCK_ORDER = (
+    select(Order).where(Order.id == bindparam("order_id")).with_for_update().execution_options(populate_existing=True)
+)
+LOCK_OWN_ORDER = LOCK_ORDER.where(Order.buyer_id == bindparam("user_id"))
 
 
 async def get_order(session: DatabaseSession, order_id: UUID) -> Order:
@@ -27,11 +33,10 @@ async def lock_order(session: DatabaseSession, order_id: UUID) -> AsyncIterator[
 
     Lock the order before its vehicle, trade-in, quote or payment attempts, so that no two changes deadlock.
     """
-    statement = select(Order).where(Order.id == order_id).with_for_update().execution_options(populate_existing=True)
-    if session.identity.role not in {DatabaseRole.STAFF, DatabaseRole.SYSTEM}:
-        statement = statement.where(Order.buyer_id == session.identity.user_id)
+    identity = session.identity
+    statement = LOCK_ORDER if identity.role in {DatabaseRole.STAFF, DatabaseRole.SYSTEM} else LOCK_OWN_ORDER
     async with use_system_role(session):
-        order = (await session.exec(statement)).first()
+        order = (await session.exec(statement, params={"order_id": order_id, "user_id": identity.user_id})).first()
         if order is None:
             raise _build_not_found_error(order_id)
         yield order

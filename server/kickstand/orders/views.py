@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
+from sqlalchemy import bindparam
 from sqlmodel import col, select
 
 from kickstand.auth.erasure import format_email_for_staff
@@ -31,6 +32,9 @@ from kickstand.orders.state import OrderState, load_order_state
 
 NEWEST_FIRST = Keyset(col(Order.created_at), col(Order.id), is_descending=True)
 OLDEST_FIRST = Keyset(col(Order.created_at), col(Order.id))
+SELECT_EVENTS = (
+    select(OrderEvent).where(OrderEvent.order_id == bindparam("order_id")).order_by(col(OrderEvent.created_at))
+)
 
 BANK_TRANSFER_STEPS = {OrderStepKind.SEND_BALANCE, OrderStepKind.PAY_SHORTFALL}
 
@@ -123,5 +127,4 @@ def _get_actor(order: Order, event: OrderEvent) -> OrderActor:
 
 
 async def _list_events(session: DatabaseSession, order: Order) -> Sequence[OrderEvent]:
-    statement = select(OrderEvent).where(OrderEvent.order_id == order.id).order_by(col(OrderEvent.created_at))
-    return (await session.exec(statement)).all()
+    return (await session.exec(SELECT_EVENTS, params={"order_id": order.id})).all()

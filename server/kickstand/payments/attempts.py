@@ -11,7 +11,7 @@ from collections.abc import Awaitable, Collection, Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import bindparam
 from sqlmodel import col, select, update
 
 from kickstand.core.database import DatabaseSession, use_system_role
@@ -24,6 +24,7 @@ from kickstand.core.payment_provider import (
     PaymentResult,
     PaymentStatus,
 )
+from kickstand.core.records import insert_unless_duplicate
 from kickstand.payments.ledger import append_ledger_entry
 from kickstand.payments.models import IS_PENDING, LedgerEntry, PaymentAttempt, PaymentKind
 
@@ -33,16 +34,26 @@ logger = logging.getLogger(__name__)
 RECONCILIATION_DELAY = timedelta(seconds=3 * PAYMENT_TIMEOUT_SECONDS)
 RECONCILIATION_BATCH_SIZE = 100
 
+SELECT_ATTEMPTS = (
+    select(PaymentAttempt)
+    .where(PaymentAttempt.subject_id == bindparam("subject_id"), PaymentAttempt.kind == bindparam("kind"))
+    .order_by(col(PaymentAttempt.created_at))
+    .execution_options(populate_existing=True)
+)
+UPDATE_PENDING_ATTEMPT = (
+    update(PaymentAttempt)
+    .where(col(PaymentAttempt.id) == bindparam("attempt_id"), IS_PENDING)
+    .execution_options(dml_strategy="core_only")
+)
 
-async def create_attempt(session: DatabaseSession, attempt: PaymentAttempt) -> PaymentAttempt:
+
+async def create_attempt(session: DatabaseSession, attempt: PaymentAttempt) -> None:
     """Raise a conflict if the subject has a pending attempt of this kind, or a successful one with this key."""
-    statement = insert(PaymentAttempt).values(attempt.model_dump()).on_conflict_do_nothing().returning(PaymentAttempt)
     async with use_system_role(session):
-        created_attempt = await session.scalar(statement)
-    if created_attempt is None:
+        is_created = await insert_unless_duplicate(session, attempt)
+    if not is_created:
         message = f"subject_id={attempt.subject_id} has a pending or duplicate attempt of kind '{attempt.kind}'"
         raise ConflictError("payment_in_progress", message)
-    return created_attempt
 
 
 async def call_provider(call: Awaitable[PaymentResult]) -> PaymentResult:
@@ -69,13 +80,10 @@ async def resolve_attempt(session: DatabaseSession, attempt: PaymentAttempt, res
     """Store a final result, with a ledger entry for a success. Return whether this call resolved the attempt."""
     if result.status == PaymentStatus.PENDING:
         return False
-    statement = (
-        update(PaymentAttempt)
-        .where(col(PaymentAttempt.id) == attempt.id, col(PaymentAttempt.status) == PaymentStatus.PENDING)
-        .values(status=result.status, payment_ref=result.payment_ref, resolved_at=get_current_time())
-    )
+    values = {"status": result.status, "payment_ref": result.payment_ref, "resolved_at": get_current_time()}
     async with use_system_role(session):
-        is_resolved = (await session.exec(statement)).rowcount == 1
+        update_result = await session.exec(UPDATE_PENDING_ATTEMPT, params={"attempt_id": attempt.id, **values})
+        is_resolved = update_result.rowcount == 1
         if is_resolved and result.status == PaymentStatus.SUCCEEDED:
             fields = attempt.model_dump(include={"user_id", "subject_id", "kind", "amount_cents", "idempotency_key"})
             await append_ledger_entry(session, LedgerEntry(**fields, payment_ref=result.payment_ref))
@@ -84,13 +92,7 @@ async def resolve_attempt(session: DatabaseSession, attempt: PaymentAttempt, res
 
 async def list_attempts(session: DatabaseSession, subject_id: UUID, kind: PaymentKind) -> Sequence[PaymentAttempt]:
     """Return the attempts of one order or offer, oldest first."""
-    statement = (
-        select(PaymentAttempt)
-        .where(PaymentAttempt.subject_id == subject_id, PaymentAttempt.kind == kind)
-        .order_by(col(PaymentAttempt.created_at))
-        .execution_options(populate_existing=True)
-    )
-    return (await session.exec(statement)).all()
+    return (await session.exec(SELECT_ATTEMPTS, params={"subject_id": subject_id, "kind": kind})).all()
 
 
 async def list_stale_attempts(session: DatabaseSession, kinds: Collection[PaymentKind]) -> Sequence[PaymentAttempt]:

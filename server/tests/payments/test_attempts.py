@@ -31,9 +31,10 @@ async def session(context):
 
 @pytest.fixture
 async def attempt(session, rider):
-    attempt = await create_attempt(session, build_payout_attempt(rider.user_id, uuid4()))
+    attempt = build_payout_attempt(rider.user_id, uuid4())
+    await create_attempt(session, attempt)
     await session.commit()
-    return attempt
+    return await session.get_one(PaymentAttempt, attempt.id)
 
 
 def build_payout_attempt(user_id, subject_id):
