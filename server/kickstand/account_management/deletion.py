@@ -1,6 +1,5 @@
 from uuid import UUID
 
-from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, select
 
 from kickstand.account_management.models import DeletionRequest
@@ -11,6 +10,7 @@ from kickstand.auth.erasure import erase_profile
 from kickstand.auth.models import Profile
 from kickstand.core.context import AppContext
 from kickstand.core.database import DatabaseSession, use_system_role
+from kickstand.core.records import insert_unless_duplicate
 from kickstand.core.settings import Settings
 from kickstand.financing.applications import anonymize_applications
 from kickstand.media.deletion import delete_private_media
@@ -32,8 +32,7 @@ async def get_deletion_status(session: DatabaseSession, settings: Settings, user
 async def request_deletion(session: DatabaseSession, context: AppContext, user_id: UUID) -> bool:
     """Delete the account, or record the request if something is outstanding. Return whether it is deleted."""
     async with use_system_role(session):
-        request = DeletionRequest(user_id=user_id)
-        await session.exec(insert(DeletionRequest).values(request.model_dump()).on_conflict_do_nothing())
+        await insert_unless_duplicate(session, DeletionRequest(user_id=user_id))
         return await attempt_deletion(session, context, user_id)
 
 
@@ -59,6 +58,6 @@ async def attempt_deletion(session: DatabaseSession, context: AppContext, user_i
     await session.exec(delete(SavedVehicle).where(col(SavedVehicle.user_id) == user_id))
     await delete_request(session, user_id)
     await erase_profile(session, profile)
-    # Stored files cannot be rolled back, so they go last.
+    # Deleting a stored file cannot be rolled back, so it is the last step.
     await delete_private_media(session, context, user_id)
     return True

@@ -2,12 +2,12 @@
 
 from uuid import UUID
 
-from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, select
 
 from kickstand.alerts.models import AlertKind, AlertOptOut
 from kickstand.alerts.schemas import SavedVehicleAlertSettings
 from kickstand.core.database import DatabaseSession
+from kickstand.core.records import insert_unless_duplicate
 
 
 async def get_alert_settings(session: DatabaseSession, user_id: UUID) -> SavedVehicleAlertSettings:
@@ -24,4 +24,4 @@ async def set_alert_enabled(session: DatabaseSession, user_id: UUID, kind: Alert
             delete(AlertOptOut).where(col(AlertOptOut.user_id) == user_id, col(AlertOptOut.kind) == kind)
         )
     else:
-        await session.exec(insert(AlertOptOut).values(user_id=user_id, kind=kind).on_conflict_do_nothing())
+        await insert_unless_duplicate(session, AlertOptOut(user_id=user_id, kind=kind))

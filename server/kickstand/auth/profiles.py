@@ -1,8 +1,8 @@
-from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import select
 
 from kickstand.auth.models import Profile
 from kickstand.core.database import DatabaseSession
+from kickstand.core.records import insert_unless_duplicate
 
 
 async def find_profile(session: DatabaseSession, email: str) -> Profile | None:
@@ -10,5 +10,5 @@ async def find_profile(session: DatabaseSession, email: str) -> Profile | None:
 
 
 async def get_or_create_profile(session: DatabaseSession, email: str) -> Profile:
-    await session.exec(insert(Profile).values(Profile(email=email).model_dump()).on_conflict_do_nothing())
+    await insert_unless_duplicate(session, Profile(email=email))
     return (await session.exec(select(Profile).where(Profile.email == email))).one()

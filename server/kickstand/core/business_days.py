@@ -41,8 +41,16 @@ def add_business_days(day: date, day_count: int) -> date:
     return day
 
 
-def get_operator_date(moment: datetime, settings: Settings) -> date:
-    return moment.astimezone(settings.operator_time_zone).date()
+def get_operator_date(timestamp: datetime, settings: Settings) -> date:
+    return timestamp.astimezone(settings.operator_time_zone).date()
+
+
+def get_closing_time(day: date, settings: Settings) -> datetime:
+    return datetime.combine(day, settings.business_closes_at, settings.operator_time_zone)
+
+
+def calculate_deadline(started_at: datetime, business_day_count: int, settings: Settings) -> datetime:
+    return get_closing_time(add_business_days(get_operator_date(started_at, settings), business_day_count), settings)
 
 
 def calculate_payout_date(confirmed_at: datetime, settings: Settings) -> date:
@@ -52,10 +60,15 @@ def calculate_payout_date(confirmed_at: datetime, settings: Settings) -> date:
     return add_business_days(local_time.date(), 1)
 
 
-def find_next_opening(moment: datetime, settings: Settings) -> datetime | None:
-    """Return when staff next start work, or None if `moment` is within business hours, which apply every day."""
-    local_time = moment.astimezone(settings.operator_time_zone)
+def find_next_opening(timestamp: datetime, settings: Settings) -> datetime | None:
+    """Return when staff next start work, or None if `timestamp` is within business hours, which apply every day."""
+    local_time = timestamp.astimezone(settings.operator_time_zone)
     if settings.business_opens_at <= local_time.time() < settings.business_closes_at:
         return None
     opening_date = local_time.date() if local_time.time() < settings.business_opens_at else local_time.date() + ONE_DAY
     return datetime.combine(opening_date, settings.business_opens_at, settings.operator_time_zone)
+
+
+def calculate_response_deadline(received_at: datetime, response_time: timedelta, settings: Settings) -> datetime:
+    """Outside business hours, `response_time` starts at the next opening."""
+    return (find_next_opening(received_at, settings) or received_at) + response_time

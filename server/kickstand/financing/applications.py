@@ -7,13 +7,14 @@ from datetime import timedelta
 from uuid import UUID
 
 import anyio
-from sqlmodel import col, func, select, update
+from sqlmodel import col, select, update
 
 from kickstand.auth.models import Profile
 from kickstand.core.database import DatabaseSession, use_system_role
 from kickstand.core.errors import InvalidInputError, RateLimitError, UnavailableError
 from kickstand.core.lender_provider import ApplicationRefusedError, CreditApplication, LenderProvider, LoanTerms
 from kickstand.core.models import get_current_time
+from kickstand.core.rate_limits import count_recent_records
 from kickstand.financing.models import ApplicationStatus, FinanceApplication, LenderQuote
 from kickstand.financing.quotes import is_quote_selectable
 from kickstand.financing.schemas import Applicant, ApplicationDetail, ComparedQuote, QuoteTerms
@@ -34,7 +35,7 @@ async def submit_application(
         user_id=user_id, amount_cents=amount_cents, **applicant.model_dump(include=STORED_APPLICANT_FIELDS)
     )
     async with use_system_role(session):
-        await _check_daily_limit(session, user_id)
+        await _check_rate_limit(session, user_id)
         session.add(application)
     # The consent is on record before any data leaves, and no connection is held while the lenders respond.
     await session.commit()
@@ -92,16 +93,14 @@ async def anonymize_applications(session: DatabaseSession, user_id: UUID) -> Non
     )
 
 
-async def _check_daily_limit(session: DatabaseSession, user_id: UUID) -> None:
+async def _check_rate_limit(session: DatabaseSession, user_id: UUID) -> None:
     # The profile lock makes concurrent applications of one user count each other.
     await session.get(Profile, user_id, with_for_update={"key_share": True})
-    application_count = await session.exec(
-        select(func.count()).where(
-            FinanceApplication.user_id == user_id,
-            FinanceApplication.created_at > get_current_time() - timedelta(days=1),
-        )
-    )
-    if application_count.one() >= MAX_APPLICATIONS_PER_DAY:
+    is_own = FinanceApplication.user_id == user_id
+    if (
+        await count_recent_records(session, FinanceApplication, is_own, window=timedelta(days=1))
+        >= MAX_APPLICATIONS_PER_DAY
+    ):
         raise RateLimitError(
             "too_many_applications",
             f"user_id={user_id} reached the limit of {MAX_APPLICATIONS_PER_DAY} applications in 24 hours",

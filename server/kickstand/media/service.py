@@ -3,14 +3,14 @@ from datetime import timedelta
 from uuid import UUID, uuid4
 
 from anyio import CapacityLimiter, to_thread
-from sqlmodel import col, func, select, update
+from sqlmodel import col, select, update
 
 from kickstand.auth.models import Role
 from kickstand.auth.sessions import AuthenticatedUser
 from kickstand.core.context import AppContext
 from kickstand.core.database import DatabaseSession, use_system_role
 from kickstand.core.errors import ForbiddenError, InvalidFieldError, NotFoundError, RateLimitError, TooLargeError
-from kickstand.core.models import get_current_time
+from kickstand.core.rate_limits import count_recent_records
 from kickstand.media.images import encode_renditions
 from kickstand.media.models import PUBLIC_PURPOSES, ContentType, MediaFile, MediaPurpose, Rendition
 
@@ -26,10 +26,8 @@ async def check_upload_allowed(session: DatabaseSession, user: AuthenticatedUser
         return
     if purpose in PUBLIC_PURPOSES:
         raise ForbiddenError("staff_only", f"purpose='{purpose}' needs role 'staff'")
-    statement = select(func.count()).where(
-        MediaFile.owner_id == user.id, MediaFile.created_at > get_current_time() - timedelta(hours=1)
-    )
-    if (await session.exec(statement)).one() >= MAX_UPLOADS_PER_HOUR:
+    is_own = MediaFile.owner_id == user.id
+    if await count_recent_records(session, MediaFile, is_own, window=timedelta(hours=1)) >= MAX_UPLOADS_PER_HOUR:
         raise RateLimitError("upload_rate_limited", f"user_id={user.id} reached {MAX_UPLOADS_PER_HOUR} uploads an hour")
 
 

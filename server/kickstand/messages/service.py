@@ -1,15 +1,15 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, func, select, update
+from sqlmodel import col, select, update
 
 from kickstand.auth.erasure import is_profile_erased
 from kickstand.auth.models import Profile
 from kickstand.core.database import DatabaseSession, use_system_role
 from kickstand.core.errors import ConflictError, RateLimitError
-from kickstand.core.models import get_current_time
 from kickstand.core.pagination import Keyset, Page, PageQuery, fetch_page
+from kickstand.core.rate_limits import count_recent_records
+from kickstand.core.records import insert_unless_duplicate
 from kickstand.messages.models import Message, MessageThread, Party
 from kickstand.messages.schemas import MessageDetail, MessageInput
 from kickstand.messages.threads import get_party, get_thread
@@ -42,8 +42,7 @@ async def send_message(session: DatabaseSession, thread_ref: UUID, sender_id: UU
         raise ConflictError("customer_deleted", f"the customer of thread_ref={thread_ref} deleted their account")
 
     message = Message(id=draft.id, thread_ref=thread_ref, sender_id=sender_id, sender_party=party, body=draft.body)
-    statement = insert(Message).values(message.model_dump()).on_conflict_do_nothing().returning(col(Message.id))
-    if await session.scalar(statement) is None:
+    if not await insert_unless_duplicate(session, message):
         raise ConflictError("message_id_used", f"id={draft.id} belongs to another message")
 
     # One notification covers every reply until the customer reads the thread.
@@ -96,16 +95,13 @@ async def anonymize_threads(session: DatabaseSession, customer_id: UUID) -> None
 
 async def _lock_thread(session: DatabaseSession, thread: MessageThread) -> MessageThread:
     async with use_system_role(session):
-        await session.exec(insert(MessageThread).values(thread.model_dump()).on_conflict_do_nothing())
+        await insert_unless_duplicate(session, thread)
         return await session.get_one(MessageThread, thread.id, with_for_update=True, populate_existing=True)
 
 
 async def _check_rate_limit(session: DatabaseSession, sender_id: UUID) -> None:
     limit = MAX_CUSTOMER_MESSAGES_PER_HOUR
-    statement = select(func.count()).where(
-        Message.sender_id == sender_id, Message.created_at > get_current_time() - timedelta(hours=1)
-    )
-    if (await session.exec(statement)).one() >= limit:
+    if await count_recent_records(session, Message, Message.sender_id == sender_id, window=timedelta(hours=1)) >= limit:
         raise RateLimitError("message_rate_limited", f"user_id={sender_id} sent {limit} messages an hour", limit=limit)
 
 

@@ -4,12 +4,13 @@ from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, func, select
+from sqlmodel import col, select
 
-from kickstand.core.business_days import find_next_opening
+from kickstand.core.business_days import calculate_response_deadline
 from kickstand.core.database import DatabaseSession
 from kickstand.core.errors import ConflictError, RateLimitError
 from kickstand.core.models import get_current_time
+from kickstand.core.rate_limits import count_recent_records
 from kickstand.core.settings import Settings
 from kickstand.media.models import MediaPurpose
 from kickstand.media.service import check_media_keys
@@ -24,14 +25,13 @@ MAX_REQUESTS_PER_DAY = 25
 
 
 async def create_offer(session: DatabaseSession, settings: Settings, user_id: UUID, body: OfferCreate) -> OfferRequest:
-    await _check_request_rate(session, user_id)
+    await _check_rate_limit(session, user_id)
     await check_media_keys(session, body.photo_keys, MediaPurpose.OFFER_PHOTO, field="photo_keys")
     same_vehicle_conditions = [col(OfferRequest.user_id) == user_id, col(OfferRequest.vin) == body.vin]
     # An offer past its deadline must not block a new request while the expiry job is stopped.
     await expire_overdue_offers(session, settings, *same_vehicle_conditions)
 
-    now = get_current_time()
-    response_due_at = (find_next_opening(now, settings) or now) + RESPONSE_TARGET
+    response_due_at = calculate_response_deadline(get_current_time(), RESPONSE_TARGET, settings)
     values = OfferRequest(**body.model_dump(), user_id=user_id, response_due_at=response_due_at).model_dump()
     offer = await session.scalar(insert(OfferRequest).values(values).on_conflict_do_nothing().returning(OfferRequest))
     if offer is None:
@@ -66,10 +66,8 @@ async def withdraw_offer(session: DatabaseSession, settings: Settings, offer_id:
     return offer
 
 
-async def _check_request_rate(session: DatabaseSession, user_id: UUID) -> None:
-    statement = select(func.count()).where(
-        OfferRequest.user_id == user_id, OfferRequest.created_at > get_current_time() - timedelta(days=1)
-    )
-    if (await session.exec(statement)).one() >= MAX_REQUESTS_PER_DAY:
+async def _check_rate_limit(session: DatabaseSession, user_id: UUID) -> None:
+    is_own = OfferRequest.user_id == user_id
+    if await count_recent_records(session, OfferRequest, is_own, window=timedelta(days=1)) >= MAX_REQUESTS_PER_DAY:
         message = f"user_id={user_id} reached {MAX_REQUESTS_PER_DAY} offer requests a day"
         raise RateLimitError("offer_rate_limited", message, limit=MAX_REQUESTS_PER_DAY)

@@ -3,6 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
+from kickstand.core.business_days import calculate_deadline
 from kickstand.core.database import DatabaseSession
 from kickstand.core.models import get_current_time
 from kickstand.core.settings import Settings
@@ -10,7 +11,6 @@ from kickstand.financing.quotes import claim_quote
 from kickstand.orders.cancellation import close_order
 from kickstand.orders.lifecycle import record_event
 from kickstand.orders.models import Order, OrderEventKind
-from kickstand.orders.next_step import calculate_deadline
 from kickstand.orders.service import is_reservation_overdue
 from kickstand.orders.stock import mark_vehicle_sold
 

@@ -3,7 +3,7 @@
 from datetime import date, timedelta
 from uuid import UUID
 
-from kickstand.core.business_days import get_operator_date
+from kickstand.core.business_days import get_closing_time, get_operator_date
 from kickstand.core.database import DatabaseSession
 from kickstand.core.errors import InvalidFieldError
 from kickstand.core.formatting import format_date
@@ -15,7 +15,6 @@ from kickstand.orders.balance import mark_paid_in_full
 from kickstand.orders.cancellation import close_order
 from kickstand.orders.lifecycle import record_event
 from kickstand.orders.models import Order, OrderEventKind, OrderStatus
-from kickstand.orders.next_step import get_closing_time
 from kickstand.orders.repayments import update_refund_due
 from kickstand.orders.schemas import (
     OrderAction,

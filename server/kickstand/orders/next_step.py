@@ -1,8 +1,8 @@
 """Who acts next on an order, and by when."""
 
-from datetime import date, datetime, timedelta
+from datetime import datetime, timedelta
 
-from kickstand.core.business_days import add_business_days, get_operator_date
+from kickstand.core.business_days import calculate_deadline, get_closing_time
 from kickstand.core.payment_provider import PaymentStatus
 from kickstand.core.settings import Settings
 from kickstand.orders.models import OrderStatus
@@ -29,14 +29,6 @@ ACTOR_BY_STEP = {
     OrderStepKind.REVIEW_REFUND: OrderActor.STAFF,
     OrderStepKind.SEND_REFUND: OrderActor.STAFF,
 }
-
-
-def get_closing_time(day: date, settings: Settings) -> datetime:
-    return datetime.combine(day, settings.business_closes_at, settings.operator_time_zone)
-
-
-def calculate_deadline(started_at: datetime, business_day_count: int, settings: Settings) -> datetime:
-    return get_closing_time(add_business_days(get_operator_date(started_at, settings), business_day_count), settings)
 
 
 def find_next_step(state: OrderState, settings: Settings) -> OrderNextStep | None:

@@ -7,7 +7,8 @@ from fastapi import APIRouter, Depends, Query, Response
 from kickstand.auth.dependencies import CurrentUser, require_user, require_user_or_staff
 from kickstand.core.dependencies import Context, IdempotencyKey, Session
 from kickstand.core.pagination import Page, PageQuery
-from kickstand.orders import cancellation, checkout, deposits, documents, fulfilment, refunds, service, views
+from kickstand.orders import cancellation, checkout, deposits, fulfilment, refunds, service, views
+from kickstand.orders.bill_of_sale import create_bill_of_sale
 from kickstand.orders.financing_router import router as financing_router
 from kickstand.orders.repayments import send_card_refund
 from kickstand.orders.schemas import (
@@ -38,7 +39,7 @@ async def preview_order(body: OrderPreviewRequest, session: Session, context: Co
     responses={HTTPStatus.OK.value: {"content": {"application/pdf": {}}}},
 )
 async def get_order_bill_of_sale(order_id: UUID, session: Session, context: Context) -> Response:
-    content = await documents.create_bill_of_sale(session, context.settings, await service.get_order(session, order_id))
+    content = await create_bill_of_sale(session, context.settings, await service.get_order(session, order_id))
     return Response(content, media_type="application/pdf", headers={"Cache-Control": "private, no-store"})
 
 

@@ -13,7 +13,7 @@ from kickstand.core.pagination import Keyset, Page, PageQuery, fetch_page
 from kickstand.core.payment_provider import PaymentStatus
 from kickstand.core.settings import Settings
 from kickstand.orders.actions import list_buyer_actions, list_staff_actions
-from kickstand.orders.documents import has_bill_of_sale
+from kickstand.orders.bill_of_sale import has_bill_of_sale
 from kickstand.orders.guarantee import build_guarantee, get_reading_unit
 from kickstand.orders.models import IS_OPEN, Order, OrderEvent, OrderStatus
 from kickstand.orders.next_step import find_next_step

@@ -1,10 +1,10 @@
 """Threads in which the customer wrote last."""
 
-from datetime import datetime, timedelta
+from datetime import timedelta
 
 from sqlmodel import col, select
 
-from kickstand.core.business_days import find_next_opening
+from kickstand.core.business_days import calculate_response_deadline
 from kickstand.core.database import DatabaseSession
 from kickstand.core.settings import Settings
 from kickstand.messages.models import MessageThread, SubjectType
@@ -22,7 +22,7 @@ async def list_message_items(session: DatabaseSession, settings: Settings) -> li
             kind=WorkKind.ANSWER_MESSAGE,
             target_type=WorkTarget.THREAD,
             target_id=thread.id,
-            due_at=_calculate_reply_deadline(thread.awaiting_reply_since, settings),
+            due_at=calculate_response_deadline(thread.awaiting_reply_since, REPLY_TARGET, settings),
             vehicle_title=thread.subject_title,
             photo_key=thread.photo_key,
             is_photo_private=thread.subject_type == SubjectType.OFFER,
@@ -30,7 +30,3 @@ async def list_message_items(session: DatabaseSession, settings: Settings) -> li
         for thread in await session.exec(statement.limit(MAX_RECORDS_PER_SOURCE))
         if thread.awaiting_reply_since
     ]
-
-
-def _calculate_reply_deadline(sent_at: datetime, settings: Settings) -> datetime:
-    return (find_next_opening(sent_at, settings) or sent_at) + REPLY_TARGET

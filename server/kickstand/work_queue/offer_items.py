@@ -6,11 +6,10 @@ from datetime import date, datetime
 from sqlmodel import col, func, or_, select
 
 from kickstand.acquisitions.listings import IS_AWAITING_LISTING
-from kickstand.core.business_days import calculate_payout_date
+from kickstand.core.business_days import calculate_deadline, calculate_payout_date
 from kickstand.core.database import DatabaseSession
 from kickstand.core.models import get_current_time
 from kickstand.core.settings import Settings
-from kickstand.messages.subjects import format_subject_title, get_subject_photo_key
 from kickstand.offers.actions import OfferState, list_staff_actions
 from kickstand.offers.lifecycle import get_offer_cents
 from kickstand.offers.models import (
@@ -25,11 +24,11 @@ from kickstand.offers.models import (
     PayoutStatus,
 )
 from kickstand.offers.schemas import StaffOfferAction
-from kickstand.orders.next_step import calculate_deadline
 from kickstand.payments.models import LedgerEntry, PaymentKind
 from kickstand.pricing import calculate_sale_proceeds
 from kickstand.work_queue.limits import MAX_RECORDS_PER_SOURCE
-from kickstand.work_queue.schemas import WorkItem, WorkKind, WorkTarget
+from kickstand.work_queue.schemas import WorkItem, WorkKind
+from kickstand.work_queue.subject_items import build_subject_item
 
 REVISION_BUSINESS_DAYS = 1
 PICKUP_BUSINESS_DAYS = 3
@@ -69,19 +68,19 @@ def _generate_request_items(state: OfferState, status_changed_at: datetime, sett
     offer, actions = state.offer, list_staff_actions(state)
     if offer.collected_at:
         due_at = calculate_deadline(offer.collected_at, LISTING_BUSINESS_DAYS, settings)
-        yield _build_item(offer, WorkKind.CREATE_LISTING, due_at)
+        yield build_subject_item(offer, WorkKind.CREATE_LISTING, due_at)
     elif StaffOfferAction.PRICE in actions:
         kind = WorkKind.PRICE_TRADE if offer.kind == OfferKind.TRADE else WorkKind.PRICE_SALE
-        yield _build_item(offer, kind, offer.response_due_at)
+        yield build_subject_item(offer, kind, offer.response_due_at)
     elif StaffOfferAction.START_PICKUP in actions:
         due_at = calculate_deadline(status_changed_at, PICKUP_BUSINESS_DAYS, settings)
-        yield _build_item(offer, WorkKind.START_PICKUP, due_at)
+        yield build_subject_item(offer, WorkKind.START_PICKUP, due_at)
     elif StaffOfferAction.PASS_INSPECTION in actions:
-        proceeds = calculate_sale_proceeds(get_offer_cents(offer), offer.lien_payoff_cents)
-        yield _build_item(offer, WorkKind.INSPECT_SALE, calculate_next_cutoff(settings), proceeds.seller_payout_cents)
+        payout_cents = calculate_sale_proceeds(get_offer_cents(offer), offer.lien_payoff_cents).seller_payout_cents
+        yield build_subject_item(offer, WorkKind.INSPECT_SALE, calculate_next_cutoff(settings), payout_cents)
     elif StaffOfferAction.REVISE in actions:
         due_at = calculate_deadline(status_changed_at, REVISION_BUSINESS_DAYS, settings)
-        yield _build_item(offer, WorkKind.REVISE_TRADE, due_at)
+        yield build_subject_item(offer, WorkKind.REVISE_TRADE, due_at)
 
 
 async def _list_payout_items(session: DatabaseSession, settings: Settings) -> list[WorkItem]:
@@ -95,7 +94,9 @@ async def _list_payout_items(session: DatabaseSession, settings: Settings) -> li
         .limit(MAX_RECORDS_PER_SOURCE)
     )
     return [
-        _build_item(offer, _get_work_kind(payout), _get_cutoff_time(payout.send_on, settings), payout.amount_cents)
+        build_subject_item(
+            offer, _get_work_kind(payout), _get_cutoff_time(payout.send_on, settings), payout.amount_cents
+        )
         for payout, offer in await session.exec(statement)
     ]
 
@@ -108,16 +109,3 @@ def _get_work_kind(payout: Payout) -> WorkKind:
 
 def _get_cutoff_time(day: date, settings: Settings) -> datetime:
     return datetime.combine(day, settings.payout_cutoff, settings.operator_time_zone)
-
-
-def _build_item(offer: OfferRequest, kind: WorkKind, due_at: datetime, amount_cents: int | None = None) -> WorkItem:
-    return WorkItem(
-        kind=kind,
-        target_type=WorkTarget.OFFER,
-        target_id=offer.id,
-        due_at=due_at,
-        vehicle_title=format_subject_title(offer),
-        photo_key=get_subject_photo_key(offer),
-        is_photo_private=True,
-        amount_cents=amount_cents,
-    )

@@ -2,7 +2,6 @@
 
 from collections import defaultdict
 from collections.abc import Iterable, Iterator
-from datetime import datetime
 from typing import TypeVar
 from uuid import UUID
 
@@ -12,7 +11,6 @@ from kickstand.core.database import DatabaseSession
 from kickstand.core.models import get_current_time
 from kickstand.core.settings import Settings
 from kickstand.financing.models import LenderQuote, QuoteStatus
-from kickstand.messages.subjects import format_subject_title, get_subject_photo_key
 from kickstand.offers.models import OfferRequest
 from kickstand.offers.trades import build_trade_in
 from kickstand.orders.models import IS_OPEN, Order, OrderStatus
@@ -22,6 +20,7 @@ from kickstand.orders.state import OrderState
 from kickstand.payments.models import LedgerEntry, Payment, PaymentAttempt, PaymentKind
 from kickstand.work_queue.limits import MAX_RECORDS_PER_SOURCE
 from kickstand.work_queue.schemas import WorkItem, WorkKind, WorkTarget
+from kickstand.work_queue.subject_items import build_subject_item
 
 PaymentT = TypeVar("PaymentT", bound=Payment)
 
@@ -86,7 +85,7 @@ def _generate_items(state: OrderState, settings: Settings) -> Iterator[WorkItem]
     order, quote = state.order, state.quote
     # A decision can be recorded while the order's next step is still the buyer's.
     if quote and quote.status == QuoteStatus.SELECTED and order.balance_due_at:
-        item = _build_item(order, WorkKind.RECORD_LOAN_DECISION, order.balance_due_at)
+        item = build_subject_item(order, WorkKind.RECORD_LOAN_DECISION, order.balance_due_at)
         yield item.model_copy(update={"target_type": WorkTarget.LOAN, "target_id": quote.id})
 
     step = find_next_step(state, settings)
@@ -98,7 +97,7 @@ def _generate_items(state: OrderState, settings: Settings) -> Iterator[WorkItem]
     amount_cents = _find_amount_cents(state, kind)
     # The amount of a refund is 0 when the provider returns all of it to the card.
     if amount_cents != 0:
-        yield _build_item(order, kind, step.due_at, amount_cents)
+        yield build_subject_item(order, kind, step.due_at, amount_cents)
 
 
 def _find_amount_cents(state: OrderState, kind: WorkKind) -> int | None:
@@ -110,16 +109,3 @@ def _find_amount_cents(state: OrderState, kind: WorkKind) -> int | None:
         case WorkKind.SEND_REFUND:
             return sum(refund.amount_cents for refund in state.outstanding_refunds if refund.is_sent_by_staff)
     return None
-
-
-def _build_item(order: Order, kind: WorkKind, due_at: datetime, amount_cents: int | None = None) -> WorkItem:
-    return WorkItem(
-        kind=kind,
-        target_type=WorkTarget.ORDER,
-        target_id=order.id,
-        due_at=due_at,
-        vehicle_title=format_subject_title(order),
-        photo_key=get_subject_photo_key(order),
-        is_photo_private=False,
-        amount_cents=amount_cents,
-    )

@@ -1,7 +1,7 @@
 import pytest
 
 from kickstand.offers.trades import get_trade
-from kickstand.orders.documents import build_bill_of_sale
+from kickstand.orders.bill_of_sale import build_bill_of_sale
 from kickstand.orders.service import get_order
 from tests.helpers import read_error, read_field_errors, read_json
 from tests.media.factories import upload_media
