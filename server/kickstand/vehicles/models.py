@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Computed, Index, String, column, table, text
+from sqlalchemy import Computed, Index, String, column, func, table, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlmodel import Field, SQLModel
 
@@ -78,7 +78,15 @@ class Vehicle(VehicleDescription, Record, table=True):
         Index(None, "make", "model", postgresql_where=IS_LISTED),
         Index(None, "year", postgresql_where=IS_LISTED),
         Index(None, "mileage", postgresql_where=IS_LISTED),
-        Index(None, "search_text", postgresql_using="gin", postgresql_ops={"search_text": "gin_trgm_ops"}),
+        # The included columns let a filtered search count its matches without reading the table.
+        Index(None, "search_text", postgresql_include=["type", "price_cents", "mileage"], postgresql_where=IS_LISTED),
+        # For the staff search. The expression keeps the planner from using it for equality, where it is slow.
+        Index(
+            "ix_vehicles_search_text_trigram",
+            func.lower(column("search_text")).label("lower"),
+            postgresql_using="gin",
+            postgresql_ops={"lower": "gin_trgm_ops"},
+        ),
     )
 
     price_cents: int
@@ -101,6 +109,14 @@ class Vehicle(VehicleDescription, Record, table=True):
             )
         ],
     )
+
+
+class VehicleSearchText(SQLModel, table=True):
+    """Each `search_text` that a listed vehicle has had. A trigger on `vehicles` adds the rows."""
+
+    __tablename__ = "vehicle_search_texts"
+
+    search_text: str = Field(primary_key=True)
 
 
 class SavedVehicle(SQLModel, table=True):

@@ -4,17 +4,18 @@ from collections.abc import Sequence
 from functools import lru_cache
 from typing import Any
 
-from sqlalchemy import ARRAY, ColumnElement, String, all_, bindparam, case, false, null, true
+from sqlalchemy import ARRAY, ColumnElement, String, all_, any_, bindparam, null, true
 from sqlalchemy.ext.asyncio import AsyncConnection
-from sqlmodel import func, select
+from sqlmodel import col, func, select
 from sqlmodel.sql.expression import Select
 
 from kickstand.core.pagination import AnySelect, Keyset
-from kickstand.vehicles.models import listed_vehicles_view
+from kickstand.vehicles.models import VehicleSearchText, listed_vehicles_view
 from kickstand.vehicles.schemas import VehiclePage, VehicleQuery, VehicleSort, VehicleSummary
 from kickstand.vehicles.spelling import build_search_key, correct_search_query
 
 MAX_TOTAL_COUNT = 1_000
+MAX_SEARCH_TEXT_COUNT = 250
 SUMMARY_FIELDS = list(VehicleSummary.model_fields)
 
 listed = listed_vehicles_view.c
@@ -33,14 +34,16 @@ FILTER_CONDITIONS: dict[str, ColumnElement[bool]] = {
     "price_max_cents": listed.price_cents <= bindparam("price_max_cents"),
     "mileage_max": listed.mileage <= bindparam("mileage_max"),
 }
+ALL_TERM_PATTERNS = all_(bindparam("term_patterns", type_=ARRAY(String)))
 CONDITIONS = FILTER_CONDITIONS | {
-    "longest_term": listed.search_text.like(bindparam("longest_term")),
-    # The planner takes the words of "africa twin" as independent, expects few matches, and sorts them all.
-    # CASE hides the selectivity of the other terms, so it estimates from the longest one alone.
-    "other_terms": case(
-        (listed.search_text.like(all_(bindparam("other_terms", type_=ARRAY(String)))), true()), else_=false()
-    ),
+    "search_texts": listed.search_text == any_(bindparam("search_texts", type_=ARRAY(String))),
+    "term_patterns": listed.search_text.like(ALL_TERM_PATTERNS),
 }
+SELECT_SEARCH_TEXTS = (
+    select(VehicleSearchText.search_text)
+    .where(col(VehicleSearchText.search_text).like(ALL_TERM_PATTERNS))
+    .limit(MAX_SEARCH_TEXT_COUNT + 1)
+)
 
 
 async def search_vehicles(connection: AsyncConnection, query: VehicleQuery) -> VehiclePage:
@@ -61,7 +64,7 @@ async def search_vehicles(connection: AsyncConnection, query: VehicleQuery) -> V
 
 
 async def _fetch_rows(connection: AsyncConnection, query: VehicleQuery) -> Sequence[Any]:
-    values = _build_filter_values(query)
+    values = _build_filter_values(query) | await _fetch_search_values(connection, query.search_query)
     statement = _build_statement(tuple(values), query.sort, has_cursor=bool(query.cursor))
     parameters = values | KEYSETS[query.sort].build_parameters(query) | {"count_limit": MAX_TOTAL_COUNT}
     return (await connection.execute(statement, parameters)).all()
@@ -72,20 +75,34 @@ def build_term_patterns(search_query: str) -> list[str]:
 
 
 def _build_filter_values(query: VehicleQuery) -> dict[str, Any]:
-    """Return the bound value of each filter that is set, and of each search term."""
+    """Return the bound value of each filter that is set."""
     values = {name: getattr(query, name) for name in FILTER_CONDITIONS}
     values["make"] = [build_search_key(make) for make in query.make]
-    if terms := sorted(map(build_search_key, query.search_query.split()), key=len):
-        *other_patterns, longest_pattern = (f"%{term}%" for term in terms)
-        values |= {"longest_term": longest_pattern, "other_terms": other_patterns}
     return {name: value for name, value in values.items() if value not in (None, [])}
+
+
+async def _fetch_search_values(connection: AsyncConnection, search_query: str) -> dict[str, Any]:
+    """Return the bound value of the text condition.
+
+    The texts that match are far fewer than the vehicles, and have an index and exact statistics. Terms that match
+    many texts also match many vehicles, so a scan with their patterns soon fills the page.
+    """
+    if not search_query:
+        return {}
+    patterns = {"term_patterns": build_term_patterns(search_query)}
+    search_texts = (await connection.scalars(SELECT_SEARCH_TEXTS, patterns)).all()
+    return patterns if len(search_texts) > MAX_SEARCH_TEXT_COUNT else {"search_texts": search_texts}
 
 
 @lru_cache(maxsize=256)
 def _build_statement(value_names: tuple[str, ...], sort: VehicleSort, *, has_cursor: bool) -> AnySelect:
     conditions = [CONDITIONS[name] for name in value_names]
-    matches = select(true()).select_from(listed_vehicles_view).where(*conditions)
-    match_count = select(func.count()).select_from(matches.limit(bindparam("count_limit")).subquery()).scalar_subquery()
-    total_count = (null() if has_cursor else match_count).label("total_count")
-    statement: AnySelect = Select(*(listed[name] for name in SUMMARY_FIELDS), total_count)
+    total_count: ColumnElement[Any] = null()
+    if not has_cursor:
+        matches = select(true()).select_from(listed_vehicles_view).where(*conditions).limit(bindparam("count_limit"))
+        totals = select(func.count()).select_from(matches.subquery()).cte("totals")
+        total_count = select(*totals.c).scalar_subquery()
+        # When nothing matches, a scan in sort order would read the whole inventory.
+        conditions.append(total_count > 0)
+    statement: AnySelect = Select(*(listed[name] for name in SUMMARY_FIELDS), total_count.label("total_count"))
     return KEYSETS[sort].build_statement(statement.where(*conditions), has_cursor=has_cursor)

@@ -46,6 +46,7 @@ EXPECTED_COMMANDS = {
     "sign_in_codes": ("", "", "", "", "SIUD"),
     "user_sessions": ("", "", "SD", "", "SIUD"),
     "vehicle_changes": ("", "", "", "I", "SIUD"),
+    "vehicle_search_texts": ("S", "S", "S", "SI", "SIUD"),
     "vehicles": ("S", "S", "S", "SIU", "SIUD"),
 }
 
@@ -139,7 +140,15 @@ async def test_drafts_are_hidden_in_the_public_tables(database, staff, role):
     await create_draft_content(staff)
     await create_event(staff, is_draft=True)
     await create_place(staff, is_draft=True)
-    relations = ["vehicles", "listed_vehicles", "content_items", "events", "places", "place_search_points"]
+    relations = [
+        "vehicles",
+        "listed_vehicles",
+        "vehicle_search_texts",
+        "content_items",
+        "events",
+        "places",
+        "place_search_points",
+    ]
 
     with use_database_role(database, role, uuid4()):
         assert [relation for relation in relations if is_permitted(database, f"SELECT FROM {relation}")] == []

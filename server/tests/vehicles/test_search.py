@@ -83,6 +83,21 @@ async def test_pages_neither_repeat_nor_skip_equal_prices(guest, staff):
     assert sorted([first_page["items"][0]["model"], *remaining_models]) == ["A", "B", "C"]
 
 
+async def test_term_that_matches_many_texts_finds_the_same_vehicles(guest, inventory, monkeypatch):
+    monkeypatch.setattr(search, "MAX_SEARCH_TEXT_COUNT", 0)
+
+    assert await list_models(guest, search_query="motorcycle 201") == ["GSX-R750", "Iron 883"]
+
+
+async def test_renamed_vehicle_is_found_only_by_its_new_model(guest, staff):
+    vehicle = await create_listed_vehicle(staff, model="Tenere")
+
+    read_json(await staff.put(f"/staff/vehicles/{vehicle['id']}", json=vehicle | {"model": "Bolt"}))
+
+    assert await list_models(guest, search_query="bolt") == ["Bolt"]
+    assert await list_models(guest, search_query="tenere") == []
+
+
 async def test_total_count_covers_every_page(guest, inventory):
     assert read_json(await guest.get("/vehicles", params={"limit": 1}))["total_count"] == 3
 
