@@ -1,3 +1,4 @@
+import asyncio
 import logging
 from collections.abc import AsyncIterator, Awaitable, Callable, Iterator
 from contextlib import asynccontextmanager, contextmanager
@@ -6,9 +7,10 @@ from datetime import timedelta
 from uuid import UUID
 
 from obstore.store import LocalStore, ObjectStore, from_url
-from sqlalchemy.ext.asyncio import AsyncEngine
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 
-from kickstand.core.database import SYSTEM_IDENTITY, DatabaseSession, create_database_engine
+from kickstand.core.database import POOL_TIMEOUT_SECONDS, SYSTEM_IDENTITY, DatabaseSession, create_database_engine
 from kickstand.core.providers import Providers
 from kickstand.core.settings import Settings
 
@@ -24,7 +26,22 @@ class AppContext:
     engine: AsyncEngine
     public_engine: AsyncEngine
     """Autocommit connections that stay in the guest role, in a pool that slow writes cannot exhaust."""
+    public_semaphore: asyncio.Semaphore
     media_store: ObjectStore
+
+    @asynccontextmanager
+    async def open_public_connection(self) -> AsyncIterator[AsyncConnection]:
+        """Serve callers in arrival order. The pool alone lets a new caller overtake those that wait."""
+        try:
+            async with asyncio.timeout(POOL_TIMEOUT_SECONDS):
+                await self.public_semaphore.acquire()
+        except TimeoutError:
+            raise PoolTimeoutError(f"no public connection was free within {POOL_TIMEOUT_SECONDS} s") from None
+        try:
+            async with self.public_engine.connect() as connection:
+                yield connection
+        finally:
+            self.public_semaphore.release()
 
     @asynccontextmanager
     async def open_system_session(self) -> AsyncIterator[DatabaseSession]:
@@ -59,10 +76,11 @@ def isolate_failure(record_id: UUID) -> Iterator[None]:
 async def open_context(settings: Settings, providers: Providers) -> AsyncIterator[AppContext]:
     engine = create_database_engine(settings)
     public_engine = create_database_engine(settings, is_autocommit=True)
+    public_semaphore = asyncio.Semaphore(settings.database_pool_size)
     is_local = settings.media_url.startswith("file:")
     media_store = LocalStore.from_url(settings.media_url, mkdir=True) if is_local else from_url(settings.media_url)
     try:
-        yield AppContext(settings, providers, engine, public_engine, media_store)
+        yield AppContext(settings, providers, engine, public_engine, public_semaphore, media_store)
     finally:
         await engine.dispose()
         await public_engine.dispose()

@@ -19,19 +19,19 @@ vehicle_query_parser = QueryParser(VehicleQuery)
 @router.get("/vehicles", tags=["vehicles"], openapi_extra=vehicle_query_parser.openapi_extra)
 async def list_vehicles(request: Request, context: Context) -> VehiclePage:
     query = vehicle_query_parser.parse_request(request)
-    async with context.public_engine.connect() as connection:
+    async with context.open_public_connection() as connection:
         return await search.search_vehicles(connection, query)
 
 
 @router.get("/vehicles/makes", tags=["vehicles"])
 async def list_vehicle_makes(context: Context) -> list[str]:
-    async with context.public_engine.connect() as connection:
+    async with context.open_public_connection() as connection:
         return await spelling.list_makes(connection)
 
 
 @router.get("/vehicles/{vehicle_id}", tags=["vehicles"])
 async def get_vehicle(vehicle_id: UUID, context: Context) -> VehicleDetail:
-    async with context.public_engine.connect() as connection:
+    async with context.open_public_connection() as connection:
         return await service.get_vehicle_detail(connection, vehicle_id)
 
 

@@ -1,3 +1,5 @@
+from contextlib import AsyncExitStack
+
 from tests.helpers import read_error
 
 
@@ -16,3 +18,12 @@ async def test_api_reconnects_after_its_connections_are_dropped(rider, drop_conn
     await rider.get("/profile")
 
     assert (await rider.get("/profile")).status_code == 200
+
+
+async def test_shop_read_that_gets_no_connection_fails_as_unavailable(guest, context, monkeypatch):
+    async with AsyncExitStack() as connections:
+        while not context.public_semaphore.locked():
+            await connections.enter_async_context(context.open_public_connection())
+        monkeypatch.setattr("kickstand.core.context.POOL_TIMEOUT_SECONDS", 0)
+
+        assert read_error(await guest.get("/vehicles")) == (503, "database_unavailable")
