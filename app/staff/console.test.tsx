@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createInspectingOffer, createPricedOffer, createSubmittedOffer, runStaffAction } from '@/e2e/factories/offers';
-import { createPaidOrder } from '@/e2e/factories/orders';
+import { createPaidOrder, scheduleOrder } from '@/e2e/factories/orders';
 import { fillField, press, renderApp, testApi } from '@/e2e/support/renderApp';
 import type { TestUser } from '@/e2e/support/testApi';
 
@@ -13,6 +13,12 @@ let staff: TestUser;
 beforeEach(async () => {
   [rider, staff] = await Promise.all([testApi.signIn(), testApi.signInAsStaff()]);
 });
+
+afterEach(() => jest.restoreAllMocks());
+
+function disconnectLiveUpdates() {
+  jest.spyOn(globalThis, 'WebSocket').mockImplementation(() => ({ close: jest.fn() }) as unknown as WebSocket);
+}
 
 async function createOverdueOrder() {
   const order = await createPaidOrder(rider, staff);
@@ -30,13 +36,58 @@ async function submitPrice(amount: string) {
 }
 
 describe('the queue', () => {
-  test('a row opens its record', async () => {
+  test('an overdue balance opens its order', async () => {
     const order = await createOverdueOrder();
     await renderApp({ path: 'staff', user: staff });
 
     await press(/Collect \$8,000 balance/);
 
     expect(await screen.findByRole('heading', { name: new RegExp(order.number) })).toBeOnTheScreen();
+  });
+
+  test('an offer is priced from its row, which then leaves the queue', async () => {
+    await createSubmittedOffer(rider);
+    await renderApp({ path: 'staff', user: staff });
+
+    await press(/Price an offer/);
+    await fillField('Offer amount', '4000');
+    await press('Review offer');
+    await press('Send offer');
+
+    expect(await screen.findByText('All caught up')).toBeOnTheScreen();
+  });
+
+  test('a delivery opens its form with the address', async () => {
+    await scheduleOrder(staff, await createPaidOrder(rider, staff));
+    await renderApp({ path: 'staff', user: staff });
+
+    await press(/Deliver a vehicle/);
+
+    expect(await screen.findByLabelText('Odometer (miles)')).toBeOnTheScreen();
+    expect(screen.getByText(/418 Ridge Rd/)).toBeOnTheScreen();
+  });
+
+  test("a form's summary opens its record", async () => {
+    await createSubmittedOffer(rider);
+    await renderApp({ path: 'staff', user: staff });
+    await press(/Price an offer/);
+    await screen.findByLabelText('Offer amount');
+
+    await press(/2019 Yamaha MT-07/);
+
+    expect(await screen.findByRole('button', { name: 'Make no offer' })).toBeOnTheScreen();
+  });
+
+  test('a row whose task a colleague has done opens no form', async () => {
+    const offer = await createSubmittedOffer(rider);
+    disconnectLiveUpdates();
+    await renderApp({ path: 'staff', user: staff });
+    await screen.findByText('Price an offer');
+    await runStaffAction(staff, offer, 'price', { offer_cents: 400_000 });
+
+    await press(/Price an offer/);
+
+    expect(await screen.findByText('This task is no longer open')).toBeOnTheScreen();
   });
 
   test('a counter opens only its category', async () => {

@@ -12,10 +12,10 @@ import {
   useUpdateContentItemMutation,
 } from '@/api/generated/endpoints';
 import { ContentView } from '@/components/content/ContentView';
-import { PublicationEditor } from '@/components/PublicationEditor';
 
 import { contentSchema } from './contentSchema';
 import { buildContentValues, buildEmptyValues } from './contentValues';
+import { PublicationEditor } from '../publication/PublicationEditor';
 import { ContentFields } from './fields/ContentFields';
 
 export function ContentEditor({ format, item }: { format: ContentFormat; item?: ContentDetail }) {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useGetStaffContentItemQuery } from '@/api/generated/endpoints';
+import { FormSkeleton } from '@/components/form/FormSkeleton';
 import { QueryScreen } from '@/components/QueryScreen';
 import type { ScreenProps } from '@/utils/routes';
 
@@ -14,7 +15,7 @@ export function EditContentScreen({ route }: ScreenProps<'StaffContentItem'>) {
   const { t } = useTranslation();
   const query = useGetStaffContentItemQuery(route.params, { refetchOnMountOrArgChange: true });
   return (
-    <QueryScreen query={query} title={t('learn.editor.loadingTitle')}>
+    <QueryScreen query={query} title={t('learn.editor.loadingTitle')} skeleton={<FormSkeleton />}>
       {(item) => <ContentEditor format={item.format} item={item} />}
     </QueryScreen>
   );

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDebounce } from 'use-debounce';
 
 import { useStaffContentPagesInfiniteQuery } from '@/api/content';
 import type { PublicationStatus } from '@/api/generated/endpoints';
@@ -8,20 +7,21 @@ import { Button } from '@/components/Button';
 import { CONTENT_FORMAT_ICONS, CONTENT_FORMATS, formatContentLabel } from '@/components/content/contentFormats';
 import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
-import { PublicationChip } from '@/components/PublicationChip';
-import { PublicationFilter } from '@/components/PublicationFilter';
 import { Screen } from '@/components/Screen';
-import { SEARCH_DEBOUNCE_MS, SearchField } from '@/components/SearchField';
+import { SearchField } from '@/components/SearchField';
 import { ThumbnailRow } from '@/components/ThumbnailRow';
 import { useFeedback } from '@/hooks/useFeedback';
 import type { ScreenProps } from '@/utils/routes';
 
+import { PublicationChip } from '../publication/PublicationChip';
+import { PublicationFilter } from '../publication/PublicationFilter';
+import { useSearchQuery } from '../useSearchQuery';
+
 export function ContentListScreen({ navigation }: ScreenProps<'StaffContent'>) {
   const { t } = useTranslation();
   const { choose } = useFeedback();
-  const [typedQuery, setTypedQuery] = useState('');
+  const { typedQuery, setTypedQuery, searchQuery } = useSearchQuery();
   const [status, setStatus] = useState<PublicationStatus>();
-  const [searchQuery] = useDebounce(typedQuery.trim(), SEARCH_DEBOUNCE_MS);
   const query = useStaffContentPagesInfiniteQuery({ searchQuery, status });
   const emptyKey = searchQuery || status ? 'noMatch' : 'empty';
 

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useLoanPagesInfiniteQuery } from '@/api/financing';
 import type { LoanStage } from '@/api/generated/endpoints';
-import { Chip, ChipRow } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import type { ScreenProps } from '@/utils/routes';
 
 import { LOAN_STAGES, LoanRow } from './LoanRow';
+import { FilterChips } from '../FilterChips';
 
 export function FinanceQueueScreen({ navigation }: ScreenProps<'StaffFinance'>) {
   const { t } = useTranslation();
@@ -21,16 +21,12 @@ export function FinanceQueueScreen({ navigation }: ScreenProps<'StaffFinance'>) 
       title={t('financing.staff.title')}
       isScrollable={false}
       headerContent={
-        <ChipRow>
-          {LOAN_STAGES.map((each) => (
-            <Chip
-              key={each}
-              label={t(`financing.staff.stages.${each}.label`)}
-              isSelected={each === stage}
-              onPress={() => setStage(each)}
-            />
-          ))}
-        </ChipRow>
+        <FilterChips
+          values={LOAN_STAGES}
+          selectedValue={stage}
+          getLabel={(value) => t(`financing.staff.stages.${value}.label`)}
+          onSelect={setStage}
+        />
       }
     >
       <PagedList

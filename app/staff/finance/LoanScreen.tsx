@@ -9,13 +9,13 @@ import {
 } from '@/api/generated/endpoints';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { ConfirmedButton } from '@/components/ConfirmedButton';
 import { formatAddress, formatPhoneNumber } from '@/components/form/addressSchema';
-import { ErrorNotice, Notice } from '@/components/Notice';
+import { Notice } from '@/components/Notice';
 import { LoanTerms } from '@/components/payment/LoanTerms';
 import { QueryScreen } from '@/components/QueryScreen';
 import { ReceiptRow } from '@/components/ReceiptRow';
 import { Screen } from '@/components/Screen';
-import { useFeedback } from '@/hooks/useFeedback';
 import { formatDate, formatDateTime } from '@/utils/dates';
 import { formatCents } from '@/utils/money';
 import type { ScreenProps } from '@/utils/routes';
@@ -36,29 +36,23 @@ export function LoanScreen({ route }: ScreenProps<'StaffLoan'>) {
 function LoanView({ loan, onRefresh }: { loan: LoanDetail; onRefresh: () => unknown }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { confirm, showToast } = useFeedback();
-  const [approveLoan, approval] = useApproveLoanMutation();
+  const [approveLoan] = useApproveLoanMutation();
   const { id: quoteId, quote } = loan;
-
-  async function confirmApproval() {
-    const isConfirmed = await confirm({
-      title: t('financing.staff.approve.dialogTitle', {
-        lender: quote.lender_label,
-        amount: formatCents(quote.amount_financed_cents),
-      }),
-      message: t('financing.staff.approve.dialogMessage'),
-      confirmLabel: t('financing.staff.approve.dialogConfirm'),
-    });
-    if (isConfirmed && (await approveLoan({ quoteId })).data) showToast(t('financing.staff.approve.done'));
-  }
 
   const decisionButtons = loan.stage === 'awaiting_decision' && (
     <>
-      <Button
+      <ConfirmedButton
         label={t('financing.staff.approve.action')}
-        isLoading={approval.isLoading}
-        requiresNetwork
-        onPress={confirmApproval}
+        question={{
+          title: t('financing.staff.approve.dialogTitle', {
+            lender: quote.lender_label,
+            amount: formatCents(quote.amount_financed_cents),
+          }),
+          message: t('financing.staff.approve.dialogMessage'),
+          confirmLabel: t('financing.staff.approve.dialogConfirm'),
+        }}
+        sendRequest={() => approveLoan({ quoteId }).unwrap()}
+        successMessage={t('financing.staff.approve.done')}
       />
       <Button
         variant="dangerText"
@@ -76,7 +70,6 @@ function LoanView({ loan, onRefresh }: { loan: LoanDetail; onRefresh: () => unkn
 
   return (
     <Screen title={t('financing.staff.loan')} onRefresh={onRefresh} footer={decisionButtons || fundingButton}>
-      <ErrorNotice error={approval.error} />
       <LoanRow loan={loan} onPress={() => navigation.navigate('StaffOrder', { orderId: loan.order_id })} />
       {loan.stage === 'declined' && (
         <Notice

@@ -1,27 +1,25 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDebounce } from 'use-debounce';
 
 import type { VehicleStatus } from '@/api/generated/endpoints';
 import { useInventoryPagesInfiniteQuery } from '@/api/vehicles';
 import { Button } from '@/components/Button';
-import { Chip, ChipRow } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
-import { SEARCH_DEBOUNCE_MS, SearchField } from '@/components/SearchField';
+import { SearchField } from '@/components/SearchField';
 import type { ScreenProps } from '@/utils/routes';
 
 import { InventoryRow } from './InventoryRow';
 import { VEHICLE_STATUSES } from './InventoryStatusChip';
+import { FilterChips } from '../FilterChips';
+import { useSearchQuery } from '../useSearchQuery';
 
 export function InventoryScreen({ navigation, route }: ScreenProps<'StaffInventory'>) {
   const { t } = useTranslation();
-  const [typedQuery, setTypedQuery] = useState('');
+  const { typedQuery, setTypedQuery, searchQuery } = useSearchQuery();
   const status = route.params?.status;
   const selectStatus = (nextStatus?: VehicleStatus) => navigation.setParams({ status: nextStatus });
-  const [searchQuery] = useDebounce(typedQuery.trim(), SEARCH_DEBOUNCE_MS);
   const query = useInventoryPagesInfiniteQuery({ searchQuery, status });
   const emptyKey = searchQuery || status ? 'noMatch' : 'empty';
 
@@ -39,17 +37,12 @@ export function InventoryScreen({ navigation, route }: ScreenProps<'StaffInvento
       headerContent={
         <>
           <SearchField label={t('staff.inventory.search')} value={typedQuery} onChange={setTypedQuery} />
-          <ChipRow>
-            <Chip label={t('common.all')} isSelected={!status} onPress={() => selectStatus()} />
-            {VEHICLE_STATUSES.map((each) => (
-              <Chip
-                key={each}
-                label={t(`staff.inventory.status.${each}`)}
-                isSelected={each === status}
-                onPress={() => selectStatus(each)}
-              />
-            ))}
-          </ChipRow>
+          <FilterChips
+            values={[undefined, ...VEHICLE_STATUSES]}
+            selectedValue={status}
+            getLabel={(value) => t(value ? `staff.inventory.status.${value}` : 'common.all')}
+            onSelect={selectStatus}
+          />
         </>
       }
       footer={

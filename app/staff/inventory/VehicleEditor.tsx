@@ -51,7 +51,7 @@ export function VehicleEditor({ vehicle }: { vehicle?: InventoryVehicle }) {
     if (action) await applyAction({ vehicleId: vehicle.id, action }).unwrap();
   }
 
-  function submit(action?: VehicleAction) {
+  function submitVehicle(action?: VehicleAction) {
     return form.handleSubmit(async (values) => {
       try {
         await saveVehicle(values, action);
@@ -71,7 +71,7 @@ export function VehicleEditor({ vehicle }: { vehicle?: InventoryVehicle }) {
       confirmLabel: t('staff.inventory.action.archive'),
       isDestructive: true,
     });
-    if (isConfirmed) await submit('archive');
+    if (isConfirmed) await submitVehicle('archive');
   }
 
   const canList = allowedActions.includes('list');
@@ -90,12 +90,12 @@ export function VehicleEditor({ vehicle }: { vehicle?: InventoryVehicle }) {
                 {...actionProps}
                 variant="outline"
                 label={t(vehicle ? 'common.save' : 'staff.inventory.saveDraft')}
-                onPress={() => submit()}
+                onPress={() => submitVehicle()}
               />
             )}
             <Button
               label={t(canList ? 'staff.inventory.action.list' : 'common.saveChanges')}
-              onPress={() => submit(canList ? 'list' : undefined)}
+              onPress={() => submitVehicle(canList ? 'list' : undefined)}
               isLoading={isSubmitting}
               requiresNetwork
             />
@@ -112,7 +112,7 @@ export function VehicleEditor({ vehicle }: { vehicle?: InventoryVehicle }) {
           variant="text"
           icon="eye-off-outline"
           label={t('staff.inventory.action.unlist')}
-          onPress={() => submit('unlist')}
+          onPress={() => submitVehicle('unlist')}
         />
       )}
       {allowedActions.includes('archive') && (

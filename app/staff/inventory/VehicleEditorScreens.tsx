@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useGetInventoryVehicleQuery } from '@/api/generated/endpoints';
+import { FormSkeleton } from '@/components/form/FormSkeleton';
 import { QueryScreen } from '@/components/QueryScreen';
 import type { ScreenProps } from '@/utils/routes';
 
@@ -14,7 +15,7 @@ export function EditVehicleScreen({ route }: ScreenProps<'StaffVehicle'>) {
   const { t } = useTranslation();
   const query = useGetInventoryVehicleQuery(route.params, { refetchOnMountOrArgChange: true });
   return (
-    <QueryScreen query={query} title={t('staff.inventory.edit')}>
+    <QueryScreen query={query} title={t('staff.inventory.edit')} skeleton={<FormSkeleton />}>
       {(vehicle) => <VehicleEditor vehicle={vehicle} />}
     </QueryScreen>
   );

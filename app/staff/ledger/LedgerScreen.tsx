@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { useLedgerPagesInfiniteQuery } from '@/api/console';
 import { type LedgerPeriod, type LedgerTotals, useGetLedgerTotalsQuery } from '@/api/generated/endpoints';
 import { Button } from '@/components/Button';
-import { Chip, ChipRow } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { HighlightPanel } from '@/components/HighlightPanel';
 import { ErrorNotice } from '@/components/Notice';
@@ -16,6 +15,7 @@ import { useSharing } from '@/hooks/useSharing';
 import { formatExactCents } from '@/utils/money';
 
 import { LedgerRow } from './LedgerRow';
+import { FilterChips } from '../FilterChips';
 
 const PERIODS: LedgerPeriod[] = ['this_month', 'last_month', 'this_year', 'last_year', 'all'];
 
@@ -55,16 +55,12 @@ export function LedgerScreen() {
       title={t('staff.sections.StaffLedger.title')}
       isScrollable={false}
       headerContent={
-        <ChipRow>
-          {PERIODS.map((each) => (
-            <Chip
-              key={each}
-              label={t(`staff.ledger.period.${each}`)}
-              isSelected={each === period}
-              onPress={() => setPeriod(each)}
-            />
-          ))}
-        </ChipRow>
+        <FilterChips
+          values={PERIODS}
+          selectedValue={period}
+          getLabel={(value) => t(`staff.ledger.period.${value}`)}
+          onSelect={setPeriod}
+        />
       }
       footer={
         <Button

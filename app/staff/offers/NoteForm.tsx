@@ -10,10 +10,10 @@ import {
   useRequestOfferDocumentsMutation,
 } from '@/api/generated/endpoints';
 import { limits } from '@/api/generated/limits';
-import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
-import { OfferRow } from '@/components/offer/OfferRow';
 import { createTextSchema } from '@/utils/fieldSchemas';
+
+import { OfferActionForm } from './OfferActionForm';
 
 export type NoteAction = 'refuse' | 'reject' | 'request_documents';
 
@@ -29,7 +29,8 @@ export function NoteForm({ offer, action }: { offer: StaffOfferDetail; action: N
   const sendNote = { refuse, reject, request_documents: requestDocuments }[action];
 
   return (
-    <FormScreen
+    <OfferActionForm
+      offer={offer}
       title={t(`sell.staff.action.${action}`)}
       form={form}
       submitLabel={t('sell.staff.note.submit')}
@@ -40,8 +41,8 @@ export function NoteForm({ offer, action }: { offer: StaffOfferDetail; action: N
         confirmLabel: t(`sell.staff.note.${action}.confirm`),
       })}
       sendRequest={(offerNoteInput) => sendNote({ offerId: offer.id, offerNoteInput }).unwrap()}
+      successMessage={t(`sell.staff.note.${action}.done`)}
     >
-      <OfferRow offer={offer} />
       <TextField
         control={form.control}
         name="note"
@@ -49,6 +50,6 @@ export function NoteForm({ offer, action }: { offer: StaffOfferDetail; action: N
         hint={t('sell.staff.note.hint')}
         multiline
       />
-    </FormScreen>
+    </OfferActionForm>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type StaffOfferDetail, useGetStaffOfferQuery } from '@/api/generated/endpoints';
@@ -10,12 +10,20 @@ import { PayoutForm } from './PayoutForm';
 import { PriceForm } from './PriceForm';
 import { RevisionForm } from './RevisionForm';
 import { ShortfallForm } from './ShortfallForm';
+import { UnavailableActionScreen } from '../UnavailableActionScreen';
 
 export type OfferFormAction = NoteAction | 'price' | 'revise' | 'record_shortfall' | 'record_payout';
 
+type FormProps = { latestOffer: StaffOfferDetail; action: OfferFormAction; fallback: ReactNode };
+
 /** Keeps the offer as it was when the form opened, because the action's live update can arrive before its reply. */
-function OfferSnapshotForm({ latestOffer, action }: { latestOffer: StaffOfferDetail; action: OfferFormAction }) {
+function OfferSnapshotForm({ latestOffer, action, fallback }: FormProps) {
   const [offer] = useState(latestOffer);
+  if (action === 'record_payout') {
+    const payout = offer.payouts.find(({ id }) => offer.recordable_payout_ids.includes(id));
+    return payout ? <PayoutForm offer={offer} payout={payout} /> : fallback;
+  }
+  if (!offer.allowed_actions.includes(action)) return fallback;
   switch (action) {
     case 'price':
       return <PriceForm offer={offer} />;
@@ -23,20 +31,26 @@ function OfferSnapshotForm({ latestOffer, action }: { latestOffer: StaffOfferDet
       return <RevisionForm offer={offer} />;
     case 'record_shortfall':
       return <ShortfallForm offer={offer} />;
-    case 'record_payout':
-      return <PayoutForm offer={offer} />;
     default:
       return <NoteForm offer={offer} action={action} />;
   }
 }
 
-export function OfferActionScreen({ route }: ScreenProps<'StaffOfferAction'>) {
+export function OfferActionScreen({ navigation, route }: ScreenProps<'StaffOfferAction'>) {
   const { t } = useTranslation();
   const { offerId, action } = route.params;
   const query = useGetStaffOfferQuery({ offerId });
+  const title = t(`sell.staff.action.${action}`);
+  const fallback = (
+    <UnavailableActionScreen
+      title={title}
+      recordType="offer"
+      onOpenRecord={() => navigation.popTo('StaffOffer', { offerId })}
+    />
+  );
   return (
-    <QueryScreen query={query} title={t(`sell.staff.action.${action}`)}>
-      {(offer) => <OfferSnapshotForm latestOffer={offer} action={action} />}
+    <QueryScreen query={query} title={title}>
+      {(offer) => <OfferSnapshotForm latestOffer={offer} action={action} fallback={fallback} />}
     </QueryScreen>
   );
 }

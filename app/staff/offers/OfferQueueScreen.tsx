@@ -2,19 +2,19 @@ import { useTranslation } from 'react-i18next';
 
 import type { OfferQueue } from '@/api/generated/endpoints';
 import { useOfferQueuePagesInfiniteQuery } from '@/api/offers';
-import { Chip, ChipRow } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import type { ScreenProps } from '@/utils/routes';
 
 import { StaffOfferRow } from './StaffOfferRow';
+import { FilterChips } from '../FilterChips';
 
 const QUEUES: OfferQueue[] = ['pricing', 'pickup', 'payouts', 'all'];
 
 export function OfferQueueScreen({ navigation, route }: ScreenProps<'StaffOffers'>) {
   const { t } = useTranslation();
-  const queue = QUEUES.find((each) => each === route.params?.queue) ?? 'pricing';
+  const queue = QUEUES.find((name) => name === route.params?.queue) ?? 'pricing';
   const query = useOfferQueuePagesInfiniteQuery(queue);
 
   return (
@@ -22,16 +22,12 @@ export function OfferQueueScreen({ navigation, route }: ScreenProps<'StaffOffers
       title={t('sell.staff.queue.title')}
       isScrollable={false}
       headerContent={
-        <ChipRow>
-          {QUEUES.map((each) => (
-            <Chip
-              key={each}
-              label={t(`sell.staff.queue.${each}.label`)}
-              isSelected={each === queue}
-              onPress={() => navigation.setParams({ queue: each })}
-            />
-          ))}
-        </ChipRow>
+        <FilterChips
+          values={QUEUES}
+          selectedValue={queue}
+          getLabel={(value) => t(`sell.staff.queue.${value}.label`)}
+          onSelect={(value) => navigation.setParams({ queue: value })}
+        />
       }
     >
       <PagedList

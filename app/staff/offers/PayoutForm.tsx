@@ -3,41 +3,30 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { type StaffOfferDetail, useRecordOfferPayoutMutation } from '@/api/generated/endpoints';
+import { type PayoutDetail, type StaffOfferDetail, useRecordOfferPayoutMutation } from '@/api/generated/endpoints';
 import { limits } from '@/api/generated/limits';
-import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { InfoRow } from '@/components/InfoRow';
-import { Notice } from '@/components/Notice';
-import { OfferRow } from '@/components/offer/OfferRow';
-import { Screen } from '@/components/Screen';
 import { createTextSchema } from '@/utils/fieldSchemas';
 import { formatCents } from '@/utils/money';
+
+import { OfferActionForm } from './OfferActionForm';
 
 const payoutSchema = z.object({ reference: createTextSchema(limits.PayoutRecordInput.reference) });
 
 /** Records the loan payoff or shortfall refund that staff sent from the operator's bank. */
-export function PayoutForm({ offer }: { offer: StaffOfferDetail }) {
+export function PayoutForm({ offer, payout }: { offer: StaffOfferDetail; payout: PayoutDetail }) {
   const { t } = useTranslation();
   const [recordPayout] = useRecordOfferPayoutMutation();
-  const payout = offer.payouts.find(({ id }) => offer.recordable_payout_ids.includes(id));
   const form = useForm({ resolver: zodResolver(payoutSchema), defaultValues: { reference: '' } });
-  const title = t('sell.staff.action.record_payout');
-
-  if (!payout) {
-    return (
-      <Screen title={title}>
-        <Notice message={t('errors.action_not_allowed')} />
-      </Screen>
-    );
-  }
   const amount = formatCents(payout.amount_cents);
   const recipient =
     payout.kind === 'lien_payoff' ? (offer.lienholder_name ?? t('sell.staff.payout.lienholder')) : offer.seller_email;
 
   return (
-    <FormScreen
-      title={title}
+    <OfferActionForm
+      offer={offer}
+      title={t('sell.staff.action.record_payout')}
       form={form}
       submitLabel={t('sell.staff.payout.submit', { amount })}
       buildQuestion={() => ({
@@ -48,14 +37,14 @@ export function PayoutForm({ offer }: { offer: StaffOfferDetail }) {
       sendRequest={(payoutRecordInput) =>
         recordPayout({ offerId: offer.id, payoutId: payout.id, payoutRecordInput }).unwrap()
       }
+      successMessage={t('sell.staff.payout.done')}
     >
-      <OfferRow offer={offer} />
       <InfoRow
         icon="bank-transfer-out"
         title={t(`sell.payouts.kind.${payout.kind}`, { amount })}
         description={t('sell.staff.payout.instructions', { recipient })}
       />
       <TextField control={form.control} name="reference" label={t('sell.staff.payout.reference')} autoCorrect={false} />
-    </FormScreen>
+    </OfferActionForm>
   );
 }

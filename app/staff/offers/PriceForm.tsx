@@ -1,22 +1,28 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { addDays } from 'date-fns/addDays';
-import { useForm } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { type StaffOfferDetail, useGetStorePolicyQuery, usePriceOfferMutation } from '@/api/generated/endpoints';
+import {
+  type StaffOfferDetail,
+  useGetOfferComparablesQuery,
+  useGetStorePolicyQuery,
+  usePriceOfferMutation,
+} from '@/api/generated/endpoints';
 import { limits } from '@/api/generated/limits';
-import { ChipsField } from '@/components/form/ChipsField';
-import { FormScreen } from '@/components/form/FormScreen';
+import { Field } from '@/components/form/Field';
 import { TextField } from '@/components/form/TextField';
-import { HistoryFacts, UsageFacts } from '@/components/offer/OfferFacts';
-import { OfferRow } from '@/components/offer/OfferRow';
+import { HistoryFacts, IdentityFacts, UsageFacts } from '@/components/offer/OfferFacts';
+import { PhotoStrip } from '@/components/offer/PhotoStrip';
+import { SegmentedControl } from '@/components/SegmentedControl';
 import { Stack } from '@/components/Stack';
 import { typography } from '@/constants/theme';
 import { createCentsSchema, createOptionalSchema } from '@/utils/fieldSchemas';
 import { formatCents } from '@/utils/money';
 import { formatVehicleTitle } from '@/utils/vehicles';
 
+import { OfferActionForm } from './OfferActionForm';
 import { Comparables } from '../acquisitions/Comparables';
 import { useOutlierWarning } from '../acquisitions/useOutlierWarning';
 
@@ -35,6 +41,7 @@ export function PriceForm({ offer }: { offer: StaffOfferDetail }) {
   const { t } = useTranslation();
   const [priceOffer] = usePriceOfferMutation();
   const fetchOutlierWarning = useOutlierWarning(offer.id);
+  const estimate = useGetOfferComparablesQuery({ offerId: offer.id }).currentData?.estimate;
   const defaultDays = useGetStorePolicyQuery().currentData?.offer_validity_days;
   const form = useForm({
     resolver: zodResolver(priceSchema),
@@ -45,6 +52,7 @@ export function PriceForm({ offer }: { offer: StaffOfferDetail }) {
       validityDays: null,
     },
   });
+  const { field: validityField } = useController({ control: form.control, name: 'validityDays' });
   const dayCounts = defaultDays
     ? [...new Set([...VALIDITY_DAY_COUNTS, defaultDays])].sort((first, second) => first - second)
     : [];
@@ -74,18 +82,21 @@ export function PriceForm({ offer }: { offer: StaffOfferDetail }) {
   }
 
   return (
-    <FormScreen
+    <OfferActionForm
+      offer={offer}
       title={t('sell.staff.action.price')}
       form={form}
       submitLabel={t('sell.staff.price.submit')}
       buildQuestion={buildQuestion}
       sendRequest={savePrice}
+      successMessage={t('sell.staff.price.done')}
     >
-      <OfferRow offer={offer} />
+      <PhotoStrip photoKeys={offer.photo_keys} />
       <TextField
         control={form.control}
         name="offer_cents"
         label={t('sell.staff.price.amount')}
+        hint={estimate ? t('staff.comparables.hint', { typical: formatCents(estimate.typical_cents) }) : undefined}
         placeholder="$"
         inputMode="decimal"
         style={typography.screenTitle}
@@ -100,18 +111,21 @@ export function PriceForm({ offer }: { offer: StaffOfferDetail }) {
         />
       )}
       {defaultDays !== undefined && (
-        <ChipsField
-          control={form.control}
-          name="validityDays"
-          label={t('sell.staff.price.validity')}
-          options={validityOptions}
-        />
+        <Field label={t('sell.staff.price.validity')}>
+          <SegmentedControl
+            label={t('sell.staff.price.validity')}
+            options={validityOptions}
+            selectedValue={validityField.value}
+            onSelect={validityField.onChange}
+          />
+        </Field>
       )}
       <Stack gap="sm">
         <UsageFacts offer={offer} />
         <HistoryFacts offer={offer} />
+        <IdentityFacts offer={offer} />
       </Stack>
       <Comparables offerId={offer.id} />
-    </FormScreen>
+    </OfferActionForm>
   );
 }

@@ -7,17 +7,16 @@ import { type StaffOfferDetail, useReviseOfferMutation } from '@/api/generated/e
 import { limits } from '@/api/generated/limits';
 import { Button } from '@/components/Button';
 import { ChipsField } from '@/components/form/ChipsField';
-import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 import { buildDamageOptions, DAMAGE_TYPES, formatDamageList } from '@/components/offer/damageTypes';
-import { OfferRow } from '@/components/offer/OfferRow';
 import { PhotoListField } from '@/components/photos/PhotoListField';
 import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { formatCents } from '@/utils/money';
 
+import { OfferActionForm } from './OfferActionForm';
 import { createRevisionSchema, EMPTY_DEDUCTION, sumDeductions } from './revisionSchema';
 
 export function RevisionForm({ offer }: { offer: StaffOfferDetail }) {
@@ -38,7 +37,8 @@ export function RevisionForm({ offer }: { offer: StaffOfferDetail }) {
   const disclosure = t('sell.staff.revision.disclosed', { damage: formatDamageList(offer.known_damage) });
 
   return (
-    <FormScreen
+    <OfferActionForm
+      offer={offer}
       title={t('sell.staff.revision.title')}
       form={form}
       submitLabel={t('sell.staff.revision.submit')}
@@ -48,8 +48,8 @@ export function RevisionForm({ offer }: { offer: StaffOfferDetail }) {
         confirmLabel: t('sell.staff.revision.confirm'),
       })}
       sendRequest={(offerRevisionInput) => reviseOffer({ offerId: offer.id, offerRevisionInput }).unwrap()}
+      successMessage={t('sell.staff.revision.done')}
     >
-      <OfferRow offer={offer} />
       <Notice
         icon="shield-check-outline"
         message={offer.damage_notes ? `${disclosure}\n“${offer.damage_notes}”` : disclosure}
@@ -105,7 +105,7 @@ export function RevisionForm({ offer }: { offer: StaffOfferDetail }) {
           onPress={() => append(EMPTY_DEDUCTION)}
         />
       )}
-    </FormScreen>
+    </OfferActionForm>
   );
 }
 

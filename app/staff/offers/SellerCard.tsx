@@ -4,17 +4,16 @@ import { useTranslation } from 'react-i18next';
 import type { StaffOfferDetail } from '@/api/generated/endpoints';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { formatAddress, formatPhoneNumber } from '@/components/form/addressSchema';
 import { InfoRow } from '@/components/InfoRow';
 import { BillOfSaleRow } from '@/components/offer/BillOfSaleRow';
 import { joinDetails } from '@/utils/text';
 
 import { SellerDocuments } from './SellerDocuments';
+import { AddressRow } from '../AddressRow';
 
 export function SellerCard({ offer }: { offer: StaffOfferDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const address = offer.pickup_address;
 
   return (
     <Card title={t('sell.staff.seller')}>
@@ -24,13 +23,7 @@ export function SellerCard({ offer }: { offer: StaffOfferDetail }) {
         description={joinDetails(offer.seller_name, offer.seller_email)}
         onPress={() => navigation.navigate('Thread', { threadRef: offer.id })}
       />
-      {address && (
-        <InfoRow
-          icon="map-marker-outline"
-          title={formatAddress(address)}
-          description={joinDetails(address.name, formatPhoneNumber(address.phone))}
-        />
-      )}
+      {offer.pickup_address && <AddressRow address={offer.pickup_address} />}
       {offer.payout_account_last_four && (
         <InfoRow
           icon="bank-outline"

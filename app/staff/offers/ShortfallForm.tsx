@@ -7,11 +7,11 @@ import { z } from 'zod';
 
 import { type StaffOfferDetail, useRecordOfferShortfallMutation } from '@/api/generated/endpoints';
 import { limits } from '@/api/generated/limits';
-import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
-import { OfferRow } from '@/components/offer/OfferRow';
 import { createCentsSchema } from '@/utils/fieldSchemas';
 import { formatCents } from '@/utils/money';
+
+import { OfferActionForm } from './OfferActionForm';
 
 const shortfallSchema = z.object({ amount_cents: createCentsSchema(limits.ShortfallInput.amount_cents) });
 
@@ -27,7 +27,8 @@ export function ShortfallForm({ offer }: { offer: StaffOfferDetail }) {
   });
 
   return (
-    <FormScreen
+    <OfferActionForm
+      offer={offer}
       title={t('sell.staff.action.record_shortfall')}
       form={form}
       submitLabel={t('sell.staff.shortfall.submit')}
@@ -39,8 +40,8 @@ export function ShortfallForm({ offer }: { offer: StaffOfferDetail }) {
       sendRequest={(shortfallInput) =>
         recordShortfall({ offerId: offer.id, 'Idempotency-Key': idempotencyKey, shortfallInput }).unwrap()
       }
+      successMessage={t('sell.staff.shortfall.done')}
     >
-      <OfferRow offer={offer} />
       <TextField
         control={form.control}
         name="amount_cents"
@@ -48,6 +49,6 @@ export function ShortfallForm({ offer }: { offer: StaffOfferDetail }) {
         hint={t('sell.staff.shortfall.hint', { amount: amountDue })}
         inputMode="decimal"
       />
-    </FormScreen>
+    </OfferActionForm>
   );
 }

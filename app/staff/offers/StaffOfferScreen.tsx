@@ -52,6 +52,9 @@ export function StaffOfferScreen({ navigation, route }: ScreenProps<'StaffOffer'
                 message={t('sell.staff.waitingFor', { items: missingItems.join(', ') })}
               />
             )}
+            {offer.payouts.some(({ status }) => status === 'failed') && (
+              <Notice tone="error" message={t('sell.staff.payout.failed')} />
+            )}
             {offer.cancellation_note !== '' && <Notice icon="message-text-outline" message={offer.cancellation_note} />}
             {offer.collected_at !== null && <ListingCard offerId={offerId} />}
             <PayoutsCard payouts={offer.payouts} />

@@ -4,7 +4,6 @@ import { Divider } from 'react-native-paper';
 
 import { type OrderDocument, type StaffOrderDetail, useRemoveOrderDocumentMutation } from '@/api/generated/endpoints';
 import { Card } from '@/components/Card';
-import { formatAddress, formatPhoneNumber } from '@/components/form/addressSchema';
 import { InfoRow } from '@/components/InfoRow';
 import { DocumentRows } from '@/components/order/DocumentRows';
 import { LoanRow } from '@/components/order/LoanRow';
@@ -20,6 +19,7 @@ import { formatCents } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 import { formatVehicleTitle } from '@/utils/vehicles';
 
+import { AddressRow } from '../AddressRow';
 import { OrderActionButton } from './actions/OrderActionButton';
 
 type Props = { order: StaffOrderDetail };
@@ -31,15 +31,18 @@ export function BuyerCard({ order }: Props) {
 
   return (
     <Card>
-      <InfoRow
-        icon="account-outline"
-        title={address?.name ?? t('orders.staff.deletedBuyer')}
-        description={
-          address ? `${formatPhoneNumber(address.phone)}\n${order.emails_by_user_id[order.buyer_id]}` : undefined
-        }
-      />
-      {address && (
-        <InfoRow icon="map-marker-outline" title={t('orders.details.deliverTo')} description={formatAddress(address)} />
+      {address ? (
+        <>
+          <AddressRow address={address} />
+          <InfoRow
+            icon="message-text-outline"
+            title={t('orders.staff.message')}
+            description={order.emails_by_user_id[order.buyer_id]}
+            onPress={() => navigation.navigate('Thread', { threadRef: order.id })}
+          />
+        </>
+      ) : (
+        <InfoRow icon="account-outline" title={t('orders.staff.deletedBuyer')} />
       )}
       {trade && (
         <InfoRow

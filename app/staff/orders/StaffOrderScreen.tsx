@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { isPast } from 'date-fns/isPast';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +8,7 @@ import {
   type StaffOrderDetail,
   useGetStaffOrderQuery,
 } from '@/api/generated/endpoints';
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { HighlightPanel } from '@/components/HighlightPanel';
 import { MessageButton } from '@/components/MessageButton';
@@ -47,16 +49,27 @@ export function StaffOrderScreen({ route }: ScreenProps<'StaffOrder'>) {
 
 function LoadedOrder({ order, onRefresh }: { order: StaffOrderDetail; onRefresh: () => unknown }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const stepAction = order.next_step && ACTION_BY_STEP[order.next_step.kind];
   const primaryAction = order.staff_actions.find((action) => action === stepAction);
   const otherActions = order.staff_actions.filter((action) => action !== primaryAction && action !== 'edit_documents');
+
+  function renderFooter() {
+    const { next_step: step, finance_quote: quote } = order;
+    if (primaryAction) return <OrderActionButton key={primaryAction} order={order} action={primaryAction} isPrimary />;
+    if (step?.kind === 'decide_loan' && quote) {
+      const openLoan = () => navigation.navigate('StaffLoan', { quoteId: quote.id });
+      return <Button label={t('staff.queue.kind.record_loan_decision')} onPress={openLoan} />;
+    }
+    return null;
+  }
 
   return (
     <Screen
       title={t('orders.numberedTitle', { number: order.number })}
       onRefresh={onRefresh}
       headerAction={<MessageButton threadRef={order.id} recipient="customer" isCompact />}
-      footer={primaryAction && <OrderActionButton key={primaryAction} order={order} action={primaryAction} isPrimary />}
+      footer={renderFooter()}
     >
       <NextStepPanel order={order} />
       <OrderRow

@@ -1,19 +1,20 @@
 import { isPast } from 'date-fns/isPast';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDebounce } from 'use-debounce';
 
 import type { OrderStatus } from '@/api/generated/endpoints';
 import { useStaffOrderPagesInfiniteQuery } from '@/api/orders';
-import { Chip, ChipRow } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { ORDER_STATUSES, OrderRow, OrderStatusChips } from '@/components/order/OrderRow';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
-import { SEARCH_DEBOUNCE_MS, SearchField } from '@/components/SearchField';
+import { SearchField } from '@/components/SearchField';
 import { StatusChip } from '@/components/StatusChip';
 import type { ScreenProps } from '@/utils/routes';
 import { joinDetails } from '@/utils/text';
+
+import { FilterChips } from '../FilterChips';
+import { useSearchQuery } from '../useSearchQuery';
 
 /** Reads "KS-10482", "#10482" or "10482". Other text gives 0, which no order has. */
 function parseOrderNumber(text: string): number {
@@ -22,9 +23,8 @@ function parseOrderNumber(text: string): number {
 
 export function StaffOrdersScreen({ navigation }: ScreenProps<'StaffOrders'>) {
   const { t } = useTranslation();
-  const [typedQuery, setTypedQuery] = useState('');
+  const { typedQuery, setTypedQuery, searchQuery } = useSearchQuery();
   const [status, setStatus] = useState<OrderStatus>();
-  const [searchQuery] = useDebounce(typedQuery.trim(), SEARCH_DEBOUNCE_MS);
   const query = useStaffOrderPagesInfiniteQuery(searchQuery ? { number: parseOrderNumber(searchQuery) } : { status });
   const emptyKey = searchQuery || status ? 'noMatch' : 'empty';
 
@@ -40,16 +40,12 @@ export function StaffOrdersScreen({ navigation }: ScreenProps<'StaffOrders'>) {
       headerContent={
         <>
           <SearchField label={t('orders.staff.search')} value={typedQuery} onChange={setTypedQuery} />
-          <ChipRow>
-            {[undefined, ...ORDER_STATUSES].map((each) => (
-              <Chip
-                key={each ?? 'open'}
-                label={t(each ? `orders.status.${each}` : 'orders.staff.open')}
-                isSelected={!searchQuery && each === status}
-                onPress={() => selectStatus(each)}
-              />
-            ))}
-          </ChipRow>
+          <FilterChips
+            values={[undefined, ...ORDER_STATUSES]}
+            selectedValue={searchQuery ? null : status}
+            getLabel={(value) => t(value ? `orders.status.${value}` : 'orders.staff.open')}
+            onSelect={selectStatus}
+          />
         </>
       }
     >

@@ -1,13 +1,13 @@
 import type { RouteDefinitions } from '@/utils/routes';
 
-import type { FormAction } from './actions/OrderActionScreen';
+import type { OrderFormAction } from './actions/OrderActionScreen';
 
 declare global {
   namespace ReactNavigation {
     interface RootParamList {
       StaffOrders: undefined;
       StaffOrder: { orderId: string };
-      StaffOrderAction: { orderId: string; action: FormAction };
+      StaffOrderAction: { orderId: string; action: OrderFormAction };
     }
   }
 }

@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
+import { Linking } from 'react-native';
 
+import { createLoan } from '@/e2e/factories/financing';
 import {
   createDeliveredOrder,
   createPaidOrder,
@@ -21,7 +23,7 @@ beforeEach(async () => {
   staff = await testApi.signInAsStaff();
 });
 
-function openOrder(order: { id: string }) {
+function renderStaffOrder(order: { id: string }) {
   return renderApp({ path: `staff/orders/${order.id}`, user: staff });
 }
 
@@ -35,8 +37,24 @@ test('staff find a closed order by its number', async () => {
   expect(await screen.findByText(`${order.number} · Demo Rider`)).toBeOnTheScreen();
 });
 
+test('staff call the buyer from the order', async () => {
+  await renderStaffOrder(await createPaidOrder(rider, staff));
+
+  await press('Call Demo Rider');
+
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:8285550142');
+});
+
+test('an order that waits for a loan decision leads to the loan', async () => {
+  await renderStaffOrder((await createLoan(rider, staff)).order);
+
+  await press('Record loan decision');
+
+  expect(await screen.findByRole('button', { name: 'Record approval' })).toBeOnTheScreen();
+});
+
 test('a partial transfer lowers the balance', async () => {
-  await openOrder(await createPaidOrder(rider, staff));
+  await renderStaffOrder(await createPaidOrder(rider, staff));
 
   await press('Record balance received');
   await fillField('Amount received', '$3,000');
@@ -48,7 +66,7 @@ test('a partial transfer lowers the balance', async () => {
 
 test('a transfer that a colleague recorded first is refused', async () => {
   const order = await createPaidOrder(rider, staff);
-  await openOrder(order);
+  await renderStaffOrder(order);
   await press('Record balance received');
   await fillField('Amount received', '3000');
   await postStaffAction(staff, order, 'payments', { kind: 'bank_transfer', amount_cents: 300_000 });
@@ -61,7 +79,7 @@ test('a transfer that a colleague recorded first is refused', async () => {
 
 test('staff change the delivery date', async () => {
   const deliveryDate = addDays(new Date(), 10);
-  await openOrder(await scheduleOrder(staff, await createPaidOrder(rider, staff)));
+  await renderStaffOrder(await scheduleOrder(staff, await createPaidOrder(rider, staff)));
 
   await press('Set delivery date');
   await fireEvent(await screen.findByLabelText('Delivery date'), 'change', deliveryDate);
@@ -72,7 +90,7 @@ test('staff change the delivery date', async () => {
 
 test('a refund is not rejected without a reason', async () => {
   const order = await createDeliveredOrder(rider, staff);
-  await openOrder(await postBuyerAction(rider, order, 'request-refund', { reading: 8_300 }));
+  await renderStaffOrder(await postBuyerAction(rider, order, 'request-refund', { reading: 8_300 }));
 
   await press('Reject refund');
   await screen.findByLabelText('Reason for the buyer');
@@ -82,7 +100,7 @@ test('a refund is not rejected without a reason', async () => {
 });
 
 test('staff attach a document', async () => {
-  const device = await openOrder(await createPaidOrder(rider, staff));
+  const device = await renderStaffOrder(await createPaidOrder(rider, staff));
   device.files.pick.mockResolvedValue(TEST_PHOTO);
 
   await press('Attach a document');

@@ -10,14 +10,14 @@ import { Columns } from '@/components/Columns';
 import { ErrorState } from '@/components/ErrorState';
 import { InfoRow } from '@/components/InfoRow';
 import { ErrorNotice } from '@/components/Notice';
-import { RowsSkeleton } from '@/components/Skeleton';
+import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
 import { Row } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { spacing } from '@/constants/theme';
+import { radii, spacing } from '@/constants/theme';
 import { useIsOffline } from '@/hooks/useIsOffline';
 
 import { CounterTile } from '../CounterTile';
-import { formatShortTime } from './deadline';
+import { formatCutoff } from './deadline';
 import { countItems } from './itemCounts';
 import type { useWorkQueue } from './useWorkQueue';
 import { WorkItemRow } from './WorkItemRow';
@@ -34,14 +34,10 @@ export function QueueSummary({ query }: { query: ReturnType<typeof useWorkQueue>
   const error = query.isFetching ? undefined : query.error;
 
   if (!page) {
-    return error ? (
-      <ErrorState error={error} onRetry={query.refetch} />
-    ) : (
-      <RowsSkeleton rowCount={UP_NEXT_ITEM_COUNT} />
-    );
+    return error ? <ErrorState error={error} onRetry={query.refetch} /> : <QueueSummarySkeleton />;
   }
 
-  const cutoffTime = formatShortTime(new Date(page.next_payout_cutoff_at));
+  const cutoff = formatCutoff(new Date(page.next_payout_cutoff_at), new Date());
   return (
     <>
       {!isOffline && <ErrorNotice error={error} onRetry={query.refetch} />}
@@ -50,7 +46,7 @@ export function QueueSummary({ query }: { query: ReturnType<typeof useWorkQueue>
           <CounterTile
             key={category}
             count={countItems(page, category)}
-            label={t(`staff.queue.counter.${category}`, { time: cutoffTime })}
+            label={t(`staff.queue.counter.${category}`, { cutoff })}
             onPress={() => navigation.navigate('StaffQueue', { category })}
           />
         ))}
@@ -85,6 +81,20 @@ export function QueueSummary({ query }: { query: ReturnType<typeof useWorkQueue>
         )}
       </Card>
     </>
+  );
+}
+
+function QueueSummarySkeleton() {
+  return (
+    <Skeleton>
+      <Columns>
+        {COUNTED_CATEGORIES.map((category) => (
+          <SkeletonBlock key={category} height={72} radius={radii.card} />
+        ))}
+      </Columns>
+      <SkeletonBlock width="25%" height={26} />
+      <SkeletonBlock height={230} radius={radii.card} />
+    </Skeleton>
   );
 }
 

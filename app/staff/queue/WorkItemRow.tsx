@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { WorkItem, WorkTarget } from '@/api/generated/endpoints';
+import type { WorkItem } from '@/api/generated/endpoints';
 import { MediaImage } from '@/components/MediaImage';
 import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
@@ -11,19 +10,14 @@ import { radii } from '@/constants/theme';
 import { formatCents } from '@/utils/money';
 
 import { DeadlineChip } from './DeadlineChip';
+import { useOpenWorkItem } from './useOpenWorkItem';
 
 export function WorkItemRow({ item }: { item: WorkItem }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const openByTarget: Record<WorkTarget, () => void> = {
-    offer: () => navigation.navigate('StaffOffer', { offerId: item.target_id }),
-    order: () => navigation.navigate('StaffOrder', { orderId: item.target_id }),
-    loan: () => navigation.navigate('StaffLoan', { quoteId: item.target_id }),
-    thread: () => navigation.navigate('Thread', { threadRef: item.target_id }),
-  };
+  const openWorkItem = useOpenWorkItem();
 
   return (
-    <Touchable onPress={openByTarget[item.target_type]}>
+    <Touchable onPress={() => openWorkItem(item)}>
       <Row gap="md">
         <MediaImage
           mediaKey={item.photo_key}

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 import type { WorkCategory } from '@/api/generated/endpoints';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Chip, ChipRow } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
@@ -12,6 +11,8 @@ import { spacing } from '@/constants/theme';
 import type { ScreenProps } from '@/utils/routes';
 import { joinDetails } from '@/utils/text';
 
+import { FilterChips } from '../FilterChips';
+import { countItems } from './itemCounts';
 import { useWorkQueue } from './useWorkQueue';
 import { WorkItemRow } from './WorkItemRow';
 
@@ -20,7 +21,10 @@ export function WorkQueueScreen({ navigation, route }: ScreenProps<'StaffQueue'>
   const selectedCategory = route.params?.category;
   const query = useWorkQueue(selectedCategory);
   // `data` outlasts a change of category, so the chips stay while the list loads.
-  const counts = query.data?.pages[0]?.counts ?? [];
+  const page = query.data?.pages[0];
+  const categories = (page?.counts ?? [])
+    .filter(({ category, item_count }) => item_count > 0 || category === selectedCategory)
+    .map(({ category }) => category);
   const selectCategory = (category?: WorkCategory) => navigation.setParams({ category });
 
   return (
@@ -28,19 +32,19 @@ export function WorkQueueScreen({ navigation, route }: ScreenProps<'StaffQueue'>
       title={t('staff.queue.title')}
       isScrollable={false}
       headerContent={
-        <ChipRow>
-          <Chip label={t('common.all')} isSelected={!selectedCategory} onPress={() => selectCategory()} />
-          {counts
-            .filter(({ category, item_count }) => item_count > 0 || category === selectedCategory)
-            .map(({ category, item_count }) => (
-              <Chip
-                key={category}
-                label={joinDetails(t(`staff.queue.category.${category}`), String(item_count))}
-                isSelected={category === selectedCategory}
-                onPress={() => selectCategory(category)}
-              />
-            ))}
-        </ChipRow>
+        page &&
+        categories.length > 0 && (
+          <FilterChips
+            values={[undefined, ...categories]}
+            selectedValue={selectedCategory}
+            getLabel={(category) =>
+              category
+                ? joinDetails(t(`staff.queue.category.${category}`), String(countItems(page, category)))
+                : t('common.all')
+            }
+            onSelect={selectCategory}
+          />
+        )
       }
     >
       <PagedList

@@ -1,6 +1,6 @@
 import '@/locales';
 
-import { describeDeadline } from './deadline';
+import { describeDeadline, formatCutoff } from './deadline';
 
 const NOW = new Date('2027-01-12T10:00:00');
 
@@ -16,4 +16,11 @@ test.each([
   ['2027-01-21T18:00:00', 'Jan 21', 'neutral'],
 ])('a deadline of %s reads "%s" at 10 am on January 12', (dueAt, label, tone) => {
   expect(describeDeadline(new Date(dueAt), NOW)).toEqual({ label, tone });
+});
+
+test.each([
+  ['2027-01-12T14:00:00', '2\u00a0pm'],
+  ['2027-01-13T14:00:00', 'Wed'],
+])('a cutoff of %s reads "%s" on January 12', (cutoffAt, label) => {
+  expect(formatCutoff(new Date(cutoffAt), NOW)).toBe(label);
 });

@@ -9,8 +9,13 @@ const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 
 /** "2 pm" or "2:30 pm", with a no-break space */
-export function formatShortTime(date: Date): string {
+function formatShortTime(date: Date): string {
   return format(date, date.getMinutes() === 0 ? 'h\u00a0aaa' : 'h:mm\u00a0aaa');
+}
+
+/** "2 pm" for a cutoff on the day of `now`, and otherwise its weekday, such as "Mon" */
+export function formatCutoff(cutoffAt: Date, now: Date): string {
+  return differenceInCalendarDays(cutoffAt, now) === 0 ? formatShortTime(cutoffAt) : format(cutoffAt, 'EEE');
 }
 
 function formatLateness(minuteCount: number): string {

@@ -12,7 +12,7 @@ import {
   useUpdateEventMutation,
 } from '@/api/generated/endpoints';
 import { ChipsField } from '@/components/form/ChipsField';
-import { PublicationEditor } from '@/components/PublicationEditor';
+import { FormSkeleton } from '@/components/form/FormSkeleton';
 import { QueryScreen } from '@/components/QueryScreen';
 import { EVENT_KINDS } from '@/components/ride/guideKinds';
 import { EventOverview } from '@/components/ride/GuideOverview';
@@ -22,6 +22,7 @@ import { GuideFields } from './GuideFields';
 import { buildEventValues, eventSchema } from './guideSchemas';
 import { LocationFields } from './LocationFields';
 import { ScheduleFields } from './ScheduleFields';
+import { PublicationEditor } from '../publication/PublicationEditor';
 
 export function NewEventScreen() {
   return <EventEditor />;
@@ -31,7 +32,7 @@ export function EditEventScreen({ route }: ScreenProps<'StaffEvent'>) {
   const { t } = useTranslation();
   const query = useGetStaffEventQuery({ eventId: route.params.eventId });
   return (
-    <QueryScreen query={query} title={t('ride.editor.edit.event')}>
+    <QueryScreen query={query} title={t('ride.editor.edit.event')} skeleton={<FormSkeleton />}>
       {(event) => <EventEditor event={event} />}
     </QueryScreen>
   );

@@ -1,33 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDebounce } from 'use-debounce';
 
 import type { ListStaffEventsApiArg, PlaceCategory, PublicationStatus } from '@/api/generated/endpoints';
 import { useStaffEventPagesInfiniteQuery, useStaffPlacePagesInfiniteQuery } from '@/api/rideGuides';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
-import { PublicationChip } from '@/components/PublicationChip';
-import { PublicationFilter } from '@/components/PublicationFilter';
 import { GUIDE_ICONS, type GuideKind } from '@/components/ride/guideKinds';
 import { GuideKindTabs } from '@/components/ride/GuideKindTabs';
 import { formatEventStart, formatRouteLength } from '@/components/ride/guideText';
 import { Screen } from '@/components/Screen';
-import { SEARCH_DEBOUNCE_MS, SearchField } from '@/components/SearchField';
+import { SearchField } from '@/components/SearchField';
 import { StatusChip } from '@/components/StatusChip';
 import { ThumbnailRow } from '@/components/ThumbnailRow';
 import type { ScreenProps } from '@/utils/routes';
 import { joinDetails } from '@/utils/text';
+
+import { PublicationChip } from '../publication/PublicationChip';
+import { PublicationFilter } from '../publication/PublicationFilter';
+import { useSearchQuery } from '../useSearchQuery';
 
 type Filters = Pick<ListStaffEventsApiArg, 'searchQuery' | 'status'>;
 
 export function GuidesScreen({ navigation }: ScreenProps<'StaffRide'>) {
   const { t } = useTranslation();
   const [kind, setKind] = useState<GuideKind>('event');
-  const [typedQuery, setTypedQuery] = useState('');
+  const { typedQuery, setTypedQuery, searchQuery } = useSearchQuery();
   const [status, setStatus] = useState<PublicationStatus>();
-  const [searchQuery] = useDebounce(typedQuery.trim(), SEARCH_DEBOUNCE_MS);
   const filters = { searchQuery, status };
 
   function addGuide() {

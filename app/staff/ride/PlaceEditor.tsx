@@ -13,7 +13,7 @@ import {
   useUpdatePlaceMutation,
 } from '@/api/generated/endpoints';
 import { ChipsField } from '@/components/form/ChipsField';
-import { PublicationEditor } from '@/components/PublicationEditor';
+import { FormSkeleton } from '@/components/form/FormSkeleton';
 import { QueryScreen } from '@/components/QueryScreen';
 import { GUIDE_ICONS, PLACE_CATEGORIES } from '@/components/ride/guideKinds';
 import { PlaceOverview } from '@/components/ride/GuideOverview';
@@ -23,6 +23,7 @@ import { GuideFields } from './GuideFields';
 import { buildPlaceValues, placeSchema } from './guideSchemas';
 import { LocationFields } from './LocationFields';
 import { RouteLineField } from './RouteLineField';
+import { PublicationEditor } from '../publication/PublicationEditor';
 
 export function NewPlaceScreen({ route }: ScreenProps<'StaffNewPlace'>) {
   return <PlaceEditor initialCategory={route.params.category} />;
@@ -32,7 +33,7 @@ export function EditPlaceScreen({ route }: ScreenProps<'StaffPlace'>) {
   const { t } = useTranslation();
   const query = useGetStaffPlaceQuery({ placeId: route.params.placeId });
   return (
-    <QueryScreen query={query} title={t('ride.place')}>
+    <QueryScreen query={query} title={t('ride.place')} skeleton={<FormSkeleton />}>
       {(place) => <PlaceEditor place={place} initialCategory={place.category} />}
     </QueryScreen>
   );

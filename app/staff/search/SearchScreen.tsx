@@ -1,23 +1,21 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDebounce } from 'use-debounce';
 
 import { useSearchRecordsQuery } from '@/api/generated/endpoints';
 import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { Screen } from '@/components/Screen';
-import { SEARCH_DEBOUNCE_MS, SearchField } from '@/components/SearchField';
+import { SearchField } from '@/components/SearchField';
 import { RowsSkeleton } from '@/components/Skeleton';
 
 import { SearchResults } from './SearchResults';
+import { useSearchQuery } from '../useSearchQuery';
 
 const MIN_QUERY_LENGTH = 3;
 
 export function SearchScreen() {
   const { t } = useTranslation();
-  const [typedQuery, setTypedQuery] = useState('');
-  const [searchQuery] = useDebounce(typedQuery.trim(), SEARCH_DEBOUNCE_MS);
+  const { typedQuery, setTypedQuery, searchQuery } = useSearchQuery();
   const hasQuery = searchQuery.length >= MIN_QUERY_LENGTH;
   const query = useSearchRecordsQuery(hasQuery ? { searchQuery } : skipToken);
 

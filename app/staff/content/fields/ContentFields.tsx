@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { ContentFormat } from '@/api/generated/endpoints';
 import { ChipsField } from '@/components/form/ChipsField';
-import { Stack } from '@/components/Stack';
 import { TOPICS } from '@/constants/topics';
 
 import { useContentForm } from '../contentSchema';
@@ -29,7 +28,7 @@ export function ContentFields({ format }: { format: ContentFormat }) {
   const { control } = useContentForm();
   const BodyFields = BODY_FIELDS[format];
   return (
-    <Stack gap="xl">
+    <>
       <LineField name="title" label={t('learn.editor.title')} />
       <LineField name="summary" label={t('learn.editor.summary')} hint={t('learn.editor.summaryHint')} />
       <ChipsField
@@ -41,6 +40,6 @@ export function ContentFields({ format }: { format: ContentFormat }) {
       />
       <ImageField name="cover_key" label={t('learn.editor.cover')} hint={t('learn.editor.coverHint')} />
       <BodyFields />
-    </Stack>
+    </>
   );
 }

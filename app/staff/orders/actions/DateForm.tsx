@@ -13,7 +13,7 @@ import {
 } from '@/api/generated/endpoints';
 import { DateField } from '@/components/form/DateField';
 
-import { ActionForm } from './ActionForm';
+import { OrderActionForm } from './OrderActionForm';
 
 const SUGGESTED_DAY_COUNT = 3;
 
@@ -37,13 +37,13 @@ export function DateForm({ order, action }: Props) {
   }
 
   return (
-    <ActionForm order={order} action={action} form={form} sendRequest={sendDate}>
+    <OrderActionForm order={order} action={action} form={form} sendRequest={sendDate}>
       <DateField
         control={form.control}
         name="date"
         label={t(isDelivery ? 'orders.staff.form.deliveryDate' : 'orders.staff.form.deadline')}
         minimumDate={today}
       />
-    </ActionForm>
+    </OrderActionForm>
   );
 }

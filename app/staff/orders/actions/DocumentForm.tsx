@@ -17,7 +17,7 @@ import { getErrorMessage } from '@/hooks/errorMessages';
 import { useMediaUpload } from '@/hooks/useMediaUpload';
 import { createTextSchema } from '@/utils/fieldSchemas';
 
-import { ActionForm } from './ActionForm';
+import { OrderActionForm } from './OrderActionForm';
 
 const DOCUMENT_TYPES = ['application/pdf', 'image/jpeg', 'image/heic'];
 
@@ -43,7 +43,7 @@ export function DocumentForm({ order }: { order: StaffOrderDetail }) {
   }
 
   return (
-    <ActionForm
+    <OrderActionForm
       order={order}
       action="edit_documents"
       form={form}
@@ -64,6 +64,6 @@ export function DocumentForm({ order }: { order: StaffOrderDetail }) {
         />
       </Field>
       {upload.status === 'failed' && <Button variant="text" label={t('common.retry')} onPress={upload.retry} />}
-    </ActionForm>
+    </OrderActionForm>
   );
 }

@@ -16,7 +16,7 @@ import { sumRefundCents } from '@/components/order/orderText';
 import { createTextSchema } from '@/utils/fieldSchemas';
 import { formatCents } from '@/utils/money';
 
-import { ActionForm } from './ActionForm';
+import { OrderActionForm } from './OrderActionForm';
 
 const reasonSchema = z.object({ note: createTextSchema(limits.OrderReasonRequest.note) });
 const trackingSchema = z.object({ note: createTextSchema(limits.OrderNoteRequest.note) });
@@ -39,7 +39,7 @@ export function ReasonForm({ order, action }: ReasonFormProps) {
   });
 
   return (
-    <ActionForm
+    <OrderActionForm
       order={order}
       action={action}
       form={form}
@@ -51,7 +51,7 @@ export function ReasonForm({ order, action }: ReasonFormProps) {
       }
     >
       <TextField control={form.control} name="note" label={t('orders.staff.form.reason')} multiline />
-    </ActionForm>
+    </OrderActionForm>
   );
 }
 
@@ -61,7 +61,7 @@ export function TitleSentForm({ order }: { order: StaffOrderDetail }) {
   const form = useForm({ resolver: zodResolver(trackingSchema), defaultValues: { note: '' } });
 
   return (
-    <ActionForm
+    <OrderActionForm
       order={order}
       action="record_title_sent"
       form={form}
@@ -70,6 +70,6 @@ export function TitleSentForm({ order }: { order: StaffOrderDetail }) {
       }
     >
       <TextField control={form.control} name="note" label={t('orders.staff.form.tracking')} autoCorrect={false} />
-    </ActionForm>
+    </OrderActionForm>
   );
 }

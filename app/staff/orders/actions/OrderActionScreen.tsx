@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type StaffOrderDetail, useGetStaffOrderQuery } from '@/api/generated/endpoints';
@@ -10,6 +10,7 @@ import { DocumentForm } from './DocumentForm';
 import { ReasonForm, TitleSentForm } from './NoteForms';
 import { PaymentForm } from './PaymentForm';
 import { CompleteRefundForm, DeliveryForm } from './ReadingForms';
+import { UnavailableActionScreen } from '../../UnavailableActionScreen';
 
 const FORMS = {
   record_transfer: (order) => <PaymentForm order={order} action="record_transfer" />,
@@ -26,22 +27,32 @@ const FORMS = {
   edit_documents: (order) => <DocumentForm order={order} />,
 } satisfies Record<string, (order: StaffOrderDetail) => unknown>;
 
-export type FormAction = keyof typeof FORMS;
+export type OrderFormAction = keyof typeof FORMS;
 
-export function OrderActionScreen({ route }: ScreenProps<'StaffOrderAction'>) {
+export function OrderActionScreen({ navigation, route }: ScreenProps<'StaffOrderAction'>) {
   const { t } = useTranslation();
   const { orderId, action } = route.params;
   const query = useGetStaffOrderQuery({ orderId });
+  const title = t(`orders.staff.action.${action}.label`);
+  const fallback = (
+    <UnavailableActionScreen
+      title={title}
+      recordType="order"
+      onOpenRecord={() => navigation.popTo('StaffOrder', { orderId })}
+    />
+  );
 
   return (
-    <QueryScreen query={query} title={t(`orders.staff.action.${action}.label`)}>
-      {(order) => <OrderSnapshotForm order={order} action={action} />}
+    <QueryScreen query={query} title={title}>
+      {(order) => <OrderSnapshotForm latestOrder={order} action={action} fallback={fallback} />}
     </QueryScreen>
   );
 }
 
+type FormProps = { latestOrder: StaffOrderDetail; action: OrderFormAction; fallback: ReactNode };
+
 /** Keeps the order as it was when the form opened, so that the server refuses the action if a colleague got there first. */
-function OrderSnapshotForm({ order, action }: { order: StaffOrderDetail; action: FormAction }) {
-  const [openedOrder] = useState(order);
-  return FORMS[action](openedOrder);
+function OrderSnapshotForm({ latestOrder, action, fallback }: FormProps) {
+  const [order] = useState(latestOrder);
+  return order.staff_actions.includes(action) ? FORMS[action](order) : fallback;
 }

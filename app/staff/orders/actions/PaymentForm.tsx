@@ -12,7 +12,7 @@ import { Notice } from '@/components/Notice';
 import { createCentsSchema } from '@/utils/fieldSchemas';
 import { formatCents } from '@/utils/money';
 
-import { ActionForm } from './ActionForm';
+import { OrderActionForm } from './OrderActionForm';
 
 const PAYMENT_KINDS = {
   record_transfer: 'bank_transfer',
@@ -31,7 +31,7 @@ export function PaymentForm({ order, action }: { order: StaffOrderDetail; action
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { amount_cents: owedAmount } });
 
   return (
-    <ActionForm
+    <OrderActionForm
       order={order}
       action={action}
       form={form}
@@ -54,6 +54,6 @@ export function PaymentForm({ order, action }: { order: StaffOrderDetail; action
         hint={owedAmount && t('orders.staff.form.amountHint', { amount: owedAmount })}
         inputMode="decimal"
       />
-    </ActionForm>
+    </OrderActionForm>
   );
 }

@@ -17,7 +17,7 @@ import { createWholeNumberSchema } from '@/utils/fieldSchemas';
 import { formatCents } from '@/utils/money';
 import { formatVehicleTitle, formatVehicleUsage } from '@/utils/vehicles';
 
-import { ActionForm } from './ActionForm';
+import { OrderActionForm } from './OrderActionForm';
 
 const readingSchema = z.object({ reading: createWholeNumberSchema(limits.OrderReadingRequest.reading) });
 
@@ -40,7 +40,7 @@ export function DeliveryForm({ order }: { order: StaffOrderDetail }) {
     .map(({ key, cents }) => t(`orders.staff.confirm.${key}`, { amount: formatCents(cents) }));
 
   return (
-    <ActionForm
+    <OrderActionForm
       order={order}
       action="record_delivery"
       form={form}
@@ -69,7 +69,7 @@ export function DeliveryForm({ order }: { order: StaffOrderDetail }) {
           label={t('orders.staff.form.tradeCollected', { vehicle: formatVehicleTitle(trade) })}
         />
       )}
-    </ActionForm>
+    </OrderActionForm>
   );
 }
 
@@ -87,7 +87,7 @@ export function CompleteRefundForm({ order }: { order: StaffOrderDetail }) {
       : undefined;
 
   return (
-    <ActionForm
+    <OrderActionForm
       order={order}
       action="complete_refund"
       form={form}
@@ -109,6 +109,6 @@ export function CompleteRefundForm({ order }: { order: StaffOrderDetail }) {
         inputMode="numeric"
       />
       <RefundLines order={order} />
-    </ActionForm>
+    </OrderActionForm>
   );
 }

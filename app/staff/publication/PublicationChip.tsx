@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { StatusChip } from './StatusChip';
+import { StatusChip } from '@/components/StatusChip';
 
 export function PublicationChip({ publishedAt }: { publishedAt: string | null }) {
   const { t } = useTranslation();

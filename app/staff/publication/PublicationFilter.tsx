@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { PublicationStatus } from '@/api/generated/endpoints';
 
-import { Chip, ChipRow } from './Chip';
+import { FilterChips } from '../FilterChips';
 
 const STATUSES: PublicationStatus[] = ['published', 'draft'];
 
@@ -11,16 +11,11 @@ type Props = { status: PublicationStatus | undefined; onChange: (status: Publica
 export function PublicationFilter({ status, onChange }: Props) {
   const { t } = useTranslation();
   return (
-    <ChipRow>
-      <Chip label={t('common.all')} isSelected={!status} onPress={() => onChange(undefined)} />
-      {STATUSES.map((each) => (
-        <Chip
-          key={each}
-          label={t(`learn.publication.status.${each}`)}
-          isSelected={each === status}
-          onPress={() => onChange(each)}
-        />
-      ))}
-    </ChipRow>
+    <FilterChips
+      values={[undefined, ...STATUSES]}
+      selectedValue={status}
+      getLabel={(value) => t(value ? `learn.publication.status.${value}` : 'common.all')}
+      onSelect={onChange}
+    />
   );
 }

@@ -1,17 +1,16 @@
 import { type ReactNode, useState } from 'react';
 import { type FieldValues, FormProvider, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { type PublicationRequests, usePublication } from '@/hooks/usePublication';
+import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
+import { SubmitError } from '@/components/form/SubmitError';
+import { Screen } from '@/components/Screen';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { Stack } from '@/components/Stack';
 
-import { Button } from './Button';
-import { ButtonRow } from './ButtonRow';
-import { Chip } from './Chip';
-import { SubmitError } from './form/SubmitError';
 import { PublicationChip } from './PublicationChip';
-import { Screen } from './Screen';
-import { Row } from './Stack';
+import { type PublicationRequests, usePublication } from './usePublication';
 
 type Props<Values extends FieldValues, Input> = {
   title: string;
@@ -40,6 +39,7 @@ export function PublicationEditor<Values extends FieldValues, Input>({
   const isPublished = Boolean(record?.published_at);
   // Errors are shown beside their fields, so they end the preview.
   if (previewInput && Object.keys(form.formState.errors).length > 0) setPreviewInput(undefined);
+  const showPreview = form.handleSubmit((input) => setPreviewInput(input));
   const secondaryActionProps = { isDisabled: publication.isPending, requiresNetwork: true };
 
   return (
@@ -50,20 +50,15 @@ export function PublicationEditor<Values extends FieldValues, Input>({
       background="surface"
       headerAction={record && <PublicationChip publishedAt={record.published_at} />}
       headerContent={
-        <Row isWrapping role="radiogroup" style={styles.modes}>
-          <Chip
-            icon="pencil-outline"
-            label={t('common.edit')}
-            isSelected={!previewInput}
-            onPress={() => setPreviewInput(undefined)}
-          />
-          <Chip
-            icon="eye-outline"
-            label={t('learn.publication.preview')}
-            isSelected={Boolean(previewInput)}
-            onPress={form.handleSubmit((input) => setPreviewInput(input))}
-          />
-        </Row>
+        <SegmentedControl
+          label={t('learn.publication.mode')}
+          options={[
+            { value: false, label: t('common.edit') },
+            { value: true, label: t('learn.publication.preview') },
+          ]}
+          selectedValue={previewInput !== undefined}
+          onSelect={(isPreview) => (isPreview ? showPreview() : setPreviewInput(undefined))}
+        />
       }
       footer={
         <>
@@ -91,7 +86,9 @@ export function PublicationEditor<Values extends FieldValues, Input>({
         renderPreview(previewInput)
       ) : (
         <>
-          <FormProvider {...form}>{children}</FormProvider>
+          <Stack gap="xl">
+            <FormProvider {...form}>{children}</FormProvider>
+          </Stack>
           {publication.isSaved && (
             <Button
               {...secondaryActionProps}
@@ -106,7 +103,3 @@ export function PublicationEditor<Values extends FieldValues, Input>({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  modes: { justifyContent: 'center' },
-});

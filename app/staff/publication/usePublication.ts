@@ -4,10 +4,9 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { PublicationAction } from '@/api/generated/endpoints';
-
-import { showSubmitError } from './errorMessages';
-import { useDiscardGuard } from './useDiscardGuard';
-import { useFeedback } from './useFeedback';
+import { showSubmitError } from '@/hooks/errorMessages';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useFeedback } from '@/hooks/useFeedback';
 
 /** The API calls for one kind of publishable record. Each rejects with an `ApiError`. */
 export type PublicationRequests<Input> = {
@@ -31,7 +30,7 @@ export function usePublication<Values extends FieldValues, Input>(
   const [savedId, setSavedId] = useState(recordId);
   const [isPending, setIsPending] = useState(false);
 
-  async function runAndLeave(operation: PublicationAction | 'save' | 'delete', sendRequests: () => Promise<unknown>) {
+  async function runOperation(operation: PublicationAction | 'save' | 'delete', sendRequests: () => Promise<unknown>) {
     setIsPending(true);
     try {
       await sendRequests();
@@ -57,7 +56,7 @@ export function usePublication<Values extends FieldValues, Input>(
 
   function submitForm(action?: PublicationAction) {
     return form.handleSubmit((input) =>
-      runAndLeave(action ?? 'save', async () => {
+      runOperation(action ?? 'save', async () => {
         const id = await saveRecord(input);
         if (action) await requests.applyAction(id, action);
       }),
@@ -82,7 +81,7 @@ export function usePublication<Values extends FieldValues, Input>(
       if (await confirmAction('unpublish')) await submitForm('unpublish');
     },
     async deleteDraft() {
-      if (savedId && (await confirmAction('delete'))) await runAndLeave('delete', () => requests.deleteDraft(savedId));
+      if (savedId && (await confirmAction('delete'))) await runOperation('delete', () => requests.deleteDraft(savedId));
     },
   };
 }

@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,9 @@ import { StepHeading } from '@/components/StepHeading';
 import { joinDetails } from '@/utils/text';
 
 import { DESTRUCTIVE_ACTIONS } from './OrderActionButton';
+import { AddressRow } from '../../AddressRow';
+
+const ACTIONS_WITH_ADDRESS: StaffOrderAction[] = ['schedule_delivery', 'record_delivery', 'record_title_sent'];
 
 type Props<Values extends FieldValues, Output> = {
   order: StaffOrderDetail;
@@ -20,8 +24,8 @@ type Props<Values extends FieldValues, Output> = {
   children: ReactNode;
 };
 
-/** A `FormScreen` with the order's summary and the text of `action`. */
-export function ActionForm<Values extends FieldValues, Output>({
+/** A `FormScreen` with the text of `action` and the order's summary, which opens the order. */
+export function OrderActionForm<Values extends FieldValues, Output>({
   order,
   action,
   form,
@@ -30,6 +34,9 @@ export function ActionForm<Values extends FieldValues, Output>({
   children,
 }: Props<Values, Output>) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  // `popTo` replaces the form when the order's screen is not beneath it, so Back never returns to a stale form.
+  const openOrder = () => navigation.dispatch(StackActions.popTo('StaffOrder', { orderId: order.id }));
   const label = t(`orders.staff.action.${action}.label`);
   const answerLabels = { confirmLabel: t('orders.staff.confirm.label'), cancelLabel: t('orders.staff.confirm.back') };
 
@@ -43,9 +50,14 @@ export function ActionForm<Values extends FieldValues, Output>({
       sendRequest={sendRequest}
       successMessage={t(`orders.staff.action.${action}.done`)}
     >
-      <OrderRow order={order} description={joinDetails(order.buyer_name, t(`orders.status.${order.status}`))} />
+      <OrderRow
+        order={order}
+        description={joinDetails(order.buyer_name, t(`orders.status.${order.status}`))}
+        onPress={openOrder}
+      />
       <StepHeading title={label} message={t(`orders.staff.explanation.${action}`)} />
       {children}
+      {order.address && ACTIONS_WITH_ADDRESS.includes(action) && <AddressRow address={order.address} />}
     </FormScreen>
   );
 }
