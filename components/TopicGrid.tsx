@@ -21,7 +21,9 @@ export function TopicGrid({ selectedTopics, onChange }: Props) {
 
   function toggleTopic(topic: Topic) {
     onChange(
-      selectedTopics.includes(topic) ? selectedTopics.filter((each) => each !== topic) : [...selectedTopics, topic],
+      selectedTopics.includes(topic)
+        ? selectedTopics.filter((selectedTopic) => selectedTopic !== topic)
+        : [...selectedTopics, topic],
     );
   }
 

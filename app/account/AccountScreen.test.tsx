@@ -89,3 +89,11 @@ test('withdraws a waiting deletion', async () => {
   expect(await screen.findByText("We'll keep your account")).toBeOnTheScreen();
   expect(await rider.client.get('/account/deletion')).toMatchObject({ requested_at: null });
 });
+
+test('asks a guest to sign in for a row that needs an account', async () => {
+  await renderApp({ path: 'account' });
+
+  await press(/Saved vehicles/);
+
+  expect(await screen.findByText('Sign in to see this')).toBeOnTheScreen();
+});

@@ -1,30 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Divider } from 'react-native-paper';
 
 import { useGetAccountDeletionQuery, useGetProfileQuery } from '@/api/generated/endpoints';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { InfoRow } from '@/components/InfoRow';
 import { ErrorNotice, Notice } from '@/components/Notice';
-import { StatusChip } from '@/components/StatusChip';
 import { TabScreen } from '@/components/TabScreen';
 import { useFeedback } from '@/hooks/useFeedback';
-import { useUnreadNotificationCount } from '@/hooks/useUnreadNotificationCount';
+import { useIsOffline } from '@/hooks/useIsOffline';
 import { useAppDispatch } from '@/store/hooks';
 import { signOut } from '@/store/session';
 
+import { AccountMenu } from './AccountMenu';
 import { ProfileBlock, ProfileSkeleton } from './ProfileBlock';
-import { TopicsRow } from './TopicsRow';
 
 export function SignedInAccount() {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const dispatch = useAppDispatch();
+  const isOffline = useIsOffline();
   const { confirm } = useFeedback();
   const { currentData: profile, error, refetch } = useGetProfileQuery();
   const { currentData: deletion } = useGetAccountDeletionQuery();
-  const unreadCount = useUnreadNotificationCount();
 
   async function confirmSignOut() {
     const isConfirmed = await confirm({
@@ -35,13 +33,13 @@ export function SignedInAccount() {
     if (isConfirmed) await dispatch(signOut());
   }
 
-  const unloadedProfile = error ? <ErrorNotice error={error} onRetry={refetch} /> : <ProfileSkeleton />;
   return (
     <TabScreen
       title={t('tabs.Account')}
-      headerContent={profile ? <ProfileBlock profile={profile} /> : unloadedProfile}
+      headerContent={profile ? <ProfileBlock profile={profile} /> : !error && <ProfileSkeleton />}
       onRefresh={refetch}
     >
+      {!profile && !isOffline && <ErrorNotice error={error} onRetry={refetch} />}
       {deletion?.requested_at && (
         <Notice
           tone="primary"
@@ -66,26 +64,7 @@ export function SignedInAccount() {
           />
         </Card>
       )}
-      <Card>
-        <InfoRow icon="package-variant-closed" title={t('orders.list.title')} onPress={() => navigate('Orders')} />
-        <Divider />
-        <InfoRow icon="heart-outline" title={t('shop.saved.title')} onPress={() => navigate('SavedVehicles')} />
-        <Divider />
-        <InfoRow icon="magnify" title={t('shop.alerts.title')} onPress={() => navigate('SavedSearches')} />
-        <Divider />
-        <InfoRow icon="message-outline" title={t('messages.title')} onPress={() => navigate('Threads')} />
-        <Divider />
-        <InfoRow
-          icon="bell-outline"
-          title={t('notifications.title')}
-          trailing={
-            unreadCount > 0 && <StatusChip tone="primary" label={t('messages.unread', { count: unreadCount })} />
-          }
-          onPress={() => navigate('Notifications')}
-        />
-        <Divider />
-        <TopicsRow />
-      </Card>
+      <AccountMenu />
       <Button variant="outline" icon="logout" label={t('account.signOut')} onPress={confirmSignOut} />
       <Button variant="dangerText" label={t('account.deletion.title')} onPress={() => navigate('DeleteAccount')} />
     </TabScreen>

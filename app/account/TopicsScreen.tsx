@@ -4,11 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { useGetProfileQuery } from '@/api/generated/endpoints';
 import { Button } from '@/components/Button';
+import { Columns } from '@/components/Columns';
 import { ErrorNotice } from '@/components/Notice';
 import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
+import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import { TopicGrid } from '@/components/TopicGrid';
+import { radii } from '@/constants/theme';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { usePreferences } from '@/hooks/usePreferences';
 import { useIsSignedIn } from '@/hooks/useSession';
@@ -22,9 +25,24 @@ export function TopicsScreen() {
 
   if (!isSignedIn) return <TopicsForm />;
   return (
-    <QueryScreen query={profileQuery} title={t('account.topics.title')}>
+    <QueryScreen query={profileQuery} title={t('account.topics.title')} skeleton={<TopicsSkeleton />}>
       {() => <TopicsForm />}
     </QueryScreen>
+  );
+}
+
+function TopicsSkeleton() {
+  const tile = <SkeletonBlock height={68} radius={radii.card} />;
+  return (
+    <Skeleton>
+      <SkeletonBlock width="70%" />
+      {Array.from({ length: 4 }, (_, index) => (
+        <Columns key={index} gap="md">
+          {tile}
+          {tile}
+        </Columns>
+      ))}
+    </Skeleton>
   );
 }
 

@@ -33,7 +33,7 @@ export function EmailStep({ defaultEmail, onCodeSent }: Props) {
   });
   const { isValid, isSubmitting, errors } = form.formState;
 
-  const submit = form.handleSubmit(({ email }) =>
+  const submitEmail = form.handleSubmit(({ email }) =>
     sendCode(email).then(onCodeSent, (error) => showSubmitError(form, error)),
   );
 
@@ -46,7 +46,7 @@ export function EmailStep({ defaultEmail, onCodeSent }: Props) {
           <SubmitError control={form.control} />
           <Button
             label={t('auth.sendCode')}
-            onPress={submit}
+            onPress={submitEmail}
             isDisabled={!isValid && !errors.root}
             isLoading={isSubmitting}
             requiresNetwork
@@ -67,7 +67,7 @@ export function EmailStep({ defaultEmail, onCodeSent }: Props) {
         autoCorrect={false}
         autoFocus
         enterKeyHint="send"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitEmail()}
       />
     </Screen>
   );

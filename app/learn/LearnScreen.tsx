@@ -59,12 +59,12 @@ export function LearnScreen() {
       headerContent={
         <ChipRow>
           <Chip label={t('common.all')} isSelected={!format} onPress={() => selectFormat(undefined)} />
-          {CONTENT_FORMATS.map((each) => (
+          {CONTENT_FORMATS.map((chipFormat) => (
             <Chip
-              key={each}
-              label={t(`learn.format.${each}.plural`)}
-              isSelected={each === format}
-              onPress={() => selectFormat(each)}
+              key={chipFormat}
+              label={t(`learn.format.${chipFormat}.plural`)}
+              isSelected={chipFormat === format}
+              onPress={() => selectFormat(chipFormat)}
             />
           ))}
         </ChipRow>

@@ -16,7 +16,7 @@ type Props = { isLocationDenied: boolean; onBack: () => void; onComplete: (homeZ
 export function ZipStep({ isLocationDenied, onBack, onComplete }: Props) {
   const { t } = useTranslation();
   const form = useForm({ resolver: zodResolver(zipFormSchema), defaultValues: { zip: '' } });
-  const submit = form.handleSubmit(({ zip }) => onComplete(zip));
+  const submitZip = form.handleSubmit(({ zip }) => onComplete(zip));
 
   return (
     <StepLayout
@@ -25,7 +25,7 @@ export function ZipStep({ isLocationDenied, onBack, onComplete }: Props) {
       onBack={onBack}
       onSkip={onComplete}
       isPinnedToEnd
-      action={<Button variant="dark" label={t('common.continue')} onPress={submit} />}
+      action={<Button variant="dark" label={t('common.continue')} onPress={submitZip} />}
     >
       <TextField
         control={form.control}
@@ -35,7 +35,7 @@ export function ZipStep({ isLocationDenied, onBack, onComplete }: Props) {
         autoComplete="postal-code"
         autoFocus
         enterKeyHint="done"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitZip()}
       />
     </StepLayout>
   );

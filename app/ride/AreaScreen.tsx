@@ -1,38 +1,39 @@
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Chip } from '@/components/Chip';
 import { Screen } from '@/components/Screen';
-import { Row } from '@/components/Stack';
+import { SegmentedControl } from '@/components/SegmentedControl';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { RADIUS_OPTIONS_MILES, radiusSelected, selectRideSettings } from '@/store/rideSlice';
 import type { ScreenProps } from '@/utils/routes';
 
-import { OriginForm } from './OriginForm';
+import { OriginFields } from './OriginFields';
 import { useOrigin } from './useOrigin';
+import { useZipOriginForm } from './useZipOriginForm';
 
 export function AreaScreen({ navigation }: ScreenProps<'RideArea'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { radiusMiles } = useAppSelector(selectRideSettings);
   const { origin } = useOrigin();
+  const zipForm = useZipOriginForm(origin?.zip ?? '', navigation.goBack);
 
   return (
-    <Screen title={t('ride.area.title')}>
+    <Screen
+      title={t('ride.area.title')}
+      footer={<Button label={t('ride.area.apply')} onPress={zipForm.isDirty ? zipForm.submitZip : navigation.goBack} />}
+    >
       <Card title={t('ride.area.radius')}>
-        <Row isWrapping role="radiogroup" aria-label={t('ride.area.radius')}>
-          {RADIUS_OPTIONS_MILES.map((miles) => (
-            <Chip
-              key={miles}
-              label={t('ride.area.miles', { miles })}
-              isSelected={miles === radiusMiles}
-              onPress={() => dispatch(radiusSelected(miles))}
-            />
-          ))}
-        </Row>
+        <SegmentedControl
+          label={t('ride.area.radius')}
+          options={RADIUS_OPTIONS_MILES.map((miles) => ({ value: miles, label: t('ride.area.miles', { miles }) }))}
+          selectedValue={radiusMiles}
+          onSelect={(miles) => dispatch(radiusSelected(miles))}
+        />
       </Card>
       <Card title={t('ride.area.origin')}>
-        <OriginForm initialZip={origin?.zip ?? ''} onDone={navigation.goBack} />
+        <OriginFields zipForm={zipForm} onLocated={navigation.goBack} />
       </Card>
     </Screen>
   );

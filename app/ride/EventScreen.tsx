@@ -7,13 +7,14 @@ import { EventOverview } from '@/components/ride/GuideOverview';
 import type { ScreenProps } from '@/utils/routes';
 
 import { GuideScreen } from './GuideScreen';
+import { GuideSkeleton } from './GuideSkeleton';
 
 export function EventScreen({ route }: ScreenProps<'Event'>) {
   const { t } = useTranslation();
   const query = useGetEventQuery({ eventId: route.params.eventId });
 
   return (
-    <QueryScreen query={query} title={t('ride.kind.event')}>
+    <QueryScreen query={query} title={t('ride.kind.event')} skeleton={<GuideSkeleton />}>
       {(event) => (
         <GuideScreen
           guide={event}

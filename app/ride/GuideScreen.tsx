@@ -14,6 +14,7 @@ import { useSharing } from '@/hooks/useSharing';
 import { calculateDistanceToRouteMiles, convertToSegments } from '@/utils/geo';
 
 import { OpenInMapsButton } from './OpenInMapsButton';
+import { useHasRoomForTwoButtons } from './useHasRoomForTwoButtons';
 import { type Origin, useOrigin } from './useOrigin';
 
 const MIME_TYPES = { gpx: 'application/gpx+xml', ics: 'text/calendar' };
@@ -34,12 +35,25 @@ export function GuideScreen({ guide, kind, path, fileExport, onRefresh, children
   const navigation = useNavigation();
   const { shareLink, shareFile } = useSharing();
   const { origin } = useOrigin();
+  const hasRoomForButtons = useHasRoomForTwoButtons();
   const [isExporting, startExport] = useTransition();
 
   function describeDistance({ coordinates, zip }: Origin) {
     const segments = convertToSegments(guide.route_points ?? [[[guide.lat, guide.lng]]]);
     return formatDistance(calculateDistanceToRouteMiles(coordinates, segments), zip);
   }
+
+  const exportButton = fileExport && (
+    <Button
+      variant="outline"
+      label={t(`ride.export.${fileExport}`)}
+      isLoading={isExporting}
+      requiresNetwork
+      onPress={() =>
+        startExport(() => shareFile(`/${path}/${fileExport}`, `${guide.title}.${fileExport}`, MIME_TYPES[fileExport]))
+      }
+    />
+  );
 
   return (
     <Screen
@@ -54,19 +68,7 @@ export function GuideScreen({ guide, kind, path, fileExport, onRefresh, children
       }
       footer={
         <ButtonRow>
-          {fileExport && (
-            <Button
-              variant="outline"
-              label={t(`ride.export.${fileExport}`)}
-              isLoading={isExporting}
-              requiresNetwork
-              onPress={() =>
-                startExport(() =>
-                  shareFile(`/${path}/${fileExport}`, `${guide.title}.${fileExport}`, MIME_TYPES[fileExport]),
-                )
-              }
-            />
-          )}
+          {hasRoomForButtons && exportButton}
           <OpenInMapsButton guide={guide} />
         </ButtonRow>
       }
@@ -75,6 +77,7 @@ export function GuideScreen({ guide, kind, path, fileExport, onRefresh, children
         distanceText: origin ? describeDistance(origin) : undefined,
         onExpandMap: () => navigation.navigate('GuideMap', { guide, kind }),
       })}
+      {!hasRoomForButtons && exportButton}
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useGetPlaceQuery } from '@/api/generated/endpoints';
 import { Button } from '@/components/Button';
@@ -18,9 +18,7 @@ import { calculateRegion, convertToSegments, type Coordinates } from '@/utils/ge
 import { GuideSummary } from './GuideSummary';
 import type { NearbyGuide } from './nearbyGuides';
 import { OpenInMapsButton } from './OpenInMapsButton';
-
-// Below this width the buttons would wrap and cover the map, so the card only opens the details.
-const MIN_WIDTH_FOR_BUTTONS = 340;
+import { useHasRoomForTwoButtons } from './useHasRoomForTwoButtons';
 
 type Props = {
   guides: NearbyGuide[];
@@ -34,14 +32,14 @@ export function NearbyMap({ guides, origin, query, onOpen }: Props) {
   const { t } = useTranslation();
   const { MapView } = useDevice().map;
   const isOffline = useIsOffline();
-  const { width, fontScale } = useWindowDimensions();
+  // Stacked buttons would cover the map, so without room the card only opens the details.
+  const hasRoomForButtons = useHasRoomForTwoButtons();
   const [tappedId, setTappedId] = useState<string>();
   const [cardHeight, setCardHeight] = useState(0);
   const selectedGuide = guides.find(({ id }) => id === tappedId) ?? guides[0];
   const routeQuery = useGetPlaceQuery(selectedGuide?.guideKind === 'route' ? { placeId: selectedGuide.id } : skipToken);
   if (!MapView || !selectedGuide) return null;
 
-  const hasRoomForButtons = width / fontScale >= MIN_WIDTH_FOR_BUTTONS;
   const segments = convertToSegments(routeQuery.currentData?.route_points ?? []);
   const markers = guides.map(({ id, guideKind, title, nearestPoint }) => ({
     id,

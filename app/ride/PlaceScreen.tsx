@@ -6,13 +6,14 @@ import { PlaceOverview } from '@/components/ride/GuideOverview';
 import type { ScreenProps } from '@/utils/routes';
 
 import { GuideScreen } from './GuideScreen';
+import { GuideSkeleton } from './GuideSkeleton';
 
 export function PlaceScreen({ route }: ScreenProps<'Place'>) {
   const { t } = useTranslation();
   const query = useGetPlaceQuery({ placeId: route.params.placeId });
 
   return (
-    <QueryScreen query={query} title={t('ride.place')}>
+    <QueryScreen query={query} title={t('ride.place')} skeleton={<GuideSkeleton />}>
       {(place) => (
         <GuideScreen
           guide={place}

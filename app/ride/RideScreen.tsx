@@ -1,65 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
-import { IconCircle } from '@/components/IconCircle';
 import type { GuideKind } from '@/components/ride/guideKinds';
 import { GuideKindTabs } from '@/components/ride/GuideKindTabs';
-import { RowsSkeleton } from '@/components/Skeleton';
 import { TabScreen } from '@/components/TabScreen';
-import { Text } from '@/components/Text';
-import { sizes, spacing } from '@/constants/theme';
 import { useDevice } from '@/device';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { mapToggled, selectRideSettings } from '@/store/rideSlice';
 import { joinDetails } from '@/utils/text';
 
 import { NearbyGuideList } from './NearbyGuideList';
-import { OriginForm } from './OriginForm';
+import { OriginScreen } from './OriginScreen';
 import { type Origin, useOrigin } from './useOrigin';
 
 export function RideScreen() {
   const { origin, isLoading } = useOrigin();
   if (origin) return <NearbyScreen origin={origin} />;
   return <OriginScreen isLoading={isLoading} />;
-}
-
-function OriginScreen({ isLoading }: { isLoading: boolean }) {
-  const { t } = useTranslation();
-  return (
-    <TabScreen title={t('ride.title')} isScrollable={false}>
-      <KeyboardAwareScrollView
-        // The search button is under the field, and a numeric keypad has no return key on iOS.
-        bottomOffset={sizes.button + spacing.xxl}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
-        {isLoading ? (
-          <RowsSkeleton />
-        ) : (
-          <>
-            <View style={styles.introduction}>
-              <IconCircle icon="map-marker-radius-outline" size={96} />
-              <Text variant="sectionTitle" align="center" role="heading">
-                {t('ride.origin.title')}
-              </Text>
-              <Text color="textSecondary" align="center">
-                {t('ride.origin.message')}
-              </Text>
-            </View>
-            <Card>
-              <OriginForm />
-            </Card>
-          </>
-        )}
-      </KeyboardAwareScrollView>
-    </TabScreen>
-  );
 }
 
 function NearbyScreen({ origin }: { origin: Origin }) {
@@ -97,8 +57,3 @@ function NearbyScreen({ origin }: { origin: Origin }) {
     </TabScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { padding: spacing.lg, gap: spacing.lg },
-  introduction: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.lg },
-});

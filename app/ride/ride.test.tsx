@@ -73,7 +73,7 @@ describe('origin', () => {
     await press('Near me · 50 mi');
 
     await fillField('Or enter a ZIP code', '86336-1234');
-    await press('Search this ZIP');
+    await press("Show what's nearby");
 
     expect(await screen.findByRole('button', { name: '86336 · 50 mi' })).toBeOnTheScreen();
   });
@@ -86,6 +86,16 @@ describe('origin', () => {
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/We don't know that ZIP code/);
   });
+});
+
+test('changing only the radius keeps the device position', async () => {
+  await renderApp({ path: 'ride', device: await createLocatedDevice() });
+  await press('Near me · 50 mi');
+
+  await press('250 mi', 'radio');
+  await press("Show what's nearby");
+
+  expect(await screen.findByRole('button', { name: 'Near me · 250 mi' })).toBeOnTheScreen();
 });
 
 test('an empty list offers the next radius', async () => {

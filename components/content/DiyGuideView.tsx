@@ -54,7 +54,7 @@ function StepChecklist({ steps }: { steps: DiyStep[] }) {
   function toggleStep(index: number) {
     void impactAsync(ImpactFeedbackStyle.Light);
     setDoneIndexes(
-      doneIndexes.includes(index) ? doneIndexes.filter((each) => each !== index) : [...doneIndexes, index],
+      doneIndexes.includes(index) ? doneIndexes.filter((doneIndex) => doneIndex !== index) : [...doneIndexes, index],
     );
   }
 

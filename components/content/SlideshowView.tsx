@@ -33,7 +33,7 @@ export function SlideshowView({ slides }: { slides: Slide[] }) {
   }
 
   function openViewer(initialIndex: number) {
-    navigation.navigate('PhotoViewer', { photoKeys: slides.map((each) => each.image_key), initialIndex });
+    navigation.navigate('PhotoViewer', { photoKeys: slides.map(({ image_key }) => image_key), initialIndex });
   }
 
   return (

@@ -1,9 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { openSettings } from 'expo-linking';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/form/TextField';
@@ -11,23 +8,22 @@ import { Notice } from '@/components/Notice';
 import { Stack } from '@/components/Stack';
 import { useDevice } from '@/device';
 import { useAppDispatch } from '@/store/hooks';
-import { deviceLocationSelected, zipEntered } from '@/store/rideSlice';
-import { knownZipSchema } from '@/utils/knownZipSchema';
+import { deviceLocationSelected } from '@/store/rideSlice';
 
 import { useDevicePositionQuery } from './deviceLocation';
-
-const zipFormSchema = z.object({ zip: knownZipSchema });
+import type { ZipOriginForm } from './useZipOriginForm';
 
 type LocationFailure = 'denied' | 'blocked' | 'unavailable';
 
-/** Sets the origin from the device's location or from a ZIP. */
-export function OriginForm({ initialZip = '', onDone }: { initialZip?: string; onDone?: () => void }) {
+type Props = { zipForm: ZipOriginForm; onLocated?: () => void };
+
+/** The two ways to set the origin: the device's location and a ZIP. */
+export function OriginFields({ zipForm, onLocated }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { location } = useDevice();
   const positionQuery = useDevicePositionQuery();
   const [failure, setFailure] = useState<LocationFailure | null>(null);
-  const form = useForm({ resolver: zodResolver(zipFormSchema), defaultValues: { zip: initialZip } });
 
   async function selectDeviceLocation() {
     setFailure(null);
@@ -35,13 +31,8 @@ export function OriginForm({ initialZip = '', onDone }: { initialZip?: string; o
     if (permission !== 'granted') return setFailure(permission === 'blocked' ? 'blocked' : 'denied');
     if (!(await positionQuery.refetch()).data) return setFailure('unavailable');
     dispatch(deviceLocationSelected());
-    onDone?.();
+    onLocated?.();
   }
-
-  const submitZip = form.handleSubmit(({ zip }) => {
-    dispatch(zipEntered({ zip, isPreferred: Boolean(positionQuery.data) }));
-    onDone?.();
-  });
 
   return (
     <Stack gap="lg">
@@ -62,15 +53,14 @@ export function OriginForm({ initialZip = '', onDone }: { initialZip?: string; o
         />
       )}
       <TextField
-        control={form.control}
+        control={zipForm.control}
         name="zip"
         label={t('ride.origin.zip')}
         autoComplete="postal-code"
         inputMode="numeric"
         enterKeyHint="search"
-        onSubmitEditing={() => submitZip()}
+        onSubmitEditing={() => zipForm.submitZip()}
       />
-      <Button label={t('ride.origin.searchZip')} onPress={submitZip} />
     </Stack>
   );
 }
