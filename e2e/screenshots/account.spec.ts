@@ -49,3 +49,28 @@ test('the account and its deletion', async ({ page, testApi, openApp, capture })
   await page.getByText(/will be deleted/).scrollIntoViewIfNeeded();
   await capture('account-pending-deletion');
 });
+
+test('signing in with mistakes, to an account with a long name', async ({ page, testApi, openApp, capture }) => {
+  const email = 'maximiliana.featherstonehaugh@mountain-laurel-riders.example.com';
+  const rider = await testApi.signIn(email);
+  await rider.client.patch('/profile', { name: 'Maximiliana Featherstonehaugh-Wojciechowski' });
+  await openApp('account');
+  await press(page, 'Sign in');
+  await fillFields(page, { Email: 'maximiliana@' });
+  await page.getByRole('textbox', { name: 'Email' }).blur();
+  await capture('account-sign-in-invalid-email');
+
+  await fillFields(page, { Email: email });
+  await press(page, 'Email me a code');
+  await expect(page.getByText('Check your email')).toBeVisible();
+  const code = await testApi.readSignInCode(email);
+  await fillFields(page, { 'Six-digit code': code === '000000' ? '111111' : '000000' });
+  await expect(page.getByRole('alert')).toBeVisible();
+  await capture('account-sign-in-wrong-code');
+
+  await fillFields(page, { 'Six-digit code': code });
+  await expect(page.getByText(/^Maximiliana Feather/)).toBeVisible();
+  await capture('account-long-name');
+  await press(page, 'Sign out');
+  await capture('account-sign-out');
+});

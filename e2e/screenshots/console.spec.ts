@@ -60,6 +60,13 @@ test('a working day', async ({ page, testApi, openApp, capture }) => {
   await page.getByRole('searchbox').fill('rider@');
   await expect(page.getByText(overdueOrder.number)).toBeVisible();
   await capture('console-search-results');
+  await page.getByRole('searchbox').fill('nobody');
+  await expect(page.getByText('Nothing matches')).toBeVisible();
+  await capture('console-search-empty');
+  await page.route(`${testApi.url}/staff/search*`, (route) => route.abort());
+  await page.getByRole('searchbox').fill('MT-09');
+  await expect(page.getByText("That didn't load")).toBeVisible();
+  await capture('console-search-error');
 
   await openApp('staff/ledger', { user: staff });
   await expect(page.getByText('Refund to card')).toBeVisible();

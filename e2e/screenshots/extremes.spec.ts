@@ -1,13 +1,10 @@
-import path from 'node:path';
-
 import { ADDRESS_ANSWERS, createFinanceApplication } from '@/e2e/factories/financing';
 import { createPricedOffer } from '@/e2e/factories/offers';
 import { setVehiclePrice } from '@/e2e/factories/shop';
 import { createListedVehicle } from '@/e2e/factories/vehicles';
 import { expect, fillFields, press, test } from '@/e2e/support/browserTest';
-import { uploadTestPhoto } from '@/e2e/support/testApi';
+import { PORTRAIT_PHOTO_PATH, uploadTestPhoto } from '@/e2e/support/testApi';
 
-const PORTRAIT_PHOTO_PATH = path.resolve(__dirname, '../support/portrait.jpg');
 const LONG_NAME = { make: 'Harley-Davidson', model: 'CVO Road Glide Limited Anniversary Edition', mileage: 128_450 };
 
 test('long names, six-figure prices and portrait photos', async ({ page, testApi, openApp, capture }) => {

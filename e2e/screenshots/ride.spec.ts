@@ -1,5 +1,6 @@
-import { buildGpxTrack, createEvent, writeGpxFile } from '@/e2e/factories/rideGuides';
+import { buildGpxTrack, createEvent, createPlace, writeGpxFile } from '@/e2e/factories/rideGuides';
 import { expect, fillFields, press, test } from '@/e2e/support/browserTest';
+import { PORTRAIT_PHOTO_PATH, uploadTestPhoto } from '@/e2e/support/testApi';
 
 test('choosing where to ride', async ({ page, testApi, openApp, capture }) => {
   await openApp('ride');
@@ -86,4 +87,26 @@ test('editing an event and a route', async ({ page, testApi, openApp, capture })
   await expect(page.getByText('2 separate segments')).toBeVisible();
   await page.getByRole('img', { name: 'Map for setting the pin' }).scrollIntoViewIfNeeded();
   await capture('staff-route-imported');
+});
+
+test('a long title, a portrait photo and an ended event', async ({ page, testApi, openApp, capture }) => {
+  const staff = await testApi.signInAsStaff();
+  await staff.client.patch('/profile', { home_zip: '28801' });
+  await createPlace(staff, {
+    title: "Uncle Bartholomew's Blue Ridge Roadhouse, Smokehouse and Motorcycle Museum",
+    category: 'bar',
+    location_name: 'Mountain Laurel Parkway, Little Switzerland, North Carolina',
+    photo_key: await uploadTestPhoto(staff, 'place_image', PORTRAIT_PHOTO_PATH),
+  });
+  const event = await createEvent(staff, { starts_at: '2020-07-04T09:00', ends_at: '2020-07-04T17:00' });
+
+  await openApp('ride', { user: staff });
+  await press(page, 'Bars', 'tab');
+  await capture('ride-long-title');
+  await press(page, /Uncle Bartholomew/);
+  await capture('ride-bar');
+
+  await openApp(`events/${event.id}`);
+  await expect(page.getByText('This event has ended.')).toBeVisible();
+  await capture('ride-event-ended');
 });

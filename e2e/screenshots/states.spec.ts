@@ -56,6 +56,9 @@ const PATHS = {
   ],
 };
 
+/** The deep link of every other screen. These show their content without waiting for a request. */
+const STATIC_PATHS = ['sell', 'sell/new', 'staff/search', 'staff/import', 'staff/vehicles/new'];
+
 function buildCaptureName(path: string, state: string): string {
   return `states/${path.replace(':id', 'detail').replaceAll('/', '-')}-${state}`;
 }
@@ -99,6 +102,16 @@ for (const path of Object.values(PATHS).flat()) {
     await expect(retryButtons).toHaveCount(0);
     await expect(loadingIndicators).toHaveCount(0);
     await capture(buildCaptureName(path, 'empty'));
+  });
+}
+
+for (const path of STATIC_PATHS) {
+  test(`${path} offline`, async ({ page, context, testApi, openApp, capture }) => {
+    await openApp(path, { user: await testApi.signInAsStaff() });
+    await page.waitForLoadState('networkidle');
+    await context.setOffline(true);
+    await expect(page.getByText(/^You're offline/).last()).toBeVisible();
+    await capture(buildCaptureName(path, 'offline'));
   });
 }
 

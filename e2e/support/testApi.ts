@@ -9,6 +9,7 @@ import axios, { type AxiosInstance, create, isAxiosError } from 'axios';
 axios.defaults.httpAgent = new Agent({ keepAlive: false });
 
 export const TEST_PHOTO_PATH = path.resolve(__dirname, '../../assets/sell-banner.jpg');
+export const PORTRAIT_PHOTO_PATH = path.resolve(__dirname, 'portrait.jpg');
 
 /** A signed-in client of the API, for arranging data. Requests resolve to the response body. */
 export type TestUser = { id: string; email: string; token: string; client: AxiosInstance };
