@@ -51,13 +51,13 @@ class FakePaymentProvider:
 
     async def charge_deposit(self, *, idempotency_key: str, amount_cents: int, card: Card) -> PaymentResult:
         is_declined = card.number == DECLINED_CARD_NUMBER
-        return await self._move_money("charge", idempotency_key, amount_cents, is_declined=is_declined)
+        return await self._process_payment("charge", idempotency_key, amount_cents, is_declined=is_declined)
 
     async def refund_payment(self, *, idempotency_key: str, amount_cents: int, payment_ref: str) -> PaymentResult:
-        return await self._move_money("refund", idempotency_key, amount_cents)
+        return await self._process_payment("refund", idempotency_key, amount_cents)
 
     async def send_payout(self, *, idempotency_key: str, amount_cents: int, bank_token: str) -> PaymentResult:
-        return await self._move_money("payout", idempotency_key, amount_cents)
+        return await self._process_payment("payout", idempotency_key, amount_cents)
 
     async def tokenise_bank_details(self, bank_details: BankDetails) -> str:
         if await self._connect() == PaymentBehavior.REFUSING:
@@ -77,7 +77,7 @@ class FakePaymentProvider:
             await asyncio.sleep(SLOW_DELAY_SECONDS)
         return behavior
 
-    async def _move_money(
+    async def _process_payment(
         self, operation: str, idempotency_key: str, amount_cents: int, *, is_declined: bool = False
     ) -> PaymentResult:
         behavior = await self._connect()

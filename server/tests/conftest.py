@@ -19,6 +19,7 @@ from dev.providers import create_fake_providers
 from dev.settings import build_dev_settings
 from kickstand.auth.models import Role
 from kickstand.main import create_app
+from tests.records import create_records
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -146,3 +147,8 @@ async def other_rider(sign_in):
 @pytest.fixture
 async def staff(sign_in):
     return await sign_in("staff@example.com", Role.STAFF)
+
+
+@pytest.fixture
+async def records(rider, staff, context):
+    return await create_records(rider, staff, context)

@@ -38,12 +38,12 @@ def test_revoke_staff_fails_for_an_unknown_account(run_command):
 
 @pytest.fixture
 def run_import(run_command, tmp_path):
-    def run(content, *options):
+    def import_content(content, *options):
         path = tmp_path / "stock.csv"
         path.write_bytes(content)
         return run_command("import-inventory", str(path), *options)
 
-    return run
+    return import_content
 
 
 def test_import_inventory_creates_drafts(run_import, database):

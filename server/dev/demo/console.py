@@ -7,10 +7,9 @@ from uuid import UUID
 from dev.backdating import backdate_row
 from dev.demo.client import DemoEnvironment, DemoUser
 from dev.demo.offers import (
-    PICKUP_ADDRESS,
     VEHICLES_WITH_STANDARD_VIN,
-    accept_with_paperwork,
-    create_priced_offer,
+    build_lien_fields,
+    create_inspecting_offer,
     run_staff_action,
     submit_offer,
 )
@@ -27,16 +26,16 @@ async def seed_console(environment: DemoEnvironment) -> None:
     staff = await environment.sign_in(STAFF_EMAIL, Role.STAFF)
     customer = await environment.sign_in("seller@example.com")
     # These indexes give that model again, each under a VIN of its own.
-    purchase_index, sale_index = (UNPRICED_VEHICLE_INDEX + len(VEHICLES_WITH_STANDARD_VIN) * each for each in (1, 2))
+    purchase_index, sale_index = (UNPRICED_VEHICLE_INDEX + len(VEHICLES_WITH_STANDARD_VIN) * cycle for cycle in (1, 2))
 
     await purchase_vehicle_with_lien(customer, staff, purchase_index)
     sale = DemoSale(customer, staff)
-    late_title = await sale.create_delivered_order(sale_index)
-    overdue_balance = await sale.create_paid_order(21)
+    late_title_order = await sale.create_delivered_order(sale_index)
+    overdue_order = await sale.create_paid_order(21)
     late_request = await submit_offer(customer, 22, kind="trade")
     for table_name, record, elapsed in [
-        ("orders", late_title, timedelta(days=32)),
-        ("orders", overdue_balance, timedelta(days=7)),
+        ("orders", late_title_order, timedelta(days=32)),
+        ("orders", overdue_order, timedelta(days=7)),
         ("offer_requests", late_request, timedelta(hours=15)),
     ]:
         await backdate_row(environment.context, table_name, UUID(record["id"]), elapsed)
@@ -47,9 +46,5 @@ async def seed_console(environment: DemoEnvironment) -> None:
 
 async def purchase_vehicle_with_lien(seller: DemoUser, staff: DemoUser, vehicle_index: int) -> None:
     """This leaves a lien payoff to send and a vehicle to list."""
-    lien = {"has_lien": True, "lienholder_name": "Demo Credit Union", "lien_payoff_cents": 180_000}
-    offer = await create_priced_offer(seller, staff, vehicle_index, offer_cents=None, **lien)
-    await accept_with_paperwork(seller, offer)
-    await seller.send_request("PUT", f"/offers/{offer['id']}/pickup-address", json=PICKUP_ADDRESS)
-    await run_staff_action(staff, offer, "start-pickup")
+    offer = await create_inspecting_offer(seller, staff, vehicle_index, **build_lien_fields(180_000))
     await run_staff_action(staff, offer, "pass-inspection")

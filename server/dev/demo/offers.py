@@ -42,6 +42,10 @@ def build_seller_vehicle(index: int) -> DemoVehicle:
     return replace(vehicle, vin=vin[:8] + calculate_check_digit(vin) + vin[9:])
 
 
+def build_lien_fields(payoff_cents: int) -> dict[str, object]:
+    return {"has_lien": True, "lienholder_name": "Demo Credit Union", "lien_payoff_cents": payoff_cents}
+
+
 def render_document(label: str) -> bytes:
     image = Image.new("RGB", (1200, 800), "ivory")
     drawing = ImageDraw.Draw(image)
@@ -92,8 +96,8 @@ async def create_accepted_trade(
     return offer
 
 
-async def create_inspecting_offer(seller: DemoUser, staff: DemoUser, vehicle_index: int) -> Offer:
-    offer = await create_priced_offer(seller, staff, vehicle_index)
+async def create_inspecting_offer(seller: DemoUser, staff: DemoUser, vehicle_index: int, **fields: object) -> Offer:
+    offer = await create_priced_offer(seller, staff, vehicle_index, offer_cents=None, **fields)
     await accept_with_paperwork(seller, offer)
     await seller.send_request("PUT", f"/offers/{offer['id']}/pickup-address", json=PICKUP_ADDRESS)
     await run_staff_action(staff, offer, "start-pickup")
@@ -101,20 +105,20 @@ async def create_inspecting_offer(seller: DemoUser, staff: DemoUser, vehicle_ind
 
 
 async def seed_closed_offers(environment: DemoEnvironment, seller: DemoUser, staff: DemoUser) -> None:
-    refused = await submit_offer(seller, 0)
-    await run_staff_action(staff, refused, "refuse", note="We can't resell a vehicle with a salvage title.")
-    declined = await create_priced_offer(seller, staff, 1)
-    await seller.send_request("POST", f"/offers/{declined['id']}/decline")
-    expired = await create_priced_offer(seller, staff, 2)
-    paid = await create_inspecting_offer(seller, staff, 3)
-    await run_staff_action(staff, paid, "pass-inspection")
+    refused_offer = await submit_offer(seller, 0)
+    await run_staff_action(staff, refused_offer, "refuse", note="We can't resell a vehicle with a salvage title.")
+    declined_offer = await create_priced_offer(seller, staff, 1)
+    await seller.send_request("POST", f"/offers/{declined_offer['id']}/decline")
+    expired_offer = await create_priced_offer(seller, staff, 2)
+    paid_offer = await create_inspecting_offer(seller, staff, 3)
+    await run_staff_action(staff, paid_offer, "pass-inspection")
 
     # No route moves a deadline into the past.
     yesterday = get_current_time() - timedelta(days=1)
     async with environment.context.open_system_session() as session:
-        is_expired_offer = col(OfferRequest.id) == UUID(expired["id"])
+        is_expired_offer = col(OfferRequest.id) == UUID(expired_offer["id"])
         await session.exec(update(OfferRequest).where(is_expired_offer).values(offer_expires_at=yesterday))
-        is_paid_offer = col(Payout.offer_id) == UUID(paid["id"])
+        is_paid_offer = col(Payout.offer_id) == UUID(paid_offer["id"])
         await session.exec(update(Payout).where(is_paid_offer).values(send_on=yesterday.date()))
     await expire_offers(environment.context)
     await send_due_payouts(environment.context)
@@ -122,17 +126,16 @@ async def seed_closed_offers(environment: DemoEnvironment, seller: DemoUser, sta
 
 async def seed_open_offers(seller: DemoUser, staff: DemoUser) -> None:
     await create_inspecting_offer(seller, staff, 4)
-    revised = await create_inspecting_offer(seller, staff, 5)
+    revised_offer = await create_inspecting_offer(seller, staff, 5)
     deduction = {"damage_type": "leaks", "description": "Both fork seals leak", "amount_cents": 30_000}
     await run_staff_action(
-        staff, revised, "revise", deductions=[{**deduction, "photo_keys": revised["photo_keys"][1:2]}]
+        staff, revised_offer, "revise", deductions=[{**deduction, "photo_keys": revised_offer["photo_keys"][1:2]}]
     )
     await create_accepted_trade(seller, staff, 6, offer_cents=300_000)
-    accepted = await create_priced_offer(seller, staff, 7)
-    await seller.send_request("POST", f"/offers/{accepted['id']}/accept")
+    accepted_offer = await create_priced_offer(seller, staff, 7)
+    await seller.send_request("POST", f"/offers/{accepted_offer['id']}/accept")
     await submit_offer(seller, 8, known_damage=["scratches"], damage_notes="Light scuff on the left side.")
-    lien = {"has_lien": True, "lienholder_name": "Demo Credit Union", "lien_payoff_cents": 215_000}
-    await create_priced_offer(seller, staff, 9, offer_cents=None, **lien)
+    await create_priced_offer(seller, staff, 9, offer_cents=None, **build_lien_fields(215_000))
 
 
 async def seed_offers(environment: DemoEnvironment) -> None:

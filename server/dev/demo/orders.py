@@ -97,11 +97,11 @@ async def seed_orders(environment: DemoEnvironment) -> None:
     # These orders would keep the demo rider from checking out, or from financing.
     other_sale = DemoSale(await environment.sign_in("buyer@example.com"), staff)
 
-    cancelled = await rider_sale.run_buyer_action(await rider_sale.create_paid_order(10), "cancel")
-    await staff.send_request("POST", f"/staff/vehicles/{cancelled['vehicle_id']}/archive")
-    refunded = await rider_sale.create_refund_request(11)
-    await rider_sale.run_staff_action(refunded, "complete-refund", reading=refunded["refund_reading"])
-    await rider_sale.run_staff_action(refunded, "refunds", kind="transfer_refund")
+    cancelled_order = await rider_sale.run_buyer_action(await rider_sale.create_paid_order(10), "cancel")
+    await staff.send_request("POST", f"/staff/vehicles/{cancelled_order['vehicle_id']}/archive")
+    refunded_order = await rider_sale.create_refund_request(11)
+    await rider_sale.run_staff_action(refunded_order, "complete-refund", reading=refunded_order["refund_reading"])
+    await rider_sale.run_staff_action(refunded_order, "refunds", kind="transfer_refund")
     await rider_sale.create_delivered_order(12)
     await rider_sale.create_paid_order(13)
     trade = await create_accepted_trade(rider_sale.buyer, staff, 14, offer_cents=250_000)
@@ -109,12 +109,12 @@ async def seed_orders(environment: DemoEnvironment) -> None:
 
     await other_sale.create_refund_request(16)
     await other_sale.create_paperwork_order(17)
-    approved = await other_sale.place_order(18, is_financed=True)
-    await staff.send_request("POST", f"/staff/loans/{approved['finance_quote_id']}/approve")
+    approved_order = await other_sale.place_order(18, is_financed=True)
+    await staff.send_request("POST", f"/staff/loans/{approved_order['finance_quote_id']}/approve")
     await other_sale.place_order(19, is_financed=True)
-    declined = await DemoSale(await environment.sign_in("applicant@example.com"), staff).place_order(
+    declined_order = await DemoSale(await environment.sign_in("applicant@example.com"), staff).place_order(
         20, is_financed=True
     )
     decline = {"reasons": ["Limited credit history"]}
-    await staff.send_request("POST", f"/staff/loans/{declined['finance_quote_id']}/decline", json=decline)
+    await staff.send_request("POST", f"/staff/loans/{declined_order['finance_quote_id']}/decline", json=decline)
     print("Created an order in each status.")

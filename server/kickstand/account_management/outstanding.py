@@ -1,4 +1,4 @@
-"""The orders and offers that hold up an account's deletion, each with the step that it waits for."""
+"""The orders and offers that block an account's deletion, each with the step that it waits for."""
 
 from uuid import UUID
 

@@ -28,7 +28,7 @@ async def _complete_account_deletion(context: AppContext, user_id: UUID) -> None
     )
     async with context.open_system_session() as session:
         email = (await session.exec(statement)).first()
-        # Checking first leaves a new reservation or offer request alone while the deletion still has to wait.
+        # attempt_deletion cancels unpaid orders and unaccepted offers, so it runs only once nothing is outstanding.
         if email is None or await list_outstanding_items(session, context.settings, user_id):
             return
         if not await attempt_deletion(session, context, user_id):

@@ -41,7 +41,7 @@ async def process_change_batch(session: DatabaseSession) -> bool:
 async def _queue_price_drops(session: DatabaseSession, is_in_batch: ColumnElement[bool]) -> None:
     is_cheaper = col(VehicleChange.was_listed) & (listed.price_cents < VehicleChange.previous_price_cents)
     statement = _insert_saved_vehicle_alerts(AlertKind.PRICE_DROP, is_in_batch & is_cheaper)
-    # Only a price below the last one reported is news.
+    # An alert is sent again only for a price below its stored price_cents.
     await session.exec(_requeue_on_conflict(statement, statement.excluded.price_cents < Alert.price_cents))
 
 
@@ -93,7 +93,7 @@ def _build_saved_filter_conditions() -> list[ColumnElement[bool]]:
 
 
 def _build_has_ordered_condition(user_id: Mapped[UUID]) -> ColumnElement[bool]:
-    """A buyer whose own order released the vehicle already knows that it is back."""
+    """Whether `user_id` has an order for the vehicle. Such a buyer gets no alert when that order releases it."""
     return exists().where(col(Order.buyer_id) == user_id, col(Order.vehicle_id) == listed.id)
 
 

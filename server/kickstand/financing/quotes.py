@@ -1,4 +1,4 @@
-"""The life of a quote on an order. Callers lock the order first and hold the system role."""
+"""The status changes of a quote on an order. Callers lock the order first and hold the system role."""
 
 from uuid import UUID
 

@@ -107,7 +107,7 @@ def _read_data_rows(text: str, header: HeaderCandidate) -> dict[int, list[str]]:
     cells_by_row_number = {}
     row_number = 0
     try:
-        # Strict parsing reports an unclosed quote, which would otherwise swallow the rows after it.
+        # Strict parsing reports an unclosed quote, which would otherwise merge the later rows into one cell.
         for row_number, cells in enumerate(_generate_rows(text, header.delimiter, is_strict=True), start=1):
             if row_number > header.row_number and any(cells) and cells != header.cells:
                 cells_by_row_number[row_number] = cells

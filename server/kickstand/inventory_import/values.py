@@ -142,6 +142,6 @@ def parse_title_status(text: str) -> TitleStatus:
 def _look_up_label(text: str, values_by_label: Mapping[str, ValueT], error_code: str) -> ValueT:
     label = normalize_label(text)
     if label not in values_by_label:
-        expected = dict.fromkeys(str(value) for value in values_by_label.values() if value is not None)
-        raise CellError(error_code, f"value is not one of {', '.join(expected)}")
+        expected_values = dict.fromkeys(str(value) for value in values_by_label.values() if value is not None)
+        raise CellError(error_code, f"value is not one of {', '.join(expected_values)}")
     return values_by_label[label]

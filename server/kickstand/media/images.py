@@ -42,11 +42,11 @@ def _decode_upright_image(content: bytes) -> Image.Image:
 
 
 def _encode_jpeg(image: Image.Image, rendition: Rendition) -> bytes:
-    resized = image.convert("RGB")
-    resized.thumbnail((MAX_EDGE_PIXELS[rendition], MAX_EDGE_PIXELS[rendition]))
-    resized.info.clear()
+    resized_image = image.convert("RGB")
+    resized_image.thumbnail((MAX_EDGE_PIXELS[rendition], MAX_EDGE_PIXELS[rendition]))
+    resized_image.info.clear()
     # The colour profile is kept: a Display P3 photo looks washed out without it.
     icc_profile = image.info.get("icc_profile") if image.mode == "RGB" else None
     output = BytesIO()
-    resized.save(output, "JPEG", quality=JPEG_QUALITY[rendition], optimize=True, icc_profile=icc_profile)
+    resized_image.save(output, "JPEG", quality=JPEG_QUALITY[rendition], optimize=True, icc_profile=icc_profile)
     return output.getvalue()

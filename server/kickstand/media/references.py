@@ -14,7 +14,7 @@ from kickstand.core.models import get_current_time
 from kickstand.media.models import MediaFile
 from kickstand.media.schemas import KEY_PATTERN
 
-# The catalog is asked because a process imports only some of the models. Each of our tables has row security.
+# The catalog is queried because a process imports only some of the models. Each of our tables has row security.
 SELECT_SEARCHED_COLUMNS = text("""
     SELECT tablename, array_agg(column_name::text)
     FROM pg_tables JOIN information_schema.columns ON (table_schema, table_name) = (schemaname, tablename)

@@ -33,7 +33,7 @@ async def price_offer(
         lien_payoff_cents=lien_payoff_cents,
         has_lien=lien_payoff_cents > 0,
     )
-    await notices.notify_priced(session, offer)
+    await notices.notify_offer_priced(session, offer)
     return offer
 
 
@@ -61,21 +61,21 @@ async def revise_offer(
         offer_expires_at=_resolve_expiry(settings),
         deductions=[*offer.deductions, *(deduction.model_dump(mode="json") for deduction in deductions)],
     )
-    await notices.notify_revised(session, offer)
+    await notices.notify_offer_revised(session, offer)
     return offer
 
 
 async def refuse_offer(session: DatabaseSession, settings: Settings, offer_id: UUID, note: str) -> OfferRequest:
     offer = await lock_offer_for_action(session, offer_id, StaffOfferAction.REFUSE)
     await cancel_offer(session, settings, offer, OfferCancellationReason.NO_OFFER, note)
-    await notices.notify_cancelled(session, offer)
+    await notices.notify_offer_cancelled(session, offer)
     return offer
 
 
 async def reject_vehicle(session: DatabaseSession, settings: Settings, offer_id: UUID, note: str) -> OfferRequest:
     offer = await lock_offer_for_action(session, offer_id, StaffOfferAction.REJECT)
     await cancel_offer(session, settings, offer, OfferCancellationReason.REJECTED, note)
-    await notices.notify_cancelled(session, offer)
+    await notices.notify_offer_cancelled(session, offer)
     return offer
 
 

@@ -42,4 +42,4 @@ async def expire_overdue_offers(
     )
     for offer in (await session.exec(statement)).all():
         await close_offer(session, settings, offer, OfferStatus.EXPIRED)
-        await notices.notify_expired(session, offer)
+        await notices.notify_offer_expired(session, offer)

@@ -9,12 +9,12 @@ from kickstand.offers.models import OfferCancellationReason, OfferRequest, Payou
 from kickstand.vehicles.text import format_vehicle_title
 
 
-async def notify_priced(session: DatabaseSession, offer: OfferRequest) -> None:
+async def notify_offer_priced(session: DatabaseSession, offer: OfferRequest) -> None:
     body = f"We'll give you {format_cents(get_offer_cents(offer))} for your {format_vehicle_title(offer)}."
     await _notify_seller(session, offer, "Your offer is ready", body)
 
 
-async def notify_revised(session: DatabaseSession, offer: OfferRequest) -> None:
+async def notify_offer_revised(session: DatabaseSession, offer: OfferRequest) -> None:
     body = (
         f"After inspecting your {format_vehicle_title(offer)}, we can offer {format_cents(get_offer_cents(offer))}. "
         "Each deduction is listed with photos, and you can decline at no cost."
@@ -22,12 +22,12 @@ async def notify_revised(session: DatabaseSession, offer: OfferRequest) -> None:
     await _notify_seller(session, offer, "We revised your offer", body)
 
 
-async def notify_expired(session: DatabaseSession, offer: OfferRequest) -> None:
+async def notify_offer_expired(session: DatabaseSession, offer: OfferRequest) -> None:
     body = f"Our offer for your {format_vehicle_title(offer)} has run out. You can ask for a new one at any time."
     await _notify_seller(session, offer, "Your offer has expired", body)
 
 
-async def notify_cancelled(session: DatabaseSession, offer: OfferRequest) -> None:
+async def notify_offer_cancelled(session: DatabaseSession, offer: OfferRequest) -> None:
     is_unpriced = offer.cancellation_reason == OfferCancellationReason.NO_OFFER
     title = "We can't make an offer" if is_unpriced else "We can't buy your vehicle"
     await _notify_seller(session, offer, title, f"{format_vehicle_title(offer)}: {offer.cancellation_note}")

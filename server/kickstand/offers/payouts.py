@@ -48,7 +48,8 @@ async def send_due_deposit(context: AppContext, offer_id: UUID) -> None:
         offer = await get_offer(session, offer_id, for_update=True)
         due_deposits = await list_due_deposits(session, context.settings, offer_id)
         attempts = await list_attempts(session, offer_id, PaymentKind.PAYOUT)
-        if not due_deposits or offer.payout_ref is None or any(each.resolved_at is None for each in attempts):
+        has_pending_attempt = any(attempt.resolved_at is None for attempt in attempts)
+        if not due_deposits or offer.payout_ref is None or has_pending_attempt:
             return
         deposit = due_deposits[0]
         await _set_payout_status(session, offer, deposit, PayoutStatus.CONFIRMING)
@@ -72,7 +73,8 @@ async def apply_deposit_result(context: AppContext, attempt: PaymentAttempt, res
         offer = await get_offer(session, attempt.subject_id, for_update=True)
         if not await resolve_attempt(session, attempt, result):
             return
-        deposit = next(each for each in await list_payouts(session, offer) if each.status == PayoutStatus.CONFIRMING)
+        payouts = await list_payouts(session, offer)
+        deposit = next(payout for payout in payouts if payout.status == PayoutStatus.CONFIRMING)
         match result.status:
             case PaymentStatus.SUCCEEDED:
                 await _mark_payout_sent(session, context.settings, offer, deposit)
@@ -103,7 +105,7 @@ async def record_payout(
 ) -> OfferRequest:
     """Record a lien payoff or a shortfall refund that staff sent outside the provider."""
     offer = await get_offer(session, offer_id, for_update=True)
-    payout = next((each for each in await list_payouts(session, offer) if each.id == payout_id), None)
+    payout = next((payout for payout in await list_payouts(session, offer) if payout.id == payout_id), None)
     if payout is None or not is_recordable(payout):
         raise ConflictError("action_not_allowed", f"payout_id={payout_id} is not awaiting a transfer by staff")
     entry = LedgerEntry(

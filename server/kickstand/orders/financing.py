@@ -63,7 +63,7 @@ async def approve_loan(session: DatabaseSession, quote_id: UUID, staff_id: UUID)
             f"{quote.lender_label} approved {format_cents(quote.amount_financed_cents)} for your "
             f"{format_order_title(order)}. We'll arrange delivery once the lender sends the money."
         )
-        await _announce_decision(session, order, quote.application_id, "Your loan is approved", body)
+        await _notify_decision(session, order, quote.application_id, "Your loan is approved", body)
 
 
 async def decline_loan(session: DatabaseSession, quote_id: UUID, staff_id: UUID, reasons: list[str]) -> None:
@@ -77,7 +77,7 @@ async def decline_loan(session: DatabaseSession, quote_id: UUID, staff_id: UUID,
         ]
         if order.status == OrderStatus.PENDING_PAYMENT:
             paragraphs.append("We're still holding it for you. Open your order to pick another offer or pay by card.")
-        await _announce_decision(session, order, quote.application_id, "Your loan was declined", "\n".join(paragraphs))
+        await _notify_decision(session, order, quote.application_id, "Your loan was declined", "\n".join(paragraphs))
 
 
 def _check_quote_attached(order: Order, quote_id: UUID) -> None:
@@ -86,9 +86,7 @@ def _check_quote_attached(order: Order, quote_id: UUID) -> None:
         raise ConflictError("quote_not_selected", f"quote_id={quote_id} no longer finances order_id={order.id}")
 
 
-async def _announce_decision(
-    session: DatabaseSession, order: Order, application_id: UUID, title: str, body: str
-) -> None:
+async def _notify_decision(session: DatabaseSession, order: Order, application_id: UUID, title: str, body: str) -> None:
     await notify_user(
         session,
         order.buyer_id,

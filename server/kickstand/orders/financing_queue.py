@@ -20,7 +20,7 @@ from kickstand.orders.state import load_order_state
 # The last three values are the keysets' columns.
 LoanRow = tuple[LenderQuote, FinanceApplication, Order, LoanStage, datetime, UUID, int]
 
-# An approved quote stays attached to its order. Saying so lets the order's partial indexes serve the list.
+# An approved quote stays attached to its order. Stating that lets the order's partial indexes serve the list.
 IS_APPROVED = and_(LenderQuote.status == QuoteStatus.APPROVED, col(Order.finance_quote_id).is_not(None))
 # A prepared statement's generic plan matches a partial index only to a literal value.
 IS_CANCELLED = col(Order.status) == literal(OrderStatus.CANCELLED.value, literal_execute=True)

@@ -26,13 +26,13 @@ def calculate_refund_figures(order: Order, totals: Counter[PaymentKind]) -> Refu
 
 def calculate_outstanding_refunds(order: Order, totals: Counter[PaymentKind]) -> Counter[PaymentKind]:
     """Return the cents of each kind of refund that the operator has yet to send."""
-    owed: Counter[PaymentKind] = Counter()
+    owed_cents: Counter[PaymentKind] = Counter()
     if order.status in {OrderStatus.CANCELLED, OrderStatus.REFUNDED}:
         figures = calculate_refund_figures(order, totals)
-        owed[PaymentKind.CARD_REFUND] = figures.card_refund_cents
-        owed[PaymentKind.TRANSFER_REFUND] = figures.transfer_refund_cents
-        owed[PaymentKind.LENDER_REFUND] = figures.lender_refund_cents
+        owed_cents[PaymentKind.CARD_REFUND] = figures.card_refund_cents
+        owed_cents[PaymentKind.TRANSFER_REFUND] = figures.transfer_refund_cents
+        owed_cents[PaymentKind.LENDER_REFUND] = figures.lender_refund_cents
     elif order.status == OrderStatus.DELIVERED:
         # The shortfall was paid for a refund request that was then rejected or withdrawn.
-        owed[PaymentKind.SHORTFALL_REFUND] = totals[PaymentKind.SHORTFALL]
-    return owed - totals
+        owed_cents[PaymentKind.SHORTFALL_REFUND] = totals[PaymentKind.SHORTFALL]
+    return owed_cents - totals

@@ -68,7 +68,9 @@ async def record_refund(
         if state.has_ledger_entry(request.kind, idempotency_key):
             return order
         check_staff_action(state, StaffOrderAction.RECORD_REFUND, request)
-        cents_by_kind = {each.kind: each.amount_cents for each in state.outstanding_refunds if each.is_sent_by_staff}
+        cents_by_kind = {
+            refund.kind: refund.amount_cents for refund in state.outstanding_refunds if refund.is_sent_by_staff
+        }
         if request.kind not in cents_by_kind:
             raise InvalidFieldError("kind", "refund_not_due", f"staff owe no refund of kind '{request.kind}'")
 

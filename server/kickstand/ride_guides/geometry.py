@@ -82,7 +82,9 @@ def simplify_segments(segments: list[Segment], max_point_count: int) -> list[Seg
         push_span(segment_index, first_index, index)
         push_span(segment_index, index, last_index)
 
-    return [[segment[index] for index in sorted(kept)] for segment, kept in zip(segments, kept_indexes, strict=True)]
+    return [
+        [segment[index] for index in sorted(indexes)] for segment, indexes in zip(segments, kept_indexes, strict=True)
+    ]
 
 
 def _find_largest_deviation(segment: Segment, first_index: int, last_index: int) -> tuple[float, int]:

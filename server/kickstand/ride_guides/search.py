@@ -22,7 +22,7 @@ FEET_PER_MILE = 5_280
 SOONEST_FIRST = Keyset(col(Event.starts_at), col(Event.id))
 POINT_POSITION = func.point(PlaceSearchPoint.lng, PlaceSearchPoint.lat)
 
-Located = type[Event] | type[PlaceSearchPoint]
+PositionModel = type[Event] | type[PlaceSearchPoint]
 
 
 async def list_upcoming_events(session: DatabaseSession, query: NearbyQuery) -> Page[EventSummary]:
@@ -102,7 +102,7 @@ def _build_point_conditions(query: NearbyPlaceQuery, radius_miles: float) -> lis
     return [col(PlaceSearchPoint.category) == query.category, POINT_POSITION.bool_op("<@")(bounding_box)]
 
 
-def _build_distance_miles(model: Located, query: NearbyQuery) -> ColumnElement[float]:
+def _build_distance_miles(model: PositionModel, query: NearbyQuery) -> ColumnElement[float]:
     lat_term = func.power(func.sind((col(model.lat) - query.lat) * 0.5), 2)
     lng_term = func.power(func.sind((col(model.lng) - query.lng) * 0.5), 2)
     haversine = lat_term + math.cos(math.radians(query.lat)) * func.cosd(model.lat) * lng_term

@@ -61,6 +61,8 @@ async def _list_newest_matches(
     # The extra row shows whether there are more.
     row_limit = MAX_RESULTS_PER_TYPE + 1
     newest_first = col(model.created_at).desc()
-    id_statements = [select(model.id).where(each).order_by(newest_first).limit(row_limit) for each in conditions]
+    id_statements = [
+        select(model.id).where(condition).order_by(newest_first).limit(row_limit) for condition in conditions
+    ]
     statement = select(model).where(col(model.id).in_(union_all(*id_statements)))
     return (await session.exec(statement.order_by(newest_first).limit(row_limit))).all()

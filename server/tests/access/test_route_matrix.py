@@ -10,7 +10,6 @@ from kickstand.auth.models import Role
 from tests.helpers import read_json
 from tests.offers.factories import BANK_ACCOUNT, PICKUP_ADDRESS
 from tests.orders.factories import APPROVED_CARD, build_idempotency_header
-from tests.records import create_records
 
 OPERATIONS = {
     operation["operationId"]: (method, path)
@@ -74,11 +73,6 @@ REQUEST_OPTIONS = {
     "set_saved_search_alert": {"json": {"is_enabled": False}},
     "send_message": {"json": {"id": str(uuid4()), "body": "Hello"}},
 }
-
-
-@pytest.fixture
-async def records(rider, staff, context):
-    return await create_records(rider, staff, context)
 
 
 @pytest.fixture

@@ -10,7 +10,6 @@ from sqlalchemy.exc import IntegrityError, ProgrammingError
 from kickstand.core.database import DatabaseRole
 from tests.content.factories import create_draft_content
 from tests.helpers import use_database_role
-from tests.records import create_records
 from tests.ride_guides.factories import create_event, create_place
 from tests.vehicles.factories import create_draft_vehicle
 
@@ -58,8 +57,7 @@ LIST_WRITABLE_COLUMNS = text("""
 
 
 @pytest.fixture
-async def identities(rider, staff, context):
-    await create_records(rider, staff, context)
+def identities(rider, staff, records):
     return {
         "guest": (DatabaseRole.GUEST, None),
         # This user has no rows, so any private row that a command reaches is another user's.

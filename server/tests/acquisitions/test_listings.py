@@ -60,9 +60,11 @@ async def test_copied_photos_outlast_the_media_of_the_seller(rider, guest, staff
 
 
 async def test_concurrent_requests_create_one_draft(staff, collected_offer):
-    first, second = await asyncio.gather(create_listing(staff, collected_offer), create_listing(staff, collected_offer))
+    first_draft, second_draft = await asyncio.gather(
+        create_listing(staff, collected_offer), create_listing(staff, collected_offer)
+    )
 
-    assert first["id"] == second["id"]
+    assert first_draft["id"] == second_draft["id"]
 
 
 async def test_vehicle_that_staff_entered_counts_as_the_listing(staff, collected_offer):

@@ -46,10 +46,13 @@ async def test_malformed_email_is_refused(guest):
 
 
 async def test_reply_does_not_reveal_whether_an_account_exists(guest, rider):
-    known = await guest.post("/auth/code", json={"email": rider.email})
-    unknown = await guest.post("/auth/code", json={"email": "new@example.com"})
+    known_response = await guest.post("/auth/code", json={"email": rider.email})
+    unknown_response = await guest.post("/auth/code", json={"email": "new@example.com"})
 
-    assert (known.status_code, known.json()) == (unknown.status_code, unknown.json())
+    assert (known_response.status_code, known_response.json()) == (
+        unknown_response.status_code,
+        unknown_response.json(),
+    )
 
 
 async def test_code_is_stored_as_a_hash(guest, mail_sink, database):

@@ -44,10 +44,11 @@ def test_adding_business_days_skips_weekends_and_holidays():
 
 
 @pytest.mark.parametrize(
-    ("moment", "expected_opening"), [("2027-01-12 07:59", "2027-01-12 08:00"), ("2027-01-12 18:00", "2027-01-13 08:00")]
+    ("timestamp", "expected_opening"),
+    [("2027-01-12 07:59", "2027-01-12 08:00"), ("2027-01-12 18:00", "2027-01-13 08:00")],
 )
-def test_next_opening_outside_business_hours(moment, expected_opening):
-    assert find_next_opening(parse_operator_time(moment), SETTINGS) == parse_operator_time(expected_opening)
+def test_next_opening_outside_business_hours(timestamp, expected_opening):
+    assert find_next_opening(parse_operator_time(timestamp), SETTINGS) == parse_operator_time(expected_opening)
 
 
 def test_there_is_no_next_opening_within_business_hours():

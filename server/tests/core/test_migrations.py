@@ -1,9 +1,9 @@
+import pytest
 from alembic import command
 from alembic.script import ScriptDirectory
 from sqlalchemy import MetaData, insert, select
 
 from dev.database import build_alembic_config, connect_as_owner, create_temporary_database
-from tests.records import create_records
 
 
 def reflect_tables(connection):
@@ -17,8 +17,8 @@ def read_rows(connection, table):
     return [dict(row) for row in connection.execute(select(*columns).order_by(*table.primary_key)).mappings()]
 
 
-async def test_every_upgrade_keeps_the_rows_of_a_populated_database(rider, staff, context, database):
-    await create_records(rider, staff, context)
+@pytest.mark.usefixtures("records")
+async def test_every_upgrade_keeps_the_rows_of_a_populated_database(database):
     expected_rows = {table.name: read_rows(database, table) for table in reflect_tables(database)}
 
     with create_temporary_database(revision="base") as database_url:

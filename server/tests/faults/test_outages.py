@@ -78,7 +78,8 @@ async def test_one_failing_record_does_not_block_the_others(
 
     await run_worker()
 
-    assert {await get_vehicle_status(staff, each) for each in [order, other_order]} == {"reserved", "listed"}
+    statuses = {await get_vehicle_status(staff, order), await get_vehicle_status(staff, other_order)}
+    assert statuses == {"reserved", "listed"}
 
 
 async def test_payment_during_a_mail_outage_is_emailed_afterwards(

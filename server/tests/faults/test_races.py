@@ -70,7 +70,9 @@ async def test_one_trade_goes_to_one_of_two_orders(rider, staff, run_overlapping
     # The trade covers each price, so the limit of one unpaid order refuses neither.
     trade = await create_accepted_trade(rider, staff, offer_cents=900_000)
     vehicles = [await create_listed_vehicle(staff) for _ in range(2)]
-    requests = [orders.post_order(rider, each, trade_offer_id=trade["id"], expected_due_cents=0) for each in vehicles]
+    requests = [
+        orders.post_order(rider, vehicle, trade_offer_id=trade["id"], expected_due_cents=0) for vehicle in vehicles
+    ]
 
     responses = await run_overlapping("offer_requests", requests)
 

@@ -21,7 +21,8 @@ async def post_application(rider, vehicle, **overrides):
 async def test_quotes_mark_the_lowest_cost_and_the_lowest_payment(rider, vehicle):
     application = await create_finance_application(rider, vehicle)
 
-    assert [(q["monthly_cents"], q["has_lowest_cost"], q["has_lowest_payment"]) for q in application["quotes"]] == [
+    quotes = application["quotes"]
+    assert [(quote["monthly_cents"], quote["has_lowest_cost"], quote["has_lowest_payment"]) for quote in quotes] == [
         (21_339, True, False),
         (18_244, False, False),
         (14_936, False, True),

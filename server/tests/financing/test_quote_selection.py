@@ -49,10 +49,11 @@ async def test_expired_quote_is_refused(rider, vehicle, quote, database):
     assert read_error(await post_financed_order(rider, vehicle, quote)) == (409, "quote_expired")
 
 
-async def test_expired_quote_is_not_selectable(rider, quote, database):
+@pytest.mark.usefixtures("quote")
+async def test_expired_quote_is_not_selectable(rider, database):
     advance_time(database, LenderQuote, timedelta(days=30))
 
-    assert [each["is_selectable"] for each in (await fetch_latest_application(rider))["quotes"]] == [False] * 3
+    assert [quote["is_selectable"] for quote in (await fetch_latest_application(rider))["quotes"]] == [False] * 3
 
 
 async def test_quote_for_another_amount_is_refused(rider, staff, quote):
@@ -84,7 +85,7 @@ async def test_buyer_has_one_unapproved_financed_order(rider, staff, vehicle, qu
 async def test_concurrent_orders_cannot_share_a_quote(rider, staff, vehicle, quote):
     vehicles = [vehicle, await create_listed_vehicle(staff, price_cents=vehicle["price_cents"])]
 
-    responses = await asyncio.gather(*(post_financed_order(rider, each, quote) for each in vehicles))
+    responses = await asyncio.gather(*(post_financed_order(rider, vehicle, quote) for vehicle in vehicles))
 
     assert sorted(response.status_code for response in responses) == [201, 409]
 

@@ -11,7 +11,6 @@ from schemathesis.checks import not_a_server_error
 from schemathesis.specs.openapi.checks import response_schema_conformance
 
 from dev.settings import SERVER_DIRECTORY
-from tests.records import create_records
 
 EXAMPLE_COUNT = 3
 # These would end the session that the other requests use.
@@ -38,17 +37,14 @@ REQUIRED_QUERY_VALUES = {
 
 
 @pytest.fixture
-async def records(rider, staff, context):
-    return await create_records(rider, staff, context)
-
-
-@pytest.fixture
 def select_client(rider, staff):
     return lambda operation: staff if operation.path.startswith("/staff/") else rider
 
 
 def check_generated_requests(operation, api_url, token, records, mode):
-    path_parameters = {each.name: records[each.name] for each in operation.path_parameters if each.name in records}
+    path_parameters = {
+        parameter.name: records[parameter.name] for parameter in operation.path_parameters if parameter.name in records
+    }
 
     @settings(max_examples=EXAMPLE_COUNT, phases=[Phase.generate], suppress_health_check=list(HealthCheck))
     @given(operation.as_strategy(mode, path_parameters=path_parameters or None))
@@ -75,7 +71,11 @@ async def test_generated_requests_get_replies_that_match_the_schema(
 
 async def test_extreme_query_values_cause_no_server_error(select_client, records):
     for operation in OPERATIONS:
-        required_values = {each.name: REQUIRED_QUERY_VALUES[each.name] for each in operation.query if each.is_required}
+        required_values = {
+            parameter.name: REQUIRED_QUERY_VALUES[parameter.name]
+            for parameter in operation.query
+            if parameter.is_required
+        }
         for parameter in operation.query:
             for value in EXTREME_VALUES:
                 url = operation.path.format(**records)

@@ -27,7 +27,7 @@ async def test_preview_writes_nothing(staff):
 
     await preview_file(staff, build_csv(build_row(), build_row(VIN=vehicle["vin"], Price="7000")))
 
-    assert [each["price_cents"] for each in await list_inventory(staff)] == [850_000]
+    assert [item["price_cents"] for item in await list_inventory(staff)] == [850_000]
 
 
 async def test_preview_shows_the_stored_price_of_an_update(staff):

@@ -63,9 +63,9 @@ async def test_inbox_requires_sign_in(guest):
 async def test_marking_one_read_leaves_the_others_unread(context, rider):
     await create_notification(context, rider)
     await create_notification(context, rider)
-    newest, _ = await list_notifications(rider)
+    newest_notification, _ = await list_notifications(rider)
 
-    await rider.post(f"/notifications/{newest['id']}/read")
+    await rider.post(f"/notifications/{newest_notification['id']}/read")
 
     assert [item["read_at"] is not None for item in await list_notifications(rider)] == [True, False]
 

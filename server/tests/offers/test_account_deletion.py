@@ -24,14 +24,14 @@ async def test_only_unaccepted_offers_are_cancelled(rider, staff, context):
 async def test_uncollected_vehicles_and_unsent_money_are_outstanding(rider, staff, context, settings):
     settings.payout_cutoff = time.min
     await create_priced_offer(rider, staff)
-    uncollected = await create_accepted_offer(rider, staff)
-    unpaid = await create_inspecting_offer(rider, staff)
-    await post_staff_action(staff, unpaid, "pass-inspection")
+    uncollected_offer = await create_accepted_offer(rider, staff)
+    unpaid_offer = await create_inspecting_offer(rider, staff)
+    await post_staff_action(staff, unpaid_offer, "pass-inspection")
 
     async with context.open_system_session() as session:
-        outstanding = await list_outstanding_offers(session, rider.user_id)
+        outstanding_offers = await list_outstanding_offers(session, rider.user_id)
 
-    assert [str(offer.id) for offer in outstanding] == [uncollected["id"], unpaid["id"]]
+    assert [str(offer.id) for offer in outstanding_offers] == [uncollected_offer["id"], unpaid_offer["id"]]
 
 
 async def test_anonymized_offer_keeps_its_amount_and_drops_personal_data(rider, staff, context):

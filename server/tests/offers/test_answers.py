@@ -28,9 +28,9 @@ async def test_pricing_queue_is_oldest_first(rider, staff):
 async def test_offer_is_valid_for_seven_days(rider, staff):
     offer = await create_priced_offer(rider, staff)
 
-    remaining = datetime.fromisoformat(offer["deadline"]) - datetime.now(UTC)
+    remaining_time = datetime.fromisoformat(offer["deadline"]) - datetime.now(UTC)
 
-    assert timedelta(days=6, hours=23) < remaining <= timedelta(days=7)
+    assert timedelta(days=6, hours=23) < remaining_time <= timedelta(days=7)
 
 
 async def test_pricing_notifies_the_seller(rider, staff):
@@ -50,9 +50,11 @@ async def test_expiry_in_the_past_is_refused(rider, staff):
 async def test_verified_payoff_replaces_the_sellers_figure(rider, staff):
     offer = await create_submitted_offer(rider, lien_payoff_cents=200_000)
 
-    priced = read_json(await post_staff_action(staff, offer, "price", offer_cents=940_000, lien_payoff_cents=215_000))
+    priced_offer = read_json(
+        await post_staff_action(staff, offer, "price", offer_cents=940_000, lien_payoff_cents=215_000)
+    )
 
-    assert priced["proceeds"]["seller_payout_cents"] == 725_000
+    assert priced_offer["proceeds"]["seller_payout_cents"] == 725_000
 
 
 async def test_priced_offer_cannot_be_priced_again(rider, staff):
@@ -97,7 +99,9 @@ async def test_seller_can_end_an_offer(rider, staff, action, expected_status):
 async def test_only_one_of_two_concurrent_answers_succeeds(rider, staff):
     offer = await create_priced_offer(rider, staff)
 
-    responses = await asyncio.gather(*(rider.post(f"/offers/{offer['id']}/{each}") for each in ("accept", "decline")))
+    responses = await asyncio.gather(
+        *(rider.post(f"/offers/{offer['id']}/{answer}") for answer in ("accept", "decline"))
+    )
 
     assert sorted(response.status_code for response in responses) == [200, 409]
 

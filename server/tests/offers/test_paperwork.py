@@ -28,9 +28,9 @@ async def offer(rider, staff):
 
 
 async def test_only_the_last_four_digits_of_the_account_are_stored(rider, offer, database):
-    updated = read_json(await put_bank_account(rider, offer, account_number="0001 2345 6789"))
+    updated_offer = read_json(await put_bank_account(rider, offer, account_number="0001 2345 6789"))
 
-    assert updated["payout_account_last_four"] == "6789"
+    assert updated_offer["payout_account_last_four"] == "6789"
     assert "000123456789" not in database.scalar(text("SELECT offer_requests::text FROM offer_requests"))
 
 

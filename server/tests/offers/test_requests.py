@@ -41,12 +41,12 @@ async def test_lien_needs_its_lienholder_and_payoff(rider, lien, expected_field)
 
 
 async def test_second_request_for_a_vin_names_the_open_one(rider):
-    first = await create_submitted_offer(rider)
+    first_offer = await create_submitted_offer(rider)
 
-    response = await post_offer(rider, vin=first["vin"].lower(), kind="trade")
+    response = await post_offer(rider, vin=first_offer["vin"].lower(), kind="trade")
 
     assert read_error(response) == (409, "offer_already_open")
-    assert response.json()["details"] == {"offer_id": first["id"]}
+    assert response.json()["details"] == {"offer_id": first_offer["id"]}
 
 
 async def test_concurrent_requests_for_a_vin_create_one_offer(rider):
@@ -58,23 +58,23 @@ async def test_concurrent_requests_for_a_vin_create_one_offer(rider):
 
 
 async def test_another_user_can_submit_the_same_vin(rider, other_rider):
-    first = await create_submitted_offer(rider)
+    first_offer = await create_submitted_offer(rider)
 
-    assert (await post_offer(other_rider, vin=first["vin"])).status_code == 201
+    assert (await post_offer(other_rider, vin=first_offer["vin"])).status_code == 201
 
 
 async def test_withdrawn_request_frees_its_vin(rider):
-    first = await create_submitted_offer(rider)
-    await rider.post(f"/offers/{first['id']}/withdraw")
+    first_offer = await create_submitted_offer(rider)
+    await rider.post(f"/offers/{first_offer['id']}/withdraw")
 
-    assert (await post_offer(rider, vin=first["vin"])).status_code == 201
+    assert (await post_offer(rider, vin=first_offer["vin"])).status_code == 201
 
 
 async def test_overdue_offer_frees_its_vin_before_the_expiry_job_runs(rider, staff, database):
-    first = await create_priced_offer(rider, staff)
+    first_offer = await create_priced_offer(rider, staff)
     advance_time(database, OfferRequest, timedelta(days=8))
 
-    assert (await post_offer(rider, vin=first["vin"])).status_code == 201
+    assert (await post_offer(rider, vin=first_offer["vin"])).status_code == 201
 
 
 async def test_list_finds_the_open_request_for_a_vin(rider):

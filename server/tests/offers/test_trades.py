@@ -72,8 +72,8 @@ async def test_first_release_leaves_three_days_of_credit(rider, trade, context, 
 
     await run_in_transaction(context, trades.release_trade, trade["id"])
 
-    remaining = datetime.fromisoformat((await fetch_offer(rider, trade))["deadline"]) - datetime.now(UTC)
-    assert timedelta(days=2, hours=23) < remaining <= timedelta(days=3)
+    remaining_time = datetime.fromisoformat((await fetch_offer(rider, trade))["deadline"]) - datetime.now(UTC)
+    assert timedelta(days=2, hours=23) < remaining_time <= timedelta(days=3)
 
 
 async def test_second_release_does_not_extend_the_credit(rider, trade, context, database):
@@ -90,9 +90,9 @@ async def test_trade_that_failed_inspection_is_offered_again_once_revised(staff,
     await run_in_transaction(context, trades.return_trade_for_revision, trade["id"])
 
     deductions = [await build_deduction(staff, amount_cents=30_000)]
-    revised = read_json(await post_staff_action(staff, trade, "revise", deductions=deductions))
+    revised_trade = read_json(await post_staff_action(staff, trade, "revise", deductions=deductions))
 
-    assert (revised["status"], revised["offer_cents"]) == ("offered", 1_170_000)
+    assert (revised_trade["status"], revised_trade["offer_cents"]) == ("offered", 1_170_000)
 
 
 @pytest.mark.usefixtures("before_cutoff")

@@ -43,7 +43,7 @@ class Marketplace:
     vehicles: list = field(default_factory=list)
     orders: list = field(default_factory=list)
 
-    async def populate(self, sign_in, trade_amounts):
+    async def create_records(self, sign_in, trade_amounts):
         self.context.providers.payments.set_behavior(PaymentBehavior.NORMAL)
         self.vehicles = [await create_listed_vehicle(self.staff, price_cents=cents) for cents in VEHICLE_PRICES_CENTS]
         for offer_cents, lien_payoff_cents in trade_amounts:

@@ -115,7 +115,8 @@ async def test_card_refund_that_timed_out_is_sent_once(rider, order, providers, 
     await reconcile_order_payments(context)
 
     assert list_payments(await get_order(rider, order)) == REFUNDED_DEPOSIT
-    assert sorted(each.operation for each in providers.payments.list_succeeded_payments()) == ["charge", "refund"]
+    payments = providers.payments.list_succeeded_payments()
+    assert sorted(payment.operation for payment in payments) == ["charge", "refund"]
 
 
 async def test_staff_cannot_record_a_card_refund_that_the_provider_is_sending(rider, staff, order, providers):

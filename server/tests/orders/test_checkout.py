@@ -40,9 +40,9 @@ async def test_preview_splits_the_price_into_deposit_and_balance(rider, vehicle)
 async def test_confirm_reserves_the_vehicle_for_30_minutes(rider, staff, vehicle):
     order = read_json(await post_order(rider, vehicle))
 
-    reserved_for = datetime.fromisoformat(order["payment_due_at"]) - datetime.fromisoformat(order["created_at"])
+    reservation_duration = datetime.fromisoformat(order["payment_due_at"]) - datetime.fromisoformat(order["created_at"])
     assert order["status"] == "pending_payment"
-    assert abs(reserved_for - RESERVATION_PERIOD) < timedelta(seconds=1)
+    assert abs(reservation_duration - RESERVATION_PERIOD) < timedelta(seconds=1)
     assert await get_vehicle_status(staff, order) == "reserved"
 
 

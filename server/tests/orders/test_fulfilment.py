@@ -131,13 +131,13 @@ async def test_each_change_records_its_actor(staff, order):
 
 
 async def test_next_step_follows_the_title_until_the_buyer_has_it(rider, staff, order):
-    delivered = await deliver_order(staff, order)
-    title_sent = read_json(await post_staff_action(staff, order, "title-sent", note="Tracking number 9400"))
-    title_received = read_json(await rider.post(f"/orders/{order['id']}/confirm-title"))
+    delivered_order = await deliver_order(staff, order)
+    title_sent_order = read_json(await post_staff_action(staff, order, "title-sent", note="Tracking number 9400"))
+    title_received_order = read_json(await rider.post(f"/orders/{order['id']}/confirm-title"))
 
-    assert (delivered["next_step"]["kind"], delivered["next_step"]["actor"]) == ("send_title", "staff")
-    assert (title_sent["next_step"]["kind"], title_sent["next_step"]["actor"]) == ("confirm_title", "buyer")
-    assert title_received["next_step"] is None
+    assert (delivered_order["next_step"]["kind"], delivered_order["next_step"]["actor"]) == ("send_title", "staff")
+    assert (title_sent_order["next_step"]["kind"], title_sent_order["next_step"]["actor"]) == ("confirm_title", "buyer")
+    assert title_received_order["next_step"] is None
 
 
 async def test_staff_list_has_the_open_orders_oldest_first(rider, staff, order):

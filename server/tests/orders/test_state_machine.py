@@ -70,7 +70,7 @@ class OrderMachine(RuleBasedStateMachine):
     @initialize()
     def start_first_order(self):
         scenario = self.scenario
-        from_thread.run(self.marketplace.populate, self.sign_in, [scenario.trade_amounts, EQUITY])
+        from_thread.run(self.marketplace.create_records, self.sign_in, [scenario.trade_amounts, EQUITY])
         self.place_order(buyer_index=0, vehicle_index=0, has_trade=True, is_financed=scenario.is_financed)
         self.take_next_steps(age=0, step_count=scenario.step_count, behavior=scenario.behavior)
 
@@ -152,14 +152,14 @@ class OrderMachine(RuleBasedStateMachine):
         return totals
 
     def check_provider_matches_ledger(self):
-        moved = Counter(
+        provider_payments = Counter(
             (KIND_BY_PROVIDER_OPERATION[payment.operation], payment.amount_cents)
             for payment in self.provider.list_succeeded_payments()
         )
-        recorded = select(LedgerEntry.kind, LedgerEntry.amount_cents).where(
+        ledger_statement = select(LedgerEntry.kind, LedgerEntry.amount_cents).where(
             LedgerEntry.kind.in_(KIND_BY_PROVIDER_OPERATION.values()), LedgerEntry.payment_ref.is_not(None)
         )
-        assert moved == Counter(map(tuple, self.database.execute(recorded)))
+        assert provider_payments == Counter(map(tuple, self.database.execute(ledger_statement)))
         assert "pending" not in self.database.scalars(select(PaymentAttempt.status)).all()
 
     def check_order_money(self, order):

@@ -52,11 +52,11 @@ async def test_time_without_offset_is_local_to_the_event(staff):
 
 
 async def test_event_is_sent_with_its_local_times(staff, guest):
-    created = await create_event(
+    created_event = await create_event(
         staff, starts_at="2040-07-05T02:00Z", ends_at="2040-07-05T05:00Z", time_zone="America/Phoenix"
     )
 
-    event = read_json(await guest.get(f"/events/{created['id']}"))
+    event = read_json(await guest.get(f"/events/{created_event['id']}"))
 
     assert (event["local_starts_at"], event["local_ends_at"]) == ("2040-07-04T19:00:00", "2040-07-04T22:00:00")
     assert event["time_zone_abbreviation"] == "MST"

@@ -9,8 +9,8 @@ AREAS = ["tires", "brakes", "controls", "lights", "fluids", "chassis"]
 
 
 def build_report(**chassis_overrides):
-    passed = {"is_applicable": True, "note": "", "flaws": []}
-    return dict.fromkeys(AREAS, passed) | {"chassis": passed | chassis_overrides}
+    passed_area = {"is_applicable": True, "note": "", "flaws": []}
+    return dict.fromkeys(AREAS, passed_area) | {"chassis": passed_area | chassis_overrides}
 
 
 async def build_flaw(staff, purpose="vehicle_photo"):
@@ -39,9 +39,9 @@ async def test_listing_without_an_inspection_claims_nothing(staff):
 async def test_report_can_be_added_to_a_listing(staff):
     vehicle = await create_listed_vehicle(staff)
 
-    updated = read_json(await put_vehicle(staff, vehicle, condition_report=build_report()))
+    updated_vehicle = read_json(await put_vehicle(staff, vehicle, condition_report=build_report()))
 
-    assert updated["condition_report"] == build_report()
+    assert updated_vehicle["condition_report"] == build_report()
 
 
 async def test_report_needs_every_area(staff):

@@ -125,6 +125,6 @@ async def test_listing_again_resets_the_price_at_listing(staff):
     await put_vehicle(staff, vehicle, price_cents=850_000)
     await staff.post(f"/staff/vehicles/{vehicle['id']}/unlist")
 
-    relisted = read_json(await staff.post(f"/staff/vehicles/{vehicle['id']}/list"))
+    relisted_vehicle = read_json(await staff.post(f"/staff/vehicles/{vehicle['id']}/list"))
 
-    assert relisted["listed_price_cents"] == 850_000
+    assert relisted_vehicle["listed_price_cents"] == 850_000
