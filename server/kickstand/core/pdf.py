@@ -1,8 +1,10 @@
 """The PDF layout of a bill of sale."""
 
 from pathlib import Path
+from typing import cast
 
 from fpdf import FPDF, FontFace, XPos, YPos
+from fpdf.fonts import TTFFont
 
 from kickstand.core.bill_of_sale import BillOfSale
 from kickstand.core.formatting import format_cents, format_date
@@ -11,6 +13,7 @@ FONT_DIRECTORY = Path(__file__).parent / "fonts"
 FONT_FAMILY = "Barlow"
 MARGIN_POINTS = 54
 LINE_HEIGHT_POINTS = 15
+MISSING_GLYPH_NOTE = "Each ? stands for a character that could not be printed. Please write it in by hand."
 
 PRIMARY_COLOR = "#FF9401"
 PRIMARY_TEXT_COLOR = "#A84F00"
@@ -75,6 +78,8 @@ def _write_parties(document: FPDF, bill: BillOfSale) -> None:
     parties = [bill.seller, bill.buyer]
     document.ln(18)
     _set_text_style(document, 11)
+    names = [_replace_missing_glyphs(document, party.name) for party in parties]
+    addresses = [_replace_missing_glyphs(document, "\n".join(party.address_lines)) for party in parties]
     with document.table(
         borders_layout="NONE",
         headings_style=FontFace(emphasis="B", size_pt=9, color=PRIMARY_TEXT_COLOR),
@@ -84,8 +89,17 @@ def _write_parties(document: FPDF, bill: BillOfSale) -> None:
         v_align="TOP",
     ) as table:
         table.row(["SELLER", "BUYER"])
-        table.row([party.name for party in parties], style=FontFace(emphasis="B"))
-        table.row(["\n".join(party.address_lines) for party in parties])
+        table.row(names, style=FontFace(emphasis="B"))
+        table.row(addresses)
+    if any("?" in text for text in names + addresses):
+        _set_text_style(document, 9, SECONDARY_TEXT_COLOR)
+        _write_paragraph(document, MISSING_GLYPH_NOTE)
+
+
+def _replace_missing_glyphs(document: FPDF, text: str) -> str:
+    """Substitute "?" for each character outside the current font, which fpdf2 would omit."""
+    font = cast(TTFFont, document.current_font)
+    return "".join(character if character.isspace() or ord(character) in font.cmap else "?" for character in text)
 
 
 def _write_rows(document: FPDF, heading: str, rows: list[tuple[str, str]], *, has_total: bool = False) -> None:
