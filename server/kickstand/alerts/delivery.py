@@ -56,6 +56,7 @@ async def _notify_subscriber(
         body=format_alert_body(subscription.kind, search, alerts),
         target_type=target_type,
         target_id=target_id,
+        email_body=format_alert_body(subscription.kind, search, alerts, public_url=settings.public_url),
         unsubscribe_url=build_unsubscribe_url(settings, subscription),
     )
 

@@ -50,9 +50,15 @@ def format_alert_title(kind: AlertKind, vehicles: list[Vehicle]) -> str:
     return templates[kind].format(vehicle=format_vehicle_title(vehicles[0]), count=len(vehicles))
 
 
-def format_alert_body(kind: AlertKind, search: SavedSearch | None, alerts: list[tuple[Alert, Vehicle]]) -> str:
+def format_alert_body(
+    kind: AlertKind, search: SavedSearch | None, alerts: list[tuple[Alert, Vehicle]], *, public_url: str | None = None
+) -> str:
+    """With `public_url`, the link to its share page follows each vehicle."""
     lines = [f"New in your search {format_search_title(search)}:" if search else SAVED_VEHICLE_INTRODUCTIONS[kind]]
-    lines += [_format_vehicle_line(alert, vehicle) for alert, vehicle in alerts[:MAX_NAMED_VEHICLES]]
+    for alert, vehicle in alerts[:MAX_NAMED_VEHICLES]:
+        lines.append(_format_vehicle_line(alert, vehicle))
+        if public_url:
+            lines.append(f"{public_url}/share/vehicles/{vehicle.id}")
     if len(alerts) > MAX_NAMED_VEHICLES:
         lines.append(f"and {len(alerts) - MAX_NAMED_VEHICLES:,} more")
     return "\n".join(lines)

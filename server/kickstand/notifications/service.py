@@ -30,7 +30,7 @@ def _build_send_statement() -> SelectOfScalar[object]:
         "created_at": notification.c.created_at,
         "user_id": notification.c.user_id,
         "subject": notification.c.title,
-        "body": notification.c.body,
+        "body": bindparam("email_body", type_=String),
         "unsubscribe_url": bindparam("unsubscribe_url", type_=String),
         "attempt_count": literal(0),
         "next_attempt_at": notification.c.created_at,
@@ -50,6 +50,7 @@ async def notify_user(
     body: str,
     target_type: TargetType | None = None,
     target_id: UUID | None = None,
+    email_body: str | None = None,
     unsubscribe_url: str | None = None,
 ) -> None:
     """Add an inbox entry and queue its email in the caller's transaction, whatever the caller's role."""
@@ -57,7 +58,8 @@ async def notify_user(
     title = collapse_whitespace(title)
     notification = Notification(user_id=user_id, title=title, body=body, target_type=target_type, target_id=target_id)
     event = LiveEvent(topic=EventTopic.NOTIFICATIONS, record_id=notification.id, user_id=user_id, to_staff=False)
-    values = notification.model_dump() | {"unsubscribe_url": unsubscribe_url, "event": event.model_dump_json()}
+    email_values = {"email_body": email_body or body, "unsubscribe_url": unsubscribe_url}
+    values = notification.model_dump() | email_values | {"event": event.model_dump_json()}
     async with use_system_role(session):
         await session.exec(SEND_NOTIFICATION, params=values)
 

@@ -23,6 +23,16 @@ async def test_new_listing_is_reported_with_its_price_and_a_link(rider, staff, f
     assert (alert["target_type"], alert["target_id"]) == ("vehicle", vehicle["id"])
 
 
+async def test_email_links_to_the_share_page_of_the_vehicle(rider, staff, guest, receive_email):
+    await create_saved_search(rider)
+    await create_listed_vehicle(staff, price_cents=850_000)
+
+    _, vehicle_line, share_url, *_ = (await receive_email()).get_content().splitlines()
+
+    assert vehicle_line == "2019 Yamaha MT-09, $8,500"
+    assert "<h1>2019 Yamaha MT-09</h1>" in (await guest.get(share_url)).text
+
+
 @pytest.mark.parametrize(
     ("criteria", "expected_count"),
     [

@@ -1,21 +1,8 @@
 import pytest
 
-from kickstand.alerts.tasks import send_vehicle_alerts
-from kickstand.notifications.outbox import send_outbox_emails
 from tests.alerts.factories import create_saved_search, set_price
 from tests.helpers import read_error, read_json
 from tests.vehicles.factories import create_listed_vehicle, create_saved_vehicle
-
-
-@pytest.fixture
-def receive_email(context, mail_sink):
-    async def run_jobs_and_read_email():
-        await send_vehicle_alerts(context)
-        await send_outbox_emails(context)
-        [email] = mail_sink.messages
-        return email
-
-    return run_jobs_and_read_email
 
 
 @pytest.fixture
