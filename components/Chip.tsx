@@ -18,9 +18,11 @@ type Props = {
   /** `radio` and `checkbox` chips are options; a `removable` one is an applied filter. */
   kind?: 'radio' | 'checkbox' | 'button' | 'removable';
   isDisabled?: boolean;
+  /** A tile fills its cell of a grid, with the icon above the label. */
+  isTile?: boolean;
 };
 
-export function Chip({ label, onPress, icon, isSelected = false, kind = 'radio', isDisabled }: Props) {
+export function Chip({ label, onPress, icon, isSelected = false, kind = 'radio', isDisabled, isTile }: Props) {
   const { t } = useTranslation();
   const isOption = kind === 'radio' || kind === 'checkbox';
   return (
@@ -32,8 +34,8 @@ export function Chip({ label, onPress, icon, isSelected = false, kind = 'radio',
       onPress={() => onPress()}
       style={styles.touchTarget}
     >
-      <Row style={[styles.chip, (isSelected || kind === 'removable') && styles.selected]}>
-        {icon && <Icon name={icon} size={18} />}
+      <Row style={[styles.chip, isTile && styles.tile, (isSelected || kind === 'removable') && styles.selected]}>
+        {icon && <Icon name={icon} size={isTile ? 24 : 18} />}
         <Text
           variant="secondaryStrong"
           color={isDisabled && !isSelected ? 'textSecondary' : 'text'}
@@ -63,7 +65,7 @@ export function ChipRow({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { maxWidth: '100%', minHeight: sizes.touchTarget, justifyContent: 'center' },
+  touchTarget: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   chip: {
     minHeight: sizes.chip,
     gap: 6,
@@ -72,6 +74,15 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderColor: colors.background,
     backgroundColor: colors.background,
+  },
+  tile: {
+    flexDirection: 'column',
+    justifyContent: 'center',
+    rowGap: 0,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: 0,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.tile,
   },
   label: { flexShrink: 1 },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },

@@ -1,17 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { colors, radii, spacing, type Tone, tones } from '@/constants/theme';
 import { getErrorMessage } from '@/hooks/errorMessages';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
+
+// An action that would leave the message less than this moves under it.
+const MIN_MESSAGE_WIDTH = 160;
 
 const TONE_ICONS: Record<Tone, IconName> = {
   primary: 'alert-outline',
@@ -25,21 +27,23 @@ type Props = { message: string; tone?: Tone; icon?: IconName; action?: ReactNode
 
 export function Notice({ message, tone = 'info', icon = TONE_ICONS[tone], action }: Props) {
   const { foreground, background } = tones[tone];
-  const hasLargeText = useHasLargeText();
+  const { fontScale } = useWindowDimensions();
   useAnnouncement(tone === 'error' ? message : null);
   return (
-    <Row isWrapping={hasLargeText} style={[styles.notice, { backgroundColor: colors[background] }]}>
+    <Row style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Icon name={icon} size={20} color={foreground} />
-      <Text
-        variant="secondary"
-        color={foreground}
-        role={tone === 'error' ? 'alert' : undefined}
-        aria-live="polite"
-        style={styles.message}
-      >
-        {message}
-      </Text>
-      {action && <View style={hasLargeText && styles.actionLine}>{action}</View>}
+      <Row isWrapping isFlexible style={styles.content}>
+        <Text
+          variant="secondary"
+          color={foreground}
+          role={tone === 'error' ? 'alert' : undefined}
+          aria-live="polite"
+          style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}
+        >
+          {message}
+        </Text>
+        {action && <View style={styles.action}>{action}</View>}
+      </Row>
     </Row>
   );
 }
@@ -54,6 +58,8 @@ export function ErrorNotice({ error, onRetry }: { error: unknown; onRetry?: () =
 
 const styles = StyleSheet.create({
   notice: { padding: spacing.md, borderRadius: radii.tile },
-  message: { flex: 1 },
-  actionLine: { width: '100%', alignItems: 'flex-end' },
+  content: { justifyContent: 'flex-end' },
+  message: { flexGrow: 1, flexShrink: 1 },
+  // The action's touch target extends over the notice's padding.
+  action: { marginVertical: -spacing.sm },
 });

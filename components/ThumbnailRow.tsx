@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { radii, spacing } from '@/constants/theme';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -33,6 +34,7 @@ export function ThumbnailRow({
   onPress,
 }: Props) {
   const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <Card onPress={onPress} style={styles.card}>
@@ -41,7 +43,7 @@ export function ThumbnailRow({
           mediaKey={photoKey}
           isPrivate={isPhotoPrivate}
           fallbackIcon={fallbackIcon}
-          style={[styles.thumbnail, hasLargeText && styles.smallThumbnail]}
+          style={[styles.thumbnail, isNarrow && styles.smallThumbnail]}
         />
         <View style={styles.text}>
           <Text variant="cardTitle">{title}</Text>
@@ -65,7 +67,7 @@ export function ThumbnailRow({
 const styles = StyleSheet.create({
   card: { padding: spacing.md },
   thumbnail: { width: 84, height: 64, borderRadius: radii.tile },
-  smallThumbnail: { width: 56, height: 44 },
+  smallThumbnail: { width: 60, height: 48 },
   topAligned: { alignItems: 'flex-start' },
   text: { flex: 1 },
   status: { marginTop: spacing.xs },

@@ -42,6 +42,7 @@ export function IncomeFields() {
         name="employment"
         label={t('financing.income.employment')}
         options={EMPLOYMENT_TYPES.map((value) => ({ value, label: t(`financing.employment.${value}`) }))}
+        columnCount={2}
         onChange={() => clearErrors('employment')}
       />
       <TextField

@@ -44,7 +44,7 @@ export function GuaranteeCard({ order }: { order: OrderDetail }) {
           caption={t('orders.guarantee.endsAt', { time: formatDateTime(guarantee.ends_at) })}
         />
         <Limit
-          value={t('orders.guarantee.maxReading', { reading: formatReading(order, guarantee.max_reading) })}
+          value={formatReading(order, guarantee.max_reading)}
           caption={t(`orders.guarantee.allowance.${order.reading_unit}`, { distance })}
         />
       </Columns>

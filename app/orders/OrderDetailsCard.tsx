@@ -14,10 +14,12 @@ export function OrderDetailsCard({ order }: { order: OrderDetail }) {
   const navigation = useNavigation();
   const { address, trade, finance_quote: quote } = order;
   const documentCount = countDocuments(order);
+  const isCancelled = order.status === 'cancelled';
+  if (isCancelled && documentCount === 0 && !trade && !quote) return null;
 
   return (
     <Card>
-      {(documentCount > 0 || order.status !== 'cancelled') && (
+      {(documentCount > 0 || !isCancelled) && (
         <InfoRow
           icon="file-document-outline"
           title={t('orders.documents.title')}
@@ -38,7 +40,7 @@ export function OrderDetailsCard({ order }: { order: OrderDetail }) {
         />
       )}
       {quote && <LoanRow quote={quote} />}
-      {address && (
+      {address && !isCancelled && (
         <InfoRow icon="map-marker-outline" title={t('orders.details.deliverTo')} description={formatAddress(address)} />
       )}
     </Card>

@@ -1,14 +1,20 @@
 import { type FieldValues, useController } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { Row } from '@/components/Stack';
 import type { IconName } from '@/constants/icons';
+import { spacing } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { type ControlledFieldProps, Field } from './Field';
 
+const TILE_WIDTHS = { 2: '50%', 3: '33.3%' } as const;
+
 type Props<Values extends FieldValues, Output> = ControlledFieldProps<Values, Output> & {
   options: { value: unknown; label: string; icon?: IconName }[];
+  /** Lays the options out as equal tiles. Without it, chips wrap at their own widths. */
+  columnCount?: 2 | 3;
   onChange?: () => void;
 };
 
@@ -19,9 +25,13 @@ export function ChipsField<Values extends FieldValues, Output>({
   label,
   hint,
   options,
+  columnCount,
   onChange,
 }: Props<Values, Output>) {
   const { field, fieldState } = useController({ control, name });
+  const hasLargeText = useHasLargeText();
+  // Tiles hold a word on one line, which large text does not allow.
+  const tileWidth = columnCount && !hasLargeText ? TILE_WIDTHS[columnCount] : undefined;
   const isMultiple = Array.isArray(field.value);
   const selectedValues: unknown[] = isMultiple ? field.value : [field.value];
 
@@ -35,16 +45,23 @@ export function ChipsField<Values extends FieldValues, Output>({
 
   return (
     <Field label={label} hint={hint} errorMessage={fieldState.error?.message}>
-      <Row isWrapping role={isMultiple ? 'group' : 'radiogroup'} aria-label={label} style={styles.chips}>
+      <Row
+        isWrapping
+        role={isMultiple ? 'group' : 'radiogroup'}
+        aria-label={label}
+        style={tileWidth ? styles.tiles : styles.chips}
+      >
         {options.map(({ value, ...option }) => (
-          <Chip
-            key={option.label}
-            {...option}
-            kind={isMultiple ? 'checkbox' : 'radio'}
-            isSelected={selectedValues.includes(value)}
-            isDisabled={field.disabled}
-            onPress={() => selectValue(value)}
-          />
+          <View key={option.label} style={tileWidth ? [styles.tileCell, { width: tileWidth }] : styles.chipCell}>
+            <Chip
+              isTile={tileWidth !== undefined}
+              {...option}
+              kind={isMultiple ? 'checkbox' : 'radio'}
+              isSelected={selectedValues.includes(value)}
+              isDisabled={field.disabled}
+              onPress={() => selectValue(value)}
+            />
+          </View>
         ))}
       </Row>
     </Field>
@@ -53,4 +70,7 @@ export function ChipsField<Values extends FieldValues, Output>({
 
 const styles = StyleSheet.create({
   chips: { rowGap: 0 },
+  chipCell: { maxWidth: '100%' },
+  tiles: { rowGap: 0, columnGap: 0, marginHorizontal: -spacing.xs },
+  tileCell: { padding: spacing.xs },
 });

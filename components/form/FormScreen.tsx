@@ -9,12 +9,12 @@ import { showSubmitError } from '@/hooks/errorMessages';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { type Feedback, useFeedback } from '@/hooks/useFeedback';
 
+import type { ScreenHeaderProps } from '../ScreenHeader';
 import { SubmitError } from './SubmitError';
 
 type Question = Parameters<Feedback['confirm']>[0];
 
-type Props<Values extends FieldValues, Output, Result> = {
-  title: string;
+type Props<Values extends FieldValues, Output, Result> = Pick<ScreenHeaderProps, 'title' | 'progress'> & {
   form: UseFormReturn<Values, unknown, Output>;
   submitLabel: string;
   /** `background` when the fields sit in cards. */
@@ -33,6 +33,7 @@ type Props<Values extends FieldValues, Output, Result> = {
 /** A screen whose form sends one request. It guards unsaved input, and keeps the input when the request fails. */
 export function FormScreen<Values extends FieldValues, Output, Result>({
   title,
+  progress,
   form,
   submitLabel,
   background = 'surface',
@@ -64,6 +65,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
   return (
     <Screen
       title={title}
+      progress={progress}
       background={background}
       footer={
         <>

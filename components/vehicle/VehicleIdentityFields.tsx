@@ -43,6 +43,7 @@ export function VehicleIdentityFields({ children }: Props) {
         name="type"
         label={t('vehicle.fields.type')}
         options={getVehicleTypeOptions('singular')}
+        columnCount={3}
         onChange={revalidateVin}
       />
       <TextField

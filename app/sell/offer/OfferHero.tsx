@@ -21,10 +21,13 @@ export function OfferHero({ offer, onDeadline }: Props) {
   const { t } = useTranslation();
   const stage = getOfferStage(offer);
   const amountCents = isOfferClosed(offer) ? null : offer.offer_cents;
-  const message =
-    stage === 'submitted' && offer.staff_open_at
-      ? t('sell.offer.afterHours', { time: formatDateTime(offer.staff_open_at) })
-      : t(`sell.stage.${stage}.message`);
+
+  function getMessage() {
+    if (stage === 'submitted' && offer.staff_open_at)
+      return t('sell.offer.afterHours', { time: formatDateTime(offer.staff_open_at) });
+    const isSellersTurn = offer.missing_requirements.length > 0 || offer.shortfall_due_cents > 0;
+    return stage === 'accepted' && isSellersTurn ? t('sell.offer.awaitingSeller') : t(`sell.stage.${stage}.message`);
+  }
 
   return (
     <View style={styles.card}>
@@ -57,7 +60,7 @@ export function OfferHero({ offer, onDeadline }: Props) {
         )}
         {stage !== 'offered' && (
           <Text variant="secondary" color="textInverseSecondary" align="center">
-            {message}
+            {getMessage()}
           </Text>
         )}
         {offer.deadline && (

@@ -6,7 +6,7 @@ import { Card } from '@/components/Card';
 import { formatAddress } from '@/components/form/addressSchema';
 import { InfoRow } from '@/components/InfoRow';
 
-import { isStepEditable, PAPERWORK_STEPS } from '../paperwork/steps';
+import { listEditableSteps } from '../paperwork/steps';
 
 const STEP_ICONS = {
   bank_account: 'bank-outline',
@@ -17,7 +17,7 @@ const STEP_ICONS = {
 export function PaperworkCard({ offer }: { offer: OfferDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const editableSteps = PAPERWORK_STEPS.filter((step) => isStepEditable(offer, step));
+  const editableSteps = listEditableSteps(offer);
   if (editableSteps.length === 0) return null;
   const summaries = {
     bank_account: t('sell.paperwork.bank_account.summary', { lastFour: offer.payout_account_last_four }),
@@ -25,8 +25,10 @@ export function PaperworkCard({ offer }: { offer: OfferDetail }) {
     documents: t('sell.paperwork.documents.summary'),
   };
 
+  const incompleteKey = offer.kind === 'trade' && !offer.collected_at ? 'incompleteTrade' : 'incomplete';
+
   return (
-    <Card title={t(offer.missing_requirements.length > 0 ? 'sell.paperwork.incomplete' : 'sell.paperwork.complete')}>
+    <Card title={t(`sell.paperwork.${offer.missing_requirements.length > 0 ? incompleteKey : 'complete'}`)}>
       {editableSteps.map((step) => {
         const isMissing = offer.missing_requirements.includes(step);
         return (

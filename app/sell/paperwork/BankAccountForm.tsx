@@ -6,18 +6,18 @@ import type { BankAccountInput, OfferDetail } from '@/api/generated/endpoints';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { Notice } from '@/components/Notice';
-import { OfferRow } from '@/components/offer/OfferRow';
-import { Text } from '@/components/Text';
+import { StepHeading } from '@/components/StepHeading';
 import { useProfile } from '@/hooks/useSession';
 import { useAppDispatch } from '@/store/hooks';
 import { sendSensitiveRequest } from '@/store/sensitiveRequests';
+import { formatVehicleTitle } from '@/utils/vehicles';
 
 import { bankAccountSchema } from './bankAccountSchema';
 import type { PaperworkFormProps } from './steps';
 
 const NUMBER_INPUT_PROPS = { inputMode: 'numeric', autoComplete: 'off', autoCorrect: false } as const;
 
-export function BankAccountForm({ offer, onSaved }: PaperworkFormProps) {
+export function BankAccountForm({ offer, progress, onSaved }: PaperworkFormProps) {
   const { t } = useTranslation();
   const profile = useProfile();
   const dispatch = useAppDispatch();
@@ -32,6 +32,8 @@ export function BankAccountForm({ offer, onSaved }: PaperworkFormProps) {
     },
   });
   const { control } = form;
+  const isPayoutExpected =
+    offer.payouts.length > 0 || (offer.kind === 'sell' && Boolean(offer.proceeds?.seller_payout_cents));
 
   function saveBankAccount(body: BankAccountInput) {
     const request = { url: `/offers/${offer.id}/bank-account`, method: 'PUT', body };
@@ -41,15 +43,19 @@ export function BankAccountForm({ offer, onSaved }: PaperworkFormProps) {
   return (
     <FormScreen
       title={t('sell.paperwork.bank_account.title')}
+      progress={progress}
       form={form}
       submitLabel={t('sell.paperwork.bank_account.save')}
       sendRequest={saveBankAccount}
       onSaved={onSaved}
     >
-      <OfferRow offer={offer} />
-      <Text variant="sectionTitle" role="heading">
-        {t('sell.paperwork.bank_account.heading')}
-      </Text>
+      <StepHeading
+        title={t('sell.paperwork.bank_account.heading')}
+        message={t('sell.paperwork.bank_account.introduction', {
+          vehicle: formatVehicleTitle(offer),
+          context: isPayoutExpected ? undefined : 'noPayout',
+        })}
+      />
       <TextField
         control={control}
         name="account_holder"

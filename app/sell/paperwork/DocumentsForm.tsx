@@ -6,13 +6,14 @@ import { useSetOfferDocumentsMutation } from '@/api/generated/endpoints';
 import { limits } from '@/api/generated/limits';
 import { FormScreen } from '@/components/form/FormScreen';
 import { Notice } from '@/components/Notice';
-import { OfferRow } from '@/components/offer/OfferRow';
+import { StepHeading } from '@/components/StepHeading';
+import { formatVehicleTitle } from '@/utils/vehicles';
 
 import { DocumentListField } from './DocumentListField';
 import { buildFormDocuments, documentsSchema } from './documentsSchema';
 import type { PaperworkFormProps } from './steps';
 
-export function DocumentsForm({ offer, onSaved }: PaperworkFormProps) {
+export function DocumentsForm({ offer, progress, onSaved }: PaperworkFormProps) {
   const { t } = useTranslation();
   const [setDocuments] = useSetOfferDocumentsMutation();
   const form = useForm({
@@ -27,12 +28,16 @@ export function DocumentsForm({ offer, onSaved }: PaperworkFormProps) {
   return (
     <FormScreen
       title={t('sell.paperwork.documents.title')}
+      progress={progress}
       form={form}
       submitLabel={t('sell.paperwork.documents.save')}
       sendRequest={(offerDocumentsInput) => setDocuments({ offerId: offer.id, offerDocumentsInput }).unwrap()}
       onSaved={onSaved}
     >
-      <OfferRow offer={offer} />
+      <StepHeading
+        title={t('sell.paperwork.documents.heading')}
+        message={t('sell.paperwork.documents.introduction', { vehicle: formatVehicleTitle(offer) })}
+      />
       <DocumentListField
         name="doc_keys"
         label={t(`sell.paperwork.documents.${ownershipDocument}`)}

@@ -7,7 +7,7 @@ import type { ScreenProps } from '@/utils/routes';
 import { BankAccountForm } from './BankAccountForm';
 import { DocumentsForm } from './DocumentsForm';
 import { PickupAddressForm } from './PickupAddressForm';
-import { findMissingStep } from './steps';
+import { findMissingStep, getPaperworkProgress } from './steps';
 
 const STEP_FORMS = { bank_account: BankAccountForm, pickup_address: PickupAddressForm, documents: DocumentsForm };
 
@@ -25,7 +25,7 @@ export function PaperworkScreen({ navigation, route }: ScreenProps<'OfferPaperwo
 
   return (
     <QueryScreen query={query} title={t(`sell.paperwork.${step}.title`)}>
-      {(offer) => <Form offer={offer} onSaved={openMissingStep} />}
+      {(offer) => <Form offer={offer} progress={getPaperworkProgress(offer, step)} onSaved={openMissingStep} />}
     </QueryScreen>
   );
 }

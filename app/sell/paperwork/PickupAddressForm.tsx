@@ -7,15 +7,15 @@ import { useSetOfferPickupAddressMutation } from '@/api/generated/endpoints';
 import { AddressFields } from '@/components/form/AddressFields';
 import { addressSchema, buildAddressValues, EMPTY_ADDRESS } from '@/components/form/addressSchema';
 import { FormScreen } from '@/components/form/FormScreen';
-import { OfferRow } from '@/components/offer/OfferRow';
-import { Text } from '@/components/Text';
+import { StepHeading } from '@/components/StepHeading';
 import { useProfile } from '@/hooks/useSession';
+import { formatVehicleTitle } from '@/utils/vehicles';
 
 import type { PaperworkFormProps } from './steps';
 
 const pickupSchema = z.object({ address: addressSchema });
 
-export function PickupAddressForm({ offer, onSaved }: PaperworkFormProps) {
+export function PickupAddressForm({ offer, progress, onSaved }: PaperworkFormProps) {
   const { t } = useTranslation();
   const profile = useProfile();
   const [setPickupAddress] = useSetOfferPickupAddressMutation();
@@ -32,15 +32,16 @@ export function PickupAddressForm({ offer, onSaved }: PaperworkFormProps) {
   return (
     <FormScreen
       title={t('sell.paperwork.pickup_address.title')}
+      progress={progress}
       form={form}
       submitLabel={t('sell.paperwork.pickup_address.save')}
       sendRequest={({ address }) => setPickupAddress({ offerId: offer.id, address }).unwrap()}
       onSaved={onSaved}
     >
-      <OfferRow offer={offer} />
-      <Text variant="sectionTitle" role="heading">
-        {t('sell.paperwork.pickup_address.heading')}
-      </Text>
+      <StepHeading
+        title={t('sell.paperwork.pickup_address.heading')}
+        message={t('sell.paperwork.pickup_address.introduction', { vehicle: formatVehicleTitle(offer) })}
+      />
       <AddressFields nameLabel={t('sell.paperwork.pickup_address.name')} />
     </FormScreen>
   );

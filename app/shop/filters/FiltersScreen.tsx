@@ -66,6 +66,7 @@ export function FiltersScreen({ navigation }: ScreenProps<'Filters'>) {
           name="type"
           label={t('vehicle.fields.type')}
           options={getVehicleTypeOptions('plural')}
+          columnCount={3}
         />
         <FieldRow>
           <TextField {...boundProps} name="priceMinCents" label={t('shop.filters.priceMin')} />
