@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { ActivityIndicator, StyleSheet, type ViewProps } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
-import { type ColorName, colors, radii, sizes, spacing } from '@/constants/theme';
+import { type ColorName, colors, sizes, spacing } from '@/constants/theme';
 import { useIsOffline } from '@/hooks/useIsOffline';
 
 import { Icon } from './Icon';
@@ -94,7 +94,8 @@ const styles = StyleSheet.create({
     minHeight: sizes.button,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
-    borderRadius: radii.pill,
+    // A pill at one line, and a rounded rectangle when the label wraps.
+    borderRadius: spacing.xxl,
     borderWidth: 1,
   },
   textOnly: {

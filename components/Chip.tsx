@@ -65,7 +65,7 @@ export function ChipRow({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  touchTarget: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingVertical: spacing.xs },
   chip: {
     minHeight: sizes.chip,
     gap: 6,

@@ -8,7 +8,7 @@ import { IconCircle } from './IconCircle';
 import { Stack } from './Stack';
 import { Text } from './Text';
 
-// Below this window height, the full-size icon would push the buttons out of view.
+// Below this window height, divided by the font scale, the full-size icon would push the buttons out of view.
 const MIN_TALL_WINDOW_HEIGHT = 700;
 
 type Props = {
@@ -21,7 +21,8 @@ type Props = {
 };
 
 export function EmptyState({ icon, title, message, tone, children }: Props) {
-  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isTallWindow = height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
   return (
     <Stack style={[styles.container, isTallWindow && styles.tallContainer]}>
       <IconCircle icon={icon} size={isTallWindow ? 120 : 72} tone={tone} />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { IconName } from '@/constants/icons';
 import type { Tone } from '@/constants/theme';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 import { Icon } from './Icon';
 import { IconCircle } from './IconCircle';
@@ -25,12 +26,11 @@ type Props = {
 
 export function InfoRow({ icon, title, description, tone, trailing, onPress }: Props) {
   const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrowWindow();
   const row = (
     <Row gap="md">
-      {/* Large text needs the width more than a row with a control needs its icon. */}
-      {!(hasLargeText && trailing) && (
-        <IconCircle icon={icon} tone={tone} size={hasLargeText ? SMALL_ICON_SIZE : undefined} />
-      )}
+      {/* The icon is decorative, and large text needs its width. */}
+      {!hasLargeText && <IconCircle icon={icon} tone={tone} size={isNarrow ? SMALL_ICON_SIZE : undefined} />}
       <Stack gap="none" isFlexible>
         <Text variant="cardTitle">{title}</Text>
         {description !== undefined && (

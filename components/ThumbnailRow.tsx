@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { radii, spacing } from '@/constants/theme';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 import { Card } from './Card';
@@ -33,12 +32,11 @@ export function ThumbnailRow({
   status,
   onPress,
 }: Props) {
-  const hasLargeText = useHasLargeText();
   const isNarrow = useIsNarrowWindow();
 
   return (
     <Card onPress={onPress} style={styles.card}>
-      <Row gap="md" style={hasLargeText && styles.topAligned}>
+      <Row gap="md" style={isNarrow && styles.topAligned}>
         <MediaImage
           mediaKey={photoKey}
           isPrivate={isPhotoPrivate}
@@ -58,7 +56,7 @@ export function ThumbnailRow({
             </Row>
           )}
         </View>
-        {onPress && !hasLargeText && <Icon name="chevron-right" color="textSecondary" />}
+        {onPress && !isNarrow && <Icon name="chevron-right" color="textSecondary" />}
       </Row>
     </Card>
   );

@@ -3,8 +3,9 @@ import axios, { AxiosError } from 'axios';
 
 import type { InventoryVehicle, OrderDetail } from '@/api/generated/endpoints';
 import { CARD_ANSWERS, DECLINED_CARD_NUMBER, setPaymentBehavior } from '@/e2e/factories/financing';
-import { createAcceptedOffer } from '@/e2e/factories/offers';
+import { createAcceptedOffer, createPricedOffer } from '@/e2e/factories/offers';
 import { createUnpaidOrder } from '@/e2e/factories/orders';
+import { setVehiclePrice } from '@/e2e/factories/shop';
 import { createListedVehicle, generateVin } from '@/e2e/factories/vehicles';
 import { enterCard, openTradeStep, placeOrder } from '@/e2e/support/checkoutSteps';
 import { fillField, press, testApi } from '@/e2e/support/renderApp';
@@ -46,6 +47,15 @@ test('confirming charges the deposit and opens the order', async () => {
   await placeOrder();
 
   expect(await findOpenedOrder()).toMatchObject({ status: 'paid', balance_cents: 950_000, address: { state: 'NC' } });
+});
+
+test('confirming says that the order is placed', async () => {
+  await openTradeStep(rider, vehicle);
+  await enterCard();
+
+  await placeOrder();
+
+  expect(await screen.findByText("Order placed. It's reserved for you.")).toBeOnTheScreen();
 });
 
 test('going back keeps what was typed', async () => {
@@ -122,7 +132,7 @@ test('a payment of unknown outcome opens the order as being confirmed', async ()
 test('a changed price is shown before anything is ordered', async () => {
   await openTradeStep(rider, vehicle);
   await enterCard();
-  await staff.client.put(`/staff/vehicles/${vehicle.id}`, { ...vehicle, price_cents: 1_050_000 });
+  await setVehiclePrice(staff, vehicle, 1_050_000);
 
   await placeOrder();
 
@@ -160,6 +170,15 @@ test('a trade-in worth more than the price needs no card', async () => {
   await placeOrder();
 
   expect(await findOpenedOrder()).toMatchObject({ status: 'paid', trade_credit_cents: 1_000_000, payments: [] });
+});
+
+test('a trade-in offer that awaits an answer opens from the trade-in step', async () => {
+  await createPricedOffer(rider, staff, { kind: 'trade' });
+  await openTradeStep(rider, vehicle);
+
+  await press(/MT-07.*Offer ready/);
+
+  expect(await screen.findByRole('button', { name: 'Accept $4,000' })).toBeOnTheScreen();
 });
 
 test('the review leads back to the trade-in', async () => {

@@ -19,9 +19,9 @@ import { useAppDispatch } from '@/store/hooks';
 import { draftValuesChanged } from '@/store/sellDraftSlice';
 import { formatDate } from '@/utils/dates';
 import { formatCents } from '@/utils/money';
-import { joinDetails } from '@/utils/text';
 import { formatVehicleTitle } from '@/utils/vehicles';
 
+import { PendingTrades } from './PendingTrades';
 import type { StepProps } from './stepProps';
 
 const MAX_TRADE_COUNT = 100;
@@ -70,6 +70,7 @@ export function TradeStep({ checkout, preview, progress }: StepProps) {
         />
       </Stack>
       {tradesQuery.isLoading && <RowsSkeleton rowCount={1} />}
+      <PendingTrades />
       {tradesQuery.data?.items.length === 0 && (
         <Card>
           <InfoRow
@@ -97,16 +98,17 @@ type OptionProps = { offer: OfferSummary; isSelected: boolean; onSelect: () => v
 function TradeOption({ offer, ...radioProps }: OptionProps) {
   const { t } = useTranslation();
   const payoffCents = offer.proceeds?.lien_payoff_cents ?? 0;
-  const amounts = joinDetails(
+  const lines = [
     offer.offer_cents !== null && t('checkout.trade.offer', { amount: formatCents(offer.offer_cents) }),
     payoffCents > 0 && t('checkout.trade.payoff', { amount: formatCents(payoffCents) }),
-  );
-  const validity = offer.deadline && t('checkout.trade.validUntil', { date: formatDate(offer.deadline) });
+    offer.deadline && t('checkout.trade.validUntil', { date: formatDate(offer.deadline) }),
+  ];
+
   return (
     <RadioCard
       {...radioProps}
       label={formatVehicleTitle(offer)}
-      description={validity ? `${amounts}\n${validity}` : amounts}
+      description={lines.filter(Boolean).join('\n')}
       trailing={<MediaImage mediaKey={offer.photo_keys[0]} isPrivate style={styles.thumbnail} />}
     />
   );

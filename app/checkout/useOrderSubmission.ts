@@ -2,9 +2,11 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { isOutcomeUnknown } from '@/api/errors';
 import { type CardInput, type OrderCreate, type OrderDetail, useCreateOrderMutation } from '@/api/generated/endpoints';
+import { useFeedback } from '@/hooks/useFeedback';
 import { useAppDispatch } from '@/store/hooks';
 import { payDeposit } from '@/store/sensitiveRequests';
 
@@ -19,6 +21,8 @@ export type OrderSubmission = ReturnType<typeof useOrderSubmission>;
 
 /** Places the order, charges its deposit, and opens it. `onRejected` reloads what may have changed. */
 export function useOrderSubmission(onRejected: () => Promise<unknown>) {
+  const { t } = useTranslation();
+  const { showToast } = useFeedback();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const [createOrder] = useCreateOrderMutation();
@@ -51,6 +55,7 @@ export function useOrderSubmission(onRejected: () => Promise<unknown>) {
       return { kind: 'deposit', error: depositError, order };
     }
     void impactAsync(ImpactFeedbackStyle.Light);
+    showToast(t('checkout.placed'));
     openOrder(order.id);
   }
 

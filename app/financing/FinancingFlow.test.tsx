@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { InventoryVehicle } from '@/api/generated/endpoints';
 import { createFinanceApplication, createLoan, declineLoan, setLenderMode } from '@/e2e/factories/financing';
 import { createUnpaidOrder } from '@/e2e/factories/orders';
+import { setVehiclePrice } from '@/e2e/factories/shop';
 import { createListedVehicle } from '@/e2e/factories/vehicles';
 import {
   fillApplication,
@@ -98,7 +99,7 @@ test('a vehicle that is reserved during the application says so', async () => {
 
 test('a price change during the application carries through to the review', async () => {
   await openConsentStep();
-  await staff.client.put(`/staff/vehicles/${vehicle.id}`, { ...vehicle, price_cents: 850_000 });
+  await setVehiclePrice(staff, vehicle, 850_000);
   await submitApplication();
 
   await press(/^Continue with/);

@@ -65,7 +65,9 @@ export function QuoteComparison({ application, initialQuoteId, progress, isSavin
             label={quote.lender_label}
             isSelected={quote === selectedQuote}
             isDisabled={isSaving}
-            trailing={quotes.length > 1 && <QuoteChips quote={quote} />}
+            status={
+              quotes.length > 1 && (quote.has_lowest_cost || quote.has_lowest_payment) && <QuoteChips quote={quote} />
+            }
             onSelect={() => setQuoteId(quote.id)}
           >
             <LoanTerms quote={quote} />
@@ -96,9 +98,9 @@ export function QuoteComparison({ application, initialQuoteId, progress, isSavin
 function QuoteChips({ quote }: { quote: ComparedQuote }) {
   const { t } = useTranslation();
   return (
-    <Stack gap="xs">
+    <>
       {quote.has_lowest_cost && <StatusChip tone="success" label={t('financing.quotes.lowestCost')} />}
       {quote.has_lowest_payment && <StatusChip tone="info" label={t('financing.quotes.lowestPayment')} />}
-    </Stack>
+    </>
   );
 }

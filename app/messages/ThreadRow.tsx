@@ -27,8 +27,8 @@ export function ThreadRow({ thread }: { thread: ThreadSummary }) {
       <Row gap="md" style={styles.row}>
         <SubjectPhoto thread={thread} size={56} />
         <Stack gap="xs" isFlexible>
-          <Row>
-            <Text variant="cardTitle" numberOfLines={1} style={styles.title}>
+          <Row style={styles.row}>
+            <Text variant="cardTitle" numberOfLines={2} style={styles.title}>
               {isStaffView ? getPartyName(thread, 'customer') : thread.subject_title}
             </Text>
             {unread_count > 0 && <StatusChip tone="primary" label={t('messages.unread', { count: unread_count })} />}

@@ -21,6 +21,12 @@ function buildPurchaseMilestones(order: OrderDetail): Milestone[] {
   const currentAttempt = { ...order, events: order.events.slice(declineIndex + 1) };
   const payment = findLastEvent(currentAttempt, ...FIRST_PAYMENT_KINDS);
   const paperwork = findLastEvent(currentAttempt, 'paperwork_started');
+  const loanApproval = findLastEvent(currentAttempt, 'financing_approved');
+  const loanStatus =
+    payment?.kind === 'financing_selected' &&
+    order.status !== 'cancelled' &&
+    t(`orders.timeline.${loanApproval ? 'loanApproved' : 'loanPending'}`);
+  const scheduledHintKey = order.payment_state === 'paid_in_full' ? 'scheduledPaidHint' : 'scheduledHint';
   const paymentHintKey = order.next_step?.kind === 'confirm_payment' ? 'confirmingHint' : 'paymentHint';
 
   return [
@@ -29,7 +35,9 @@ function buildPurchaseMilestones(order: OrderDetail): Milestone[] {
       icon: 'credit-card-outline',
       isReached: Boolean(payment),
       title: t(`orders.timeline.${payment?.kind ?? 'payment'}`),
-      description: payment ? formatDateTime(payment.created_at) : t(`orders.timeline.${paymentHintKey}`),
+      description: payment
+        ? joinDetails(formatDateTime(payment.created_at), loanStatus)
+        : t(`orders.timeline.${paymentHintKey}`),
     },
     {
       key: 'paperwork',
@@ -46,7 +54,7 @@ function buildPurchaseMilestones(order: OrderDetail): Milestone[] {
       // It stays the current step until the vehicle arrives.
       isReached: order.delivered_at !== null,
       title: t('orders.timeline.scheduled'),
-      description: order.delivery_date ? formatDate(order.delivery_date) : t('orders.timeline.scheduledHint'),
+      description: order.delivery_date ? formatDate(order.delivery_date) : t(`orders.timeline.${scheduledHintKey}`),
     },
     {
       key: 'delivered',

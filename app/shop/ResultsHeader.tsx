@@ -7,6 +7,7 @@ import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { spacing } from '@/constants/theme';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { sortChanged, type VehicleSort } from '@/store/shopSlice';
 import { joinDetails } from '@/utils/text';
@@ -21,6 +22,7 @@ export function ResultsHeader({ totalCount, correctedQuery, children }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { choose } = useFeedback();
+  const hasLargeText = useHasLargeText();
   const currentSort = useAppSelector((state) => state.shop.sort);
 
   async function chooseSort() {
@@ -44,7 +46,7 @@ export function ResultsHeader({ totalCount, correctedQuery, children }: Props) {
       )}
       <Row>
         <Text variant="secondary" color="textSecondary" aria-live="polite" style={styles.count}>
-          {joinDetails(formatVehicleCount(totalCount), t('shop.freeDelivery'))}
+          {joinDetails(formatVehicleCount(totalCount), !hasLargeText && t('shop.freeDelivery'))}
         </Text>
         <Button variant="text" icon="sort" label={t(`shop.sort.${currentSort}`)} onPress={chooseSort} />
       </Row>

@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
   chips: { rowGap: 0 },
   chipCell: { maxWidth: '100%' },
   tiles: { rowGap: 0, columnGap: 0, marginHorizontal: -spacing.xs },
-  tileCell: { padding: spacing.xs },
+  tileCell: { paddingHorizontal: spacing.xs },
 });

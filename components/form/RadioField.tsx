@@ -8,6 +8,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 import { type ControlledFieldProps, Field } from './Field';
 
@@ -17,7 +18,10 @@ type RadioCardProps = {
   isSelected: boolean;
   onSelect: () => void;
   isDisabled?: boolean;
+  /** A decorative icon or thumbnail, which large text omits. */
   trailing?: ReactNode;
+  /** Status chips, which move under the label in a narrow window. */
+  status?: ReactNode;
   children?: ReactNode;
 };
 
@@ -28,9 +32,11 @@ export function RadioCard({
   onSelect,
   isDisabled,
   trailing,
+  status,
   children,
 }: RadioCardProps) {
   const hasLargeText = useHasLargeText();
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <Touchable
@@ -51,8 +57,9 @@ export function RadioCard({
           )}
         </View>
         {!hasLargeText && trailing}
+        {!isNarrow && status && <Stack gap="xs">{status}</Stack>}
       </Row>
-      {hasLargeText && trailing && <Row>{trailing}</Row>}
+      {isNarrow && status && <Row isWrapping>{status}</Row>}
       {children}
     </Touchable>
   );

@@ -5,7 +5,6 @@ import { ReceiptRow } from '@/components/ReceiptRow';
 import { Text } from '@/components/Text';
 import { getIdentifierKind } from '@/components/vehicle/vehicleSchemas';
 import { formatCents } from '@/utils/money';
-import { joinDetails } from '@/utils/text';
 import { formatCondition, formatVehicleUsage } from '@/utils/vehicles';
 
 import { formatDamageList } from './damageTypes';
@@ -47,12 +46,14 @@ export function UsageFacts({ offer }: { offer: Usage }) {
 
 export function HistoryFacts({ offer }: { offer: History }) {
   const { t } = useTranslation();
-  const loan = offer.has_lien
-    ? joinDetails(formatCents(offer.lien_payoff_cents), offer.lienholder_name)
-    : t('sell.facts.none');
+
   return (
     <>
-      <ReceiptRow label={t('sell.facts.loan')} value={loan} />
+      <ReceiptRow
+        label={t('sell.facts.loan')}
+        value={offer.has_lien ? formatCents(offer.lien_payoff_cents) : t('sell.facts.none')}
+      />
+      {offer.has_lien && <ReceiptRow label={t('sell.wizard.history.lienholder')} value={offer.lienholder_name ?? ''} />}
       <ReceiptRow label={t('address.zip')} value={offer.zip} />
       <ReceiptRow label={t('sell.facts.knownDamage')} value={formatDamageList(offer.known_damage)} />
       {offer.damage_notes !== '' && <Text variant="secondary">{offer.damage_notes}</Text>}

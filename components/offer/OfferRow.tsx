@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { OfferSummary } from '@/api/generated/endpoints';
-import { StatusChip } from '@/components/StatusChip';
 import { ThumbnailRow } from '@/components/ThumbnailRow';
 import { VEHICLE_TYPE_ICONS } from '@/components/vehicle/vehicleTypes';
 import { formatCents } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 import { formatVehicleTitle, formatVehicleUsage } from '@/utils/vehicles';
 
-import { getOfferStage, STAGE_TONES } from './offerStage';
+import { OfferStageChip } from './OfferStageChip';
 import { calculateSecondsUntil, formatTimeLeft } from './timeLeft';
 
 type Props = {
@@ -21,7 +20,7 @@ type Props = {
 
 export function OfferRow({ offer, status, onPress }: Props) {
   const { t } = useTranslation();
-  const stage = getOfferStage(offer);
+
   return (
     <ThumbnailRow
       photoKey={offer.photo_keys[0]}
@@ -33,7 +32,7 @@ export function OfferRow({ offer, status, onPress }: Props) {
         offer.offer_cents === null ? formatVehicleUsage(offer) : formatCents(offer.offer_cents),
         offer.deadline && t('sell.timeLeft', { duration: formatTimeLeft(calculateSecondsUntil(offer.deadline), 1) }),
       )}
-      status={status ?? <StatusChip label={t(`sell.stage.${stage}.label`)} tone={STAGE_TONES[stage]} />}
+      status={status ?? <OfferStageChip offer={offer} />}
       onPress={onPress}
     />
   );

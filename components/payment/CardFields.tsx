@@ -29,6 +29,7 @@ export function CardFields({ form: { control } }: { form: ReturnType<typeof useC
         label={t('checkout.card.number')}
         mask={AMERICAN_EXPRESS_PREFIX.test(number) ? '#### ###### #####' : '#### #### #### #### ###'}
         autoComplete="cc-number"
+        maxFontSizeMultiplier={1.75}
       />
       <FieldRow>
         <MaskedField

@@ -56,6 +56,7 @@ export function VehicleIdentityFields({ children }: Props) {
         autoCapitalize="characters"
         autoCorrect={false}
         autoComplete="off"
+        maxFontSizeMultiplier={1.75}
         style={styles.vin}
       />
       {children}

@@ -13,6 +13,7 @@ import {
 } from '@/e2e/factories/financing';
 import { createAcceptedOffer } from '@/e2e/factories/offers';
 import { createUnpaidOrder } from '@/e2e/factories/orders';
+import { setVehiclePrice } from '@/e2e/factories/shop';
 import { expect, fillFields, press, test } from '@/e2e/support/browserTest';
 import type { TestApi } from '@/e2e/support/testApi';
 
@@ -91,7 +92,7 @@ test('interrupted checkouts', async ({ page, context, testApi, openApp, capture 
   await press(page, 'Continue');
   await fillFields(page, CARD_ANSWERS);
   await press(page, 'Continue');
-  await staff.client.put(`/staff/vehicles/${vehicle.id}`, { ...vehicle, price_cents: vehicle.price_cents + 25_000 });
+  await setVehiclePrice(staff, vehicle, vehicle.price_cents + 25_000);
   await placeOrder(page);
   await expect(page.getByText(/The amount due changed/)).toBeVisible();
   await capture('checkout-price-changed');
@@ -155,7 +156,7 @@ test('quotes that no longer apply', async ({ page, testApi, openApp, capture }) 
   await press(page, /Financing/, 'radio');
   await press(page, 'See loan offers');
   await press(page, /^Continue with/);
-  await staff.client.put(`/staff/vehicles/${vehicle.id}`, { ...vehicle, price_cents: vehicle.price_cents - 25_000 });
+  await setVehiclePrice(staff, vehicle, vehicle.price_cents - 25_000);
   await placeOrder(page);
   await expect(page.getByText(/Your loan offer was for/)).toBeVisible();
   await capture('checkout-quote-amount-changed');

@@ -1,8 +1,8 @@
+import { secondsInDay } from 'date-fns/constants';
+
 import { sendMessage } from '@/e2e/factories/messages';
 import { createPaidOrder } from '@/e2e/factories/orders';
 import { expect, fillFields, press, test } from '@/e2e/support/browserTest';
-
-const DAY_SECONDS = 24 * 60 * 60;
 
 test('empty inboxes', async ({ page, testApi, openApp, capture }) => {
   const staff = await testApi.signInAsStaff();
@@ -33,7 +33,7 @@ test('a support thread', async ({ page, testApi, openApp, capture }) => {
   await openApp('messages', { user: rider });
   await rider.client.post('/notifications/read');
   const question = await sendMessage(rider, order.id, 'Can you deliver on a Saturday? I work weekdays.');
-  await testApi.backdateRow('messages', question.id, DAY_SECONDS);
+  await testApi.backdateRow('messages', question.id, secondsInDay);
   await sendMessage(
     staff,
     order.id,

@@ -1,3 +1,5 @@
+import { secondsInDay } from 'date-fns/constants';
+
 import type { OfferDetail, PayoutStatus } from '@/api/generated/endpoints';
 import { writePdfFile } from '@/e2e/factories/files';
 import {
@@ -12,7 +14,6 @@ import {
 import { choosePhotos, expect, fillFields, press, test } from '@/e2e/support/browserTest';
 import { TEST_PHOTO_PATH } from '@/e2e/support/testApi';
 
-const DAY_IN_SECONDS = 24 * 60 * 60;
 const AMOUNTS_WITH_EQUITY = { offer_cents: 940_000, lien_payoff_cents: 215_000 };
 const AMOUNTS_WITH_SHORTFALL = { offer_cents: 400_000, lien_payoff_cents: 520_000 };
 
@@ -90,7 +91,7 @@ test('an offer in each state', async ({ page, testApi, openApp, capture }) => {
   await captureOffer('offer-revised', await reviseOffer(staff, await createInspectingOffer(rider, staff)));
 
   const expiredOffer = await createPricedOffer(rider, staff);
-  await testApi.backdateRow('offer_requests', expiredOffer.id, 8 * DAY_IN_SECONDS);
+  await testApi.backdateRow('offer_requests', expiredOffer.id, 8 * secondsInDay);
   await captureOffer('offer-expired', expiredOffer);
 
   const inspectingOffer = await createInspectingOffer(rider, staff, AMOUNTS_WITH_EQUITY);
@@ -156,7 +157,7 @@ test('staff price and inspect offers', async ({ page, testApi, openApp, capture 
     lien_payoff_cents: 215_000,
     known_damage: ['scratches', 'worn_tires'],
   });
-  await testApi.backdateRow('offer_requests', lateOffer.id, DAY_IN_SECONDS);
+  await testApi.backdateRow('offer_requests', lateOffer.id, secondsInDay);
   await createSubmittedOffer(rider, {
     kind: 'trade',
     type: 'utv',

@@ -16,7 +16,7 @@ export function NextStepsCard({ offer }: { offer: OfferDetail }) {
 
   return (
     <Card>
-      {offer.kind === 'trade' && (
+      {offer.kind === 'trade' && offer.status !== 'applied' && (
         <InfoRow
           icon="swap-horizontal"
           title={t('sell.offer.promise.credit')}

@@ -11,17 +11,18 @@ import { selectHasSellDraft, selectSellDraft } from '@/store/sellDraftSlice';
 import { formatCents } from '@/utils/money';
 import { normalizeVin } from '@/utils/vin';
 
-import { useOpenCheckoutParams } from '../useOpenCheckoutParams';
+import { useOpenRouteParams } from '../useOpenRouteParams';
 import { useOfferAnswers } from './useOfferAnswers';
 import { findMissingStep, type PaperworkStep } from '../paperwork/steps';
 import { startDraftFromOffer } from '../wizard/draftThunks';
 
-type PrimaryAction = 'answer' | 'shop' | 'request_again' | PaperworkStep;
+type PrimaryAction = 'answer' | 'shop' | 'request_again' | 'return_to_order' | PaperworkStep;
 
-export function findPrimaryAction(offer: OfferDetail): PrimaryAction | undefined {
+export function findPrimaryAction(offer: OfferDetail, isOrderOpen: boolean): PrimaryAction | undefined {
   if (offer.allowed_actions.includes('accept')) return 'answer';
   if (getOfferStage(offer) === 'credit') return 'shop';
-  return isOfferClosed(offer) ? 'request_again' : findMissingStep(offer);
+  if (isOfferClosed(offer)) return 'request_again';
+  return findMissingStep(offer) ?? (offer.status === 'applied' && isOrderOpen ? 'return_to_order' : undefined);
 }
 
 export function OfferFooter({ offer, action }: { offer: OfferDetail; action: PrimaryAction }) {
@@ -29,6 +30,7 @@ export function OfferFooter({ offer, action }: { offer: OfferDetail; action: Pri
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { confirm } = useFeedback();
+  const orderParams = useOpenRouteParams('Order');
   const hasDraft = useAppSelector(selectHasSellDraft);
   const draftVin = useAppSelector((state) => normalizeVin(selectSellDraft(state).values.vin));
   const { accept, decline, pendingAnswer } = useOfferAnswers(offer);
@@ -72,6 +74,13 @@ export function OfferFooter({ offer, action }: { offer: OfferDetail; action: Pri
       );
     case 'shop':
       return <TradeCreditButton offerId={offer.id} />;
+    case 'return_to_order':
+      return (
+        <Button
+          label={t('sell.offer.returnToOrder')}
+          onPress={() => navigation.dispatch(StackActions.popTo('Order', orderParams))}
+        />
+      );
     case 'request_again':
       return <Button label={t('sell.offer.requestAgain')} onPress={requestAgain} />;
     default:
@@ -88,7 +97,7 @@ export function OfferFooter({ offer, action }: { offer: OfferDetail; action: Pri
 function TradeCreditButton({ offerId }: { offerId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const checkoutParams = useOpenCheckoutParams();
+  const checkoutParams = useOpenRouteParams('Checkout');
 
   return checkoutParams ? (
     <Button

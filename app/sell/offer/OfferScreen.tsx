@@ -12,6 +12,7 @@ import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
 import { radii } from '@/constants/theme';
 import type { ScreenProps } from '@/utils/routes';
 
+import { useOpenRouteParams } from '../useOpenRouteParams';
 import { NextStepsCard } from './NextStepsCard';
 import { OfferDetailsCards } from './OfferDetailsCards';
 import { findPrimaryAction, OfferFooter } from './OfferFooter';
@@ -22,6 +23,7 @@ import { PaperworkCard } from './PaperworkCard';
 export function OfferScreen({ route }: ScreenProps<'Offer'>) {
   const { t } = useTranslation();
   const query = useGetOfferQuery({ offerId: route.params.offerId });
+  const isOrderOpen = useOpenRouteParams('Order') !== undefined;
   const title = t('sell.offer.title');
   const skeleton = (
     <Skeleton>
@@ -33,7 +35,7 @@ export function OfferScreen({ route }: ScreenProps<'Offer'>) {
   return (
     <QueryScreen query={query} title={title} skeleton={skeleton}>
       {(offer) => {
-        const primaryAction = findPrimaryAction(offer);
+        const primaryAction = findPrimaryAction(offer, isOrderOpen);
         return (
           <Screen
             title={title}

@@ -6,7 +6,7 @@ import { Card } from '@/components/Card';
 import { formatAddress } from '@/components/form/addressSchema';
 import { InfoRow } from '@/components/InfoRow';
 
-import { listEditableSteps } from '../paperwork/steps';
+import { findMissingStep, listEditableSteps } from '../paperwork/steps';
 
 const STEP_ICONS = {
   bank_account: 'bank-outline',
@@ -28,7 +28,7 @@ export function PaperworkCard({ offer }: { offer: OfferDetail }) {
   const incompleteKey = offer.kind === 'trade' && !offer.collected_at ? 'incompleteTrade' : 'incomplete';
 
   return (
-    <Card title={t(`sell.paperwork.${offer.missing_requirements.length > 0 ? incompleteKey : 'complete'}`)}>
+    <Card title={t(`sell.paperwork.${findMissingStep(offer) ? incompleteKey : 'complete'}`)}>
       {editableSteps.map((step) => {
         const isMissing = offer.missing_requirements.includes(step);
         return (

@@ -1,7 +1,10 @@
+import { randomUUID } from 'node:crypto';
+
 import { screen, userEvent, within } from '@testing-library/react-native';
 
 import { writePdfFile } from '@/e2e/factories/files';
 import {
+  completePaperwork,
   createAcceptedOffer,
   createInspectingOffer,
   createPricedOffer,
@@ -9,6 +12,7 @@ import {
   reviseOffer,
   runStaffAction,
 } from '@/e2e/factories/offers';
+import { createPaidOrder } from '@/e2e/factories/orders';
 import { fillField, press, renderApp, testApi } from '@/e2e/support/renderApp';
 import type { TestUser } from '@/e2e/support/testApi';
 
@@ -43,6 +47,27 @@ test('warns that a loan above the offer costs the seller the difference', async 
   await renderOffer(await createPricedOffer(rider, staff, { offer_cents: 400_000, lien_payoff_cents: 520_000 }));
 
   expect(await screen.findByText(/You'd pay the \$1,200 difference before pickup/)).toBeOnTheScreen();
+});
+
+test('a shortfall that has arrived shows as paid', async () => {
+  const offer = await createAcceptedOffer(rider, staff, { offer_cents: 400_000, lien_payoff_cents: 520_000 });
+  const headers = { 'Idempotency-Key': randomUUID() };
+  await staff.client.post(`/staff/offers/${offer.id}/shortfall`, { amount_cents: 120_000 }, { headers });
+
+  await renderOffer(offer);
+
+  expect(await screen.findByLabelText('You paid: $1,200')).toBeOnTheScreen();
+});
+
+test('a trade-in whose paperwork is complete leads back to its order', async () => {
+  const trade = await completePaperwork(rider, await createAcceptedOffer(rider, staff, { kind: 'trade' }));
+  const order = await createPaidOrder(rider, staff, { tradeOfferId: trade.id });
+  await renderApp({ path: `orders/${order.id}`, user: rider });
+  await press(/Trade-in.*MT-07/);
+
+  await press('Back to your order');
+
+  expect(await screen.findByText(`Order ${order.number}`)).toBeOnTheScreen();
 });
 
 test('a revised offer lists its deductions and the new amount', async () => {

@@ -6,13 +6,12 @@ import type { BankAccountInput, OfferDetail } from '@/api/generated/endpoints';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { Notice } from '@/components/Notice';
-import { StepHeading } from '@/components/StepHeading';
 import { useProfile } from '@/hooks/useSession';
 import { useAppDispatch } from '@/store/hooks';
 import { sendSensitiveRequest } from '@/store/sensitiveRequests';
-import { formatVehicleTitle } from '@/utils/vehicles';
 
 import { bankAccountSchema } from './bankAccountSchema';
+import { PaperworkHeading } from './PaperworkHeading';
 import type { PaperworkFormProps } from './steps';
 
 const NUMBER_INPUT_PROPS = { inputMode: 'numeric', autoComplete: 'off', autoCorrect: false } as const;
@@ -32,8 +31,6 @@ export function BankAccountForm({ offer, progress, onSaved }: PaperworkFormProps
     },
   });
   const { control } = form;
-  const isPayoutExpected =
-    offer.payouts.length > 0 || (offer.kind === 'sell' && Boolean(offer.proceeds?.seller_payout_cents));
 
   function saveBankAccount(body: BankAccountInput) {
     const request = { url: `/offers/${offer.id}/bank-account`, method: 'PUT', body };
@@ -49,13 +46,7 @@ export function BankAccountForm({ offer, progress, onSaved }: PaperworkFormProps
       sendRequest={saveBankAccount}
       onSaved={onSaved}
     >
-      <StepHeading
-        title={t('sell.paperwork.bank_account.heading')}
-        message={t('sell.paperwork.bank_account.introduction', {
-          vehicle: formatVehicleTitle(offer),
-          context: isPayoutExpected ? undefined : 'noPayout',
-        })}
-      />
+      <PaperworkHeading offer={offer} step="bank_account" />
       <TextField
         control={control}
         name="account_holder"

@@ -6,11 +6,10 @@ import { useSetOfferDocumentsMutation } from '@/api/generated/endpoints';
 import { limits } from '@/api/generated/limits';
 import { FormScreen } from '@/components/form/FormScreen';
 import { Notice } from '@/components/Notice';
-import { StepHeading } from '@/components/StepHeading';
-import { formatVehicleTitle } from '@/utils/vehicles';
 
 import { DocumentListField } from './DocumentListField';
 import { buildFormDocuments, documentsSchema } from './documentsSchema';
+import { PaperworkHeading } from './PaperworkHeading';
 import type { PaperworkFormProps } from './steps';
 
 export function DocumentsForm({ offer, progress, onSaved }: PaperworkFormProps) {
@@ -34,10 +33,7 @@ export function DocumentsForm({ offer, progress, onSaved }: PaperworkFormProps) 
       sendRequest={(offerDocumentsInput) => setDocuments({ offerId: offer.id, offerDocumentsInput }).unwrap()}
       onSaved={onSaved}
     >
-      <StepHeading
-        title={t('sell.paperwork.documents.heading')}
-        message={t('sell.paperwork.documents.introduction', { vehicle: formatVehicleTitle(offer) })}
-      />
+      <PaperworkHeading offer={offer} step="documents" />
       <DocumentListField
         name="doc_keys"
         label={t(`sell.paperwork.documents.${ownershipDocument}`)}

@@ -7,10 +7,9 @@ import { useSetOfferPickupAddressMutation } from '@/api/generated/endpoints';
 import { AddressFields } from '@/components/form/AddressFields';
 import { addressSchema, buildAddressValues, EMPTY_ADDRESS } from '@/components/form/addressSchema';
 import { FormScreen } from '@/components/form/FormScreen';
-import { StepHeading } from '@/components/StepHeading';
 import { useProfile } from '@/hooks/useSession';
-import { formatVehicleTitle } from '@/utils/vehicles';
 
+import { PaperworkHeading } from './PaperworkHeading';
 import type { PaperworkFormProps } from './steps';
 
 const pickupSchema = z.object({ address: addressSchema });
@@ -38,10 +37,7 @@ export function PickupAddressForm({ offer, progress, onSaved }: PaperworkFormPro
       sendRequest={({ address }) => setPickupAddress({ offerId: offer.id, address }).unwrap()}
       onSaved={onSaved}
     >
-      <StepHeading
-        title={t('sell.paperwork.pickup_address.heading')}
-        message={t('sell.paperwork.pickup_address.introduction', { vehicle: formatVehicleTitle(offer) })}
-      />
+      <PaperworkHeading offer={offer} step="pickup_address" />
       <AddressFields nameLabel={t('sell.paperwork.pickup_address.name')} />
     </FormScreen>
   );

@@ -9,7 +9,7 @@ import { StepHeading } from '@/components/StepHeading';
 import { useAppSelector } from '@/store/hooks';
 import { selectSellDraft } from '@/store/sellDraftSlice';
 
-import { useOpenCheckoutParams } from '../useOpenCheckoutParams';
+import { useOpenRouteParams } from '../useOpenRouteParams';
 import { WIZARD_STEPS } from './steps';
 import { useWizardSteps } from './useWizardSteps';
 
@@ -19,7 +19,7 @@ export function StepScreen({ heading, introduction, footer, children }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { stepIndex } = useWizardSteps();
-  const checkoutParams = useOpenCheckoutParams();
+  const checkoutParams = useOpenRouteParams('Checkout');
   const kind = useAppSelector((state) => selectSellDraft(state).values.kind);
 
   function closeWizard() {
