@@ -10,7 +10,7 @@ import { useFeedback } from '@/hooks/useFeedback';
 import { useAppDispatch } from '@/store/hooks';
 import { payDeposit } from '@/store/sensitiveRequests';
 
-export type OrderRequest = { orderCreate: OrderCreate; card?: CardInput };
+type OrderRequest = { orderCreate: OrderCreate; card?: CardInput };
 
 type Failure =
   | { kind: 'rejected'; error: unknown; expectedDueCents: number }

@@ -21,7 +21,7 @@ export const STAGE_TONES = {
   rejected: 'error',
 } as const satisfies Record<string, Tone>;
 
-export type OfferStage = keyof typeof STAGE_TONES;
+type OfferStage = keyof typeof STAGE_TONES;
 
 export function getOfferStage({
   status,

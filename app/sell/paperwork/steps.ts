@@ -1,7 +1,7 @@
 import type { OfferDetail } from '@/api/generated/endpoints';
 import type { ScreenHeaderProps } from '@/components/ScreenHeader';
 
-export const PAPERWORK_STEPS = ['bank_account', 'pickup_address', 'documents'] as const;
+const PAPERWORK_STEPS = ['bank_account', 'pickup_address', 'documents'] as const;
 
 export type PaperworkStep = (typeof PAPERWORK_STEPS)[number];
 
