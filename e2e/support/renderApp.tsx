@@ -1,18 +1,22 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
-import axios, { AxiosError } from 'axios';
 import { Linking } from 'react-native';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
 import { App } from '@/App';
 
 import { buildOnboardedStorage } from './onboardedStorage';
 import { connectToTestApi, type TestUser } from './testApi';
 import { createTestDevice, type TestDevice } from './testDevice';
+import { connectApp, disconnectApp } from './testNetwork';
 
 const LINK_PREFIX = 'kickstand://';
 
 /** The real API of this Jest worker, which is reset before each test. */
-export const testApi = connectToTestApi(process.env.TEST_API_URLS.split(',')[process.env.JEST_WORKER_ID - 1]);
+export const testApi = connectToTestApi(process.env.TEST_API_URLS!.split(',')[Number(process.env.JEST_WORKER_ID) - 1]);
+
+// react-native-zoom-toolkit passes dependency arrays to Reanimated's hooks, which ignore them with a warning.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 beforeEach(async () => {
   // Replies from a real server arrive outside act(), so React is told that this is an end-to-end test.
@@ -21,6 +25,8 @@ beforeEach(async () => {
   await AsyncStorage.clear();
   await AsyncStorage.setItem(...buildOnboardedStorage());
 });
+
+afterEach(disconnectApp);
 
 type Options = {
   /** The deep link path to open, such as `vehicles/123`. */
@@ -34,12 +40,7 @@ type Options = {
 export async function renderApp({ path, user, device = createTestDevice() }: Options = {}) {
   if (user) await device.tokenStorage.write(user.token);
   jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? `${LINK_PREFIX}${path}` : null);
-  axios.defaults.adapter = async (request) => {
-    const response = device.isOffline() ? null : await axios.getAdapter('http')(request);
-    // Going offline also loses the replies that are in flight.
-    if (!response || device.isOffline()) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, request);
-    return response;
-  };
+  connectApp(device);
   await render(<App apiUrl={testApi.url} device={device} linkPrefix={LINK_PREFIX} />);
   return device;
 }

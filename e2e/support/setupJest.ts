@@ -1,7 +1,7 @@
 import '@/locales';
 
 import { configure } from '@testing-library/react-native';
-import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
+import type { PropsWithChildren } from 'react';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -12,10 +12,14 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+// The SDK is 500 modules and starts a timer that outlives the test file. Without its boundary, a crash fails the test.
+jest.mock('@sentry/react-native', () => ({
+  ErrorBoundary: ({ children }: PropsWithChildren) => children,
+}));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+
+// React reads the clock for each component that it renders, and the preset's `jest.fn` would record every call.
+performance.now = Date.now;
 
 // Screens wait for a real server, which is slow on a busy machine.
 configure({ asyncUtilTimeout: 20_000 });
-
-// react-native-zoom-toolkit passes dependency arrays to Reanimated's hooks, which ignore them with a warning.
-configureReanimatedLogger({ level: ReanimatedLogLevel.error });

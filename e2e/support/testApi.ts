@@ -2,21 +2,29 @@ import { readFileSync } from 'node:fs';
 import { Agent } from 'node:http';
 import path from 'node:path';
 
-import axios, { type AxiosInstance, create, isAxiosError } from 'axios';
+import axios, { type AxiosRequestConfig, create, isAxiosError } from 'axios';
 
 // The server closes a connection after five idle seconds. A process that is busy loading or rendering a screen misses
 // the close, and its next request on that connection fails with ECONNRESET.
 axios.defaults.httpAgent = new Agent({ keepAlive: false });
 
-export const TEST_PHOTO_PATH = path.resolve(__dirname, '../../assets/sell-banner.jpg');
+// The server encodes each upload, and Jest draws no image, so it sends a thumbnail.
+export const TEST_PHOTO_PATH = path.resolve(
+  __dirname,
+  process.env.JEST_WORKER_ID ? 'thumbnail.jpg' : '../../assets/sell-banner.jpg',
+);
 export const PORTRAIT_PHOTO_PATH = path.resolve(__dirname, 'portrait.jpg');
 
-/** A signed-in client of the API, for arranging data. Requests resolve to the response body. */
-export type TestUser = { id: string; email: string; token: string; client: AxiosInstance };
+/** An axios instance whose requests resolve to the response body. */
+type TestClient = Record<'get' | 'delete', (url: string, config?: AxiosRequestConfig) => Promise<any>> &
+  Record<'post' | 'put' | 'patch', (url: string, body?: unknown, config?: AxiosRequestConfig) => Promise<any>>;
+
+/** A signed-in client of the API, for arranging data. */
+export type TestUser = { id: string; email: string; token: string; client: TestClient };
 
 export type TestApi = ReturnType<typeof connectToTestApi>;
 
-function createClient(baseURL: string, token?: string) {
+function createClient(baseURL: string, token?: string): TestClient {
   const client = create({ baseURL, adapter: 'http', headers: token ? { Authorization: `Bearer ${token}` } : {} });
   client.interceptors.response.use(
     (response) => response.data,
