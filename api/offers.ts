@@ -1,7 +1,7 @@
 import { api, type OfferQueue, type PageOfferQueueItem, type PageOfferSummary } from './generated/endpoints';
 import { definePagedQuery } from './pagination';
 
-export const offersApi = api.injectEndpoints({
+const offersApi = api.injectEndpoints({
   endpoints: (builder) => ({
     offerPages: definePagedQuery<PageOfferSummary>(builder, ['offers'], () => ({ url: '/offers' })),
     offerQueuePages: definePagedQuery<PageOfferQueueItem, OfferQueue>(builder, ['offers'], (queue) => ({

@@ -10,7 +10,7 @@ import {
 } from './generated/endpoints';
 import { buildQueryParams, definePagedQuery } from './pagination';
 
-export const rideGuidesApi = api.injectEndpoints({
+const rideGuidesApi = api.injectEndpoints({
   endpoints: (builder) => ({
     eventPages: definePagedQuery<PageEventSummary, ListEventsApiArg>(builder, ['events'], (args) => ({
       url: '/events',

@@ -15,7 +15,7 @@ import type { Coordinates, Region } from '@/utils/geo';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
-export type MapMarker = { id: string; kind: MarkerKind; label: string; coordinates: Coordinates; isSelected?: boolean };
+type MapMarker = { id: string; kind: MarkerKind; label: string; coordinates: Coordinates; isSelected?: boolean };
 
 export type MapViewProps = {
   label: string;

@@ -2,7 +2,7 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
-export type RemoteFile = { url: string; headers: Record<string, string>; fileName: string; mimeType: string };
+type RemoteFile = { url: string; headers: Record<string, string>; fileName: string; mimeType: string };
 
 export type SharingAdapter = {
   shareText: (message: string) => Promise<void>;

@@ -8,7 +8,7 @@ import type { TestUser } from '@/e2e/support/testApi';
 
 import { createListedVehicle } from './vehicles';
 
-export const DELIVERY_READING = 8_210;
+const DELIVERY_READING = 8_210;
 export const DELIVERY_ADDRESS = {
   name: 'Demo Rider',
   phone: '8285550142',
