@@ -1,5 +1,6 @@
 import { type LinkingOptions, NavigationContainer, type NavigatorScreenParams } from '@react-navigation/native';
 import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import { Linking } from 'react-native';
 
 import { navigationTheme } from '@/constants/theme';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
@@ -37,8 +38,10 @@ const linkingConfig: LinkingOptions<ReactNavigation.RootParamList>['config'] = {
 
 export function RootNavigator({ linkPrefixes }: { linkPrefixes: string[] }) {
   useLiveUpdates();
+  // The default `getInitialURL` gives up after 150 ms, which drops the link that opened the app on a slow launch.
+  const linking = { prefixes: linkPrefixes, config: linkingConfig, getInitialURL: () => Linking.getInitialURL() };
   return (
-    <NavigationContainer theme={navigationTheme} linking={{ prefixes: linkPrefixes, config: linkingConfig }}>
+    <NavigationContainer theme={navigationTheme} linking={linking}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Home" component={HomeScreen} />
         {routeEntries.map(([name, { path, access, ...screenProps }]) => (
