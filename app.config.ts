@@ -23,8 +23,12 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
-    // Libraries add these, and the system pickers need neither. The camera needs WRITE_EXTERNAL_STORAGE before Android 10.
-    blockedPermissions: ['android.permission.READ_EXTERNAL_STORAGE', 'android.permission.SYSTEM_ALERT_WINDOW'],
+    // Libraries add these, and the app uses none. The camera needs WRITE_EXTERNAL_STORAGE before Android 10.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#FF9401' },
     intentFilters: linkHost
       ? [

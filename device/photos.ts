@@ -39,6 +39,13 @@ export const photos: PhotosAdapter = {
   },
   async takePhoto() {
     const { granted } = await ImagePicker.requestCameraPermissionsAsync();
-    return granted ? encodePickedPhotos(await ImagePicker.launchCameraAsync()) : 'permission_denied';
+    if (!granted) return 'permission_denied';
+    try {
+      return await encodePickedPhotos(await ImagePicker.launchCameraAsync());
+    } catch (error) {
+      // Before Android 10, `launchCameraAsync` also asks for WRITE_EXTERNAL_STORAGE.
+      if ((error as { code?: string }).code === 'ERR_USER_REJECTED_PERMISSIONS') return 'permission_denied';
+      throw error;
+    }
   },
 };
