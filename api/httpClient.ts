@@ -3,18 +3,32 @@ import axiosRetry from 'axios-retry';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
+declare module 'axios' {
+  interface AxiosRequestConfig {
+    wasSentOffline?: boolean;
+  }
+}
+
 type Options = {
   apiUrl: string;
   getToken: () => string | null;
+  isOffline: () => boolean;
   onUnauthorized: () => void;
-  onSuccess: () => void;
+  /** Called when a request succeeds although the device reported no connection. */
+  onReconnected: () => void;
 };
 
 export function buildAuthorizationHeader(token: string | null): Record<string, string> {
   return token ? { Authorization: `Bearer ${token}` } : {};
 }
 
-export function createHttpClient({ apiUrl, getToken, onUnauthorized, onSuccess }: Options): AxiosInstance {
+export function createHttpClient({
+  apiUrl,
+  getToken,
+  isOffline,
+  onUnauthorized,
+  onReconnected,
+}: Options): AxiosInstance {
   const client = create({
     baseURL: apiUrl,
     timeout: REQUEST_TIMEOUT_MS,
@@ -25,12 +39,14 @@ export function createHttpClient({ apiUrl, getToken, onUnauthorized, onSuccess }
 
   client.interceptors.request.use((request) => {
     request.headers.set(buildAuthorizationHeader(getToken()));
+    request.wasSentOffline = isOffline();
     return request;
   });
 
   client.interceptors.response.use(
     (response) => {
-      onSuccess();
+      // The reply to an earlier request can be handled after the connection has dropped.
+      if (response.config.wasSentOffline) onReconnected();
       return response;
     },
     (error: unknown) => {

@@ -17,7 +17,13 @@ async function uploadWithStatuses(statuses: number[], onProgress?: (fraction: nu
   await once(server, 'listening');
   axios.defaults.adapter = 'http';
   const apiUrl = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
-  const httpClient = createHttpClient({ apiUrl, getToken: () => null, onUnauthorized() {}, onSuccess() {} });
+  const httpClient = createHttpClient({
+    apiUrl,
+    getToken: () => null,
+    isOffline: () => false,
+    onUnauthorized() {},
+    onReconnected() {},
+  });
   const formData = new FormData();
   formData.append('purpose', 'document');
 

@@ -4,7 +4,7 @@ import { api } from '@/api/generated/endpoints';
 import { connectLiveUpdates } from '@/api/liveUpdates';
 import { selectApiUrl } from '@/store/connectionSlice';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
-import { clearSession } from '@/store/session';
+import { expireSession } from '@/store/session';
 import { selectToken } from '@/store/sessionSlice';
 
 import { useIsOffline } from './useIsOffline';
@@ -23,7 +23,7 @@ export function useLiveUpdates(): void {
       apiUrl,
       token,
       onInvalidate: (tags) => dispatch(api.util.invalidateTags(tags)),
-      onUnauthorized: () => void dispatch(clearSession()),
+      onUnauthorized: () => void dispatch(expireSession()),
     });
   }, [dispatch, apiUrl, token, isOffline, isInForeground]);
 }

@@ -7,6 +7,7 @@ import type { DeviceAdapters } from '@/device';
 import type { AppStore } from '@/store';
 import { updateConnectivity } from '@/store/connectivity';
 import { restoreOfflineCache, subscribeOfflineCache } from '@/store/offlineCache';
+import { unlockEmptyDraft } from '@/store/sellDraft';
 import { restoreSession } from '@/store/session';
 
 /** Restores the stored state, then keeps the store informed of the device. Returns true once it is restored. */
@@ -18,7 +19,11 @@ export function useStoreLifecycle(store: AppStore, device: DeviceAdapters): bool
     void Promise.allSettled([
       new Promise<void>((resolve) => persistStore(store, null, resolve)),
       store.dispatch(restoreSession()).finally(() => store.dispatch(restoreOfflineCache())),
-    ]).then(() => setIsRestored(true));
+    ]).then(() => {
+      // A phone that was restored from a backup has the draft's owner but no token.
+      store.dispatch(unlockEmptyDraft());
+      setIsRestored(true);
+    });
   }, [store]);
 
   useEffect(() => (isRestored ? subscribeOfflineCache(store) : undefined), [store, isRestored]);

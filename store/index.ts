@@ -7,14 +7,15 @@ import { api } from '@/api/generated/endpoints';
 import { createHttpClient } from '@/api/httpClient';
 import type { DeviceAdapters } from '@/device';
 
-import { apiUrlConfigured, connectionSlice } from './connectionSlice';
+import { apiUrlConfigured, connectionSlice, selectIsOffline } from './connectionSlice';
 import { updateConnectivity } from './connectivity';
 import { createDraftFilesTransform } from './draftFilesTransform';
+import { migratePersistedState, PERSISTED_STATE_VERSION } from './migrations';
 import { outboxSlice } from './outboxSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { rideSlice } from './rideSlice';
 import { sellDraftSlice } from './sellDraftSlice';
-import { clearSession } from './session';
+import { expireSession } from './session';
 import { selectToken, sessionSlice } from './sessionSlice';
 import { shopSlice } from './shopSlice';
 
@@ -29,10 +30,11 @@ const rootReducer = combineSlices(
   shopSlice,
 );
 
-// A change to the shape of a persisted slice needs a new version and a `migrate` step.
+// A change to the shape of a persisted slice needs a new version and a step in migrations.ts.
 const persistConfig = {
   key: 'kickstand',
-  version: 1,
+  version: PERSISTED_STATE_VERSION,
+  migrate: migratePersistedState,
   storage: AsyncStorage,
   whitelist: [outboxSlice.name, preferencesSlice.name, rideSlice.name, sellDraftSlice.name],
   // The default timeout would replace a draft with the initial state when storage is slow.
@@ -49,8 +51,9 @@ export function createAppStore(apiUrl: string, device: DeviceAdapters) {
   const httpClient: AxiosInstance = createHttpClient({
     apiUrl,
     getToken: () => selectToken(store.getState()),
-    onUnauthorized: () => void store.dispatch(clearSession()),
-    onSuccess: () => store.dispatch(updateConnectivity(false)),
+    isOffline: () => selectIsOffline(store.getState()),
+    onUnauthorized: () => void store.dispatch(expireSession()),
+    onReconnected: () => store.dispatch(updateConnectivity(false)),
   });
 
   const store = configureStore({

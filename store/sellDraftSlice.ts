@@ -3,7 +3,6 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { DamageType, OfferKind } from '@/api/generated/endpoints';
 import type { LocalFile } from '@/device/files';
 
-import { signedOut } from './sessionSlice';
 import { EMPTY_VEHICLE_VALUES, type VehicleValues } from './vehicleValues';
 
 /** The wizard's fields, as typed. */
@@ -23,6 +22,8 @@ export type DraftPhoto = { id: string; slotIndex: number; file: LocalFile; key?:
 type VinSuggestions = Pick<SellDraftValues, 'year' | 'make'>;
 
 export type SellDraft = {
+  /** The id of the user who last signed in. It is null for a guest's draft. */
+  ownerId: string | null;
   stepIndex: number;
   values: SellDraftValues;
   photos: DraftPhoto[];
@@ -30,6 +31,7 @@ export type SellDraft = {
 };
 
 const initialState: SellDraft = {
+  ownerId: null,
   stepIndex: 0,
   values: {
     ...EMPTY_VEHICLE_VALUES,
@@ -72,9 +74,11 @@ export const sellDraftSlice = createSlice({
     draftPhotoRemoved(state, { payload: id }: PayloadAction<string>) {
       state.photos = state.photos.filter((photo) => photo.id !== id);
     },
-    draftCleared: () => initialState,
+    draftOwnerChanged(state, { payload: ownerId }: PayloadAction<string | null>) {
+      state.ownerId = ownerId;
+    },
+    draftCleared: ({ ownerId }) => ({ ...initialState, ownerId }),
   },
-  extraReducers: (builder) => builder.addCase(signedOut, () => initialState),
   selectors: {
     selectSellDraft: (state) => state,
     selectHasSellDraft: (state) => state.values.vin.trim() !== '' || state.photos.length > 0,
@@ -88,6 +92,7 @@ export const {
   draftPhotosAdded,
   draftPhotoUploaded,
   draftPhotoRemoved,
+  draftOwnerChanged,
   draftCleared,
 } = sellDraftSlice.actions;
 export const { selectSellDraft, selectHasSellDraft } = sellDraftSlice.selectors;

@@ -7,10 +7,10 @@ import { InfoRow } from '@/components/InfoRow';
 import { Stack } from '@/components/Stack';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { deleteDraft, selectIsDraftLocked } from '@/store/sellDraft';
 import { selectSellDraft } from '@/store/sellDraftSlice';
 import { joinDetails } from '@/utils/text';
 
-import { deleteDraft } from './wizard/draftThunks';
 import { WIZARD_STEPS } from './wizard/steps';
 
 export function DraftCard() {
@@ -19,7 +19,9 @@ export function DraftCard() {
   const dispatch = useAppDispatch();
   const { confirm } = useFeedback();
   const { values, stepIndex } = useAppSelector(selectSellDraft);
+  const isLocked = useAppSelector(selectIsDraftLocked);
   const vehicleName = values.model ? `${values.year} ${values.make} ${values.model}` : values.vin;
+  const progress = t('common.step', { step: stepIndex + 1, stepCount: WIZARD_STEPS.length });
 
   async function confirmDeletion() {
     const isConfirmed = await confirm({
@@ -36,10 +38,7 @@ export function DraftCard() {
       <InfoRow
         icon="pencil-outline"
         title={t('sell.draft.title')}
-        description={joinDetails(
-          vehicleName,
-          t('common.step', { step: stepIndex + 1, stepCount: WIZARD_STEPS.length }),
-        )}
+        description={isLocked ? t('sell.draft.locked') : joinDetails(vehicleName, progress)}
       />
       <Stack gap="xs">
         <Button label={t('sell.draft.resume')} onPress={() => navigation.navigate('SellWizard')} />

@@ -3,8 +3,8 @@ import { randomUUID } from 'expo-crypto';
 import type { OfferDetail } from '@/api/generated/endpoints';
 import type { LocalFile } from '@/device/files';
 import type { AppThunk } from '@/store';
+import { deleteDraft } from '@/store/sellDraft';
 import {
-  draftCleared,
   type DraftPhoto,
   draftPhotosAdded,
   draftPhotoUploaded,
@@ -46,13 +46,6 @@ export function advanceDraftStep(): AppThunk {
     const { stepIndex, values, photos } = selectSellDraft(getState());
     const isComplete = photos.length >= MIN_PHOTO_COUNT && requestSchema.safeParse(values).success;
     dispatch(draftStepChanged(isComplete ? WIZARD_STEPS.indexOf('review') : stepIndex + 1));
-  };
-}
-
-export function deleteDraft(): AppThunk {
-  return (dispatch, _getState, { device }) => {
-    dispatch(draftCleared());
-    device.files.deleteDraftFiles();
   };
 }
 

@@ -4,9 +4,10 @@ import { useState } from 'react';
 import { getFieldErrors } from '@/api/errors';
 import { useCreateOfferMutation } from '@/api/generated/endpoints';
 import { useAppDispatch } from '@/store/hooks';
+import { deleteDraft } from '@/store/sellDraft';
 import type { DraftPhoto } from '@/store/sellDraftSlice';
 
-import { deleteDraft, uploadDraftPhoto } from './draftThunks';
+import { uploadDraftPhoto } from './draftThunks';
 import type { OfferRequestFields } from './schemas';
 
 /** `photo` is the one that is uploading or that failed. It is unset while the request itself is sent. */
