@@ -88,6 +88,7 @@ test('the scan finds a marker in a field that an ordinary mutation sends', async
   await press('Back');
   await fillField('Street address', `${MARKER_SSN} Ridge Rd`);
   await press('Continue');
+  await screen.findByText('Trading something in?');
   await enterCard();
   await placeOrder();
   await screen.findByText(/^Order KS-/);
