@@ -4,7 +4,6 @@ import { Divider } from 'react-native-paper';
 
 import { Card } from '@/components/Card';
 import { InfoRow } from '@/components/InfoRow';
-import { StatusChip } from '@/components/StatusChip';
 import { usePreferences } from '@/hooks/usePreferences';
 import { useUnreadNotificationCount } from '@/hooks/useUnreadNotificationCount';
 
@@ -26,9 +25,9 @@ export function AccountMenu() {
       <InfoRow icon="message-outline" title={t('messages.title')} onPress={() => navigate('Threads')} />
       <Divider />
       <InfoRow
-        icon="bell-outline"
+        icon={unreadCount > 0 ? 'bell-badge' : 'bell-outline'}
         title={t('notifications.title')}
-        trailing={unreadCount > 0 && <StatusChip tone="primary" label={t('messages.unread', { count: unreadCount })} />}
+        description={unreadCount > 0 ? t('messages.unread', { count: unreadCount }) : undefined}
         onPress={() => navigate('Notifications')}
       />
       <Divider />

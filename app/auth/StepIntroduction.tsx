@@ -16,7 +16,7 @@ export function StepIntroduction({ icon, title, children }: Props) {
       <Text variant="screenTitle" align="center" role="heading">
         {title}
       </Text>
-      <Text color="textSecondary" align="center">
+      <Text color="textSecondary" align="center" style={styles.message}>
         {children}
       </Text>
     </Stack>
@@ -25,4 +25,6 @@ export function StepIntroduction({ icon, title, children }: Props) {
 
 const styles = StyleSheet.create({
   introduction: { alignItems: 'center', paddingVertical: spacing.lg },
+  // A long email breaks at the screen's width instead of widening the text.
+  message: { alignSelf: 'stretch' },
 });

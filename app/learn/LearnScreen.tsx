@@ -13,7 +13,7 @@ import { PagedList } from '@/components/PagedList';
 import { Row } from '@/components/Stack';
 import { TabScreen } from '@/components/TabScreen';
 import { Text } from '@/components/Text';
-import { spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { usePreferences } from '@/hooks/usePreferences';
 
 import { ContentCard, ContentCardsSkeleton } from './ContentCard';
@@ -97,16 +97,18 @@ function ScopeHeader({ topicCount, isBrowsingAll, onChange }: ScopeHeaderProps) 
       <Text variant="secondary" color="textSecondary" style={styles.scopeText}>
         {isBrowsingAll ? t('learn.feed.allScope') : t('learn.feed.followedScope', { count: topicCount })}
       </Text>
-      <Button
-        variant="text"
-        label={t(isBrowsingAll ? 'learn.feed.showFollowed' : 'learn.feed.browseAll')}
-        onPress={() => onChange(!isBrowsingAll)}
-      />
+      {topicCount > 0 && (
+        <Button
+          variant="text"
+          label={t(isBrowsingAll ? 'learn.feed.showFollowed' : 'learn.feed.browseAll')}
+          onPress={() => onChange(!isBrowsingAll)}
+        />
+      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  scope: { paddingTop: spacing.xs },
+  scope: { minHeight: sizes.touchTarget, paddingTop: spacing.xs },
   scopeText: { flex: 1 },
 });

@@ -5,13 +5,17 @@ import { GUIDE_ICONS } from '@/components/ride/guideKinds';
 import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { radii } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import type { NearbyGuide } from './nearbyGuides';
 
 export function GuideSummary({ guide }: { guide: NearbyGuide }) {
+  const hasLargeText = useHasLargeText();
   return (
     <Row gap="md">
-      <MediaImage mediaKey={guide.photo_key} fallbackIcon={GUIDE_ICONS[guide.guideKind]} style={styles.photo} />
+      {!hasLargeText && (
+        <MediaImage mediaKey={guide.photo_key} fallbackIcon={GUIDE_ICONS[guide.guideKind]} style={styles.photo} />
+      )}
       <Stack gap="xs" isFlexible>
         <Text variant="overline" color="primaryText">
           {guide.overline}

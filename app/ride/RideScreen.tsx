@@ -6,8 +6,10 @@ import { Chip } from '@/components/Chip';
 import { IconButton } from '@/components/IconButton';
 import type { GuideKind } from '@/components/ride/guideKinds';
 import { GuideKindTabs } from '@/components/ride/GuideKindTabs';
+import { Row } from '@/components/Stack';
 import { TabScreen } from '@/components/TabScreen';
 import { useDevice } from '@/device';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { mapToggled, selectRideSettings } from '@/store/rideSlice';
 import { joinDetails } from '@/utils/text';
@@ -29,6 +31,15 @@ function NearbyScreen({ origin }: { origin: Origin }) {
   const { radiusMiles, isMapShown } = useAppSelector(selectRideSettings);
   const hasMap = useDevice().map.MapView !== null;
   const [kind, setKind] = useState<GuideKind>('event');
+  const hasLargeText = useHasLargeText();
+  const areaChip = (
+    <Chip
+      kind="button"
+      icon="map-marker-outline"
+      label={joinDetails(origin.zip ?? t('ride.nearMe'), t('ride.area.miles', { miles: radiusMiles }))}
+      onPress={() => navigation.navigate('RideArea')}
+    />
+  );
 
   return (
     <TabScreen
@@ -36,12 +47,7 @@ function NearbyScreen({ origin }: { origin: Origin }) {
       isScrollable={false}
       headerAction={
         <>
-          <Chip
-            kind="button"
-            icon="map-marker-outline"
-            label={joinDetails(origin.zip ?? t('ride.nearMe'), t('ride.area.miles', { miles: radiusMiles }))}
-            onPress={() => navigation.navigate('RideArea')}
-          />
+          {!hasLargeText && areaChip}
           {hasMap && (
             <IconButton
               icon={isMapShown ? 'format-list-bulleted' : 'map-outline'}
@@ -51,7 +57,12 @@ function NearbyScreen({ origin }: { origin: Origin }) {
           )}
         </>
       }
-      headerContent={<GuideKindTabs selectedKind={kind} onSelect={setKind} />}
+      headerContent={
+        <>
+          {hasLargeText && <Row>{areaChip}</Row>}
+          <GuideKindTabs selectedKind={kind} onSelect={setKind} />
+        </>
+      }
     >
       <NearbyGuideList key={kind} kind={kind} origin={origin.coordinates} isMapShown={hasMap && isMapShown} />
     </TabScreen>

@@ -8,6 +8,7 @@ import {
   useGetLoanQuery,
 } from '@/api/generated/endpoints';
 import { Button } from '@/components/Button';
+import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
 import { ConfirmedButton } from '@/components/ConfirmedButton';
 import { formatAddress, formatPhoneNumber } from '@/components/form/addressSchema';
@@ -40,7 +41,12 @@ function LoanView({ loan, onRefresh }: { loan: LoanDetail; onRefresh: () => unkn
   const { id: quoteId, quote } = loan;
 
   const decisionButtons = loan.stage === 'awaiting_decision' && (
-    <>
+    <ButtonRow>
+      <Button
+        variant="outline"
+        label={t('financing.staff.decline.action')}
+        onPress={() => navigation.navigate('StaffDeclineLoan', { quoteId })}
+      />
       <ConfirmedButton
         label={t('financing.staff.approve.action')}
         question={{
@@ -54,12 +60,7 @@ function LoanView({ loan, onRefresh }: { loan: LoanDetail; onRefresh: () => unkn
         sendRequest={() => approveLoan({ quoteId }).unwrap()}
         successMessage={t('financing.staff.approve.done')}
       />
-      <Button
-        variant="dangerText"
-        label={t('financing.staff.decline.action')}
-        onPress={() => navigation.navigate('StaffDeclineLoan', { quoteId })}
-      />
-    </>
+    </ButtonRow>
   );
   const fundingButton = loan.can_record_funding && (
     <Button

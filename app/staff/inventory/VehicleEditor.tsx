@@ -19,6 +19,7 @@ import { Screen } from '@/components/Screen';
 import { showSubmitError } from '@/hooks/errorMessages';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { InventoryStatusChip } from './InventoryStatusChip';
 import { ListingFields } from './ListingFields';
@@ -26,6 +27,7 @@ import { buildListingValues, listingSchema } from './listingSchema';
 
 export function VehicleEditor({ vehicle }: { vehicle?: InventoryVehicle }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const navigation = useNavigation();
   const { confirm, showToast } = useFeedback();
   const [createVehicle] = useCreateVehicleMutation();
@@ -76,6 +78,15 @@ export function VehicleEditor({ vehicle }: { vehicle?: InventoryVehicle }) {
 
   const canList = allowedActions.includes('list');
   const actionProps = { isDisabled: isSubmitting, requiresNetwork: true };
+  // With large text it follows the fields, because two stacked buttons and the keyboard would hide the form.
+  const saveButton = canList && (
+    <Button
+      {...actionProps}
+      variant="outline"
+      label={t(vehicle ? 'common.save' : 'staff.inventory.saveDraft')}
+      onPress={() => submitVehicle()}
+    />
+  );
   return (
     <Screen
       title={t(vehicle ? 'staff.inventory.edit' : 'staff.inventory.add')}
@@ -85,14 +96,7 @@ export function VehicleEditor({ vehicle }: { vehicle?: InventoryVehicle }) {
         <>
           <SubmitError control={form.control} mentionsFieldErrors />
           <ButtonRow>
-            {canList && (
-              <Button
-                {...actionProps}
-                variant="outline"
-                label={t(vehicle ? 'common.save' : 'staff.inventory.saveDraft')}
-                onPress={() => submitVehicle()}
-              />
-            )}
+            {!hasLargeText && saveButton}
             <Button
               label={t(canList ? 'staff.inventory.action.list' : 'common.saveChanges')}
               onPress={() => submitVehicle(canList ? 'list' : undefined)}
@@ -106,6 +110,7 @@ export function VehicleEditor({ vehicle }: { vehicle?: InventoryVehicle }) {
       <FormProvider {...form}>
         <ListingFields orderedVehicle={vehicle?.has_active_order ? vehicle : undefined} />
       </FormProvider>
+      {hasLargeText && saveButton}
       {allowedActions.includes('unlist') && (
         <Button
           {...actionProps}

@@ -32,7 +32,7 @@ export function LedgerRow({ line }: { line: LedgerReportLine }) {
           size={36}
         />
         <Stack gap="none" isFlexible>
-          <Row style={styles.titleRow}>
+          <Row gap="xs" isWrapping style={styles.titleRow}>
             <Text variant="bodyStrong" style={styles.title}>
               {t(`orders.payments.kind.${line.kind}`)}
             </Text>
@@ -54,6 +54,6 @@ export function LedgerRow({ line }: { line: LedgerReportLine }) {
 
 const styles = StyleSheet.create({
   card: { padding: spacing.md },
-  titleRow: { alignItems: 'flex-start' },
-  title: { flex: 1 },
+  titleRow: { justifyContent: 'space-between', rowGap: spacing.none },
+  title: { flexShrink: 1 },
 });

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type StaffOfferDetail, useGetStaffOfferQuery } from '@/api/generated/endpoints';
+import { FormSkeleton } from '@/components/form/FormSkeleton';
 import { QueryScreen } from '@/components/QueryScreen';
 import type { ScreenProps } from '@/utils/routes';
 
@@ -49,7 +50,7 @@ export function OfferActionScreen({ navigation, route }: ScreenProps<'StaffOffer
     />
   );
   return (
-    <QueryScreen query={query} title={title}>
+    <QueryScreen query={query} title={title} skeleton={<FormSkeleton fieldCount={3} />}>
       {(offer) => <OfferSnapshotForm latestOffer={offer} action={action} fallback={fallback} />}
     </QueryScreen>
   );

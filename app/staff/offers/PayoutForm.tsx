@@ -11,6 +11,7 @@ import { createTextSchema } from '@/utils/fieldSchemas';
 import { formatCents } from '@/utils/money';
 
 import { OfferActionForm } from './OfferActionForm';
+import { SellerDocuments } from './SellerDocuments';
 
 const payoutSchema = z.object({ reference: createTextSchema(limits.PayoutRecordInput.reference) });
 
@@ -45,6 +46,9 @@ export function PayoutForm({ offer, payout }: { offer: StaffOfferDetail; payout:
         description={t('sell.staff.payout.instructions', { recipient })}
       />
       <TextField control={form.control} name="reference" label={t('sell.staff.payout.reference')} autoCorrect={false} />
+      {payout.kind === 'lien_payoff' && (
+        <SellerDocuments offer={offer} label={t('sell.paperwork.documents.payoffLetter')} keys={offer.doc_keys} />
+      )}
     </OfferActionForm>
   );
 }

@@ -33,6 +33,7 @@ export function StaffOfferScreen({ navigation, route }: ScreenProps<'StaffOffer'
         const missingItems = offer.missing_requirements.map((requirement) =>
           t(`sell.staff.requirement.${requirement}`),
         );
+        const isAwaitingPickup = offer.status === 'accepted';
         const cancelAction = offer.allowed_actions.find((action) => action === 'refuse' || action === 'reject');
         return (
           <Screen
@@ -57,6 +58,7 @@ export function StaffOfferScreen({ navigation, route }: ScreenProps<'StaffOffer'
             )}
             {offer.cancellation_note !== '' && <Notice icon="message-text-outline" message={offer.cancellation_note} />}
             {offer.collected_at !== null && <ListingCard offerId={offerId} />}
+            {isAwaitingPickup && <SellerCard offer={offer} />}
             <PayoutsCard payouts={offer.payouts} />
             {!isOfferClosed(offer) && <ProceedsCard offer={offer} audience="staff" />}
             <DeductionsCard deductions={offer.deductions} />
@@ -66,7 +68,7 @@ export function StaffOfferScreen({ navigation, route }: ScreenProps<'StaffOffer'
               <UsageFacts offer={offer} />
               <HistoryFacts offer={offer} />
             </Card>
-            <SellerCard offer={offer} />
+            {!isAwaitingPickup && <SellerCard offer={offer} />}
             <HistoryCard offer={offer} />
             {cancelAction && (
               <Button

@@ -5,6 +5,7 @@ import {
   createAcceptedOffer,
   createInspectingOffer,
   createSubmittedOffer,
+  runStaffAction,
 } from '@/e2e/factories/offers';
 import { fillField, press, renderApp, testApi } from '@/e2e/support/renderApp';
 import type { TestUser } from '@/e2e/support/testApi';
@@ -75,6 +76,16 @@ test('a payoff letter sent as a PDF opens in the share sheet', async () => {
   expect(device.sharing.shareFile).toHaveBeenCalledWith(
     expect.objectContaining({ url: `${testApi.url}/media/${offer.doc_keys[0]}`, mimeType: 'application/pdf' }),
   );
+});
+
+test('the loan payoff form has the payoff letter', async () => {
+  const offer = await createInspectingOffer(rider, staff, { lien_payoff_cents: 215_000 });
+  await renderStaffOffer(await runStaffAction(staff, offer, 'pass-inspection'));
+
+  await press('Record transfer');
+
+  await screen.findByLabelText('Wire or check number');
+  expect(screen.getByRole('button', { name: /Payoff letter/ })).toBeOnTheScreen();
 });
 
 test('a revision sends the amount less its deduction', async () => {

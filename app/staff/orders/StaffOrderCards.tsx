@@ -76,6 +76,7 @@ export function RefundCard({ order }: Props) {
       )}
       <Divider />
       <RefundLines order={order} />
+      {order.staff_actions.includes('reject_refund') && <OrderActionButton order={order} action="reject_refund" />}
     </Card>
   );
 }

@@ -17,9 +17,10 @@ import { OrderRow, OrderStatusChips } from '@/components/order/OrderRow';
 import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
 import { formatDateTime } from '@/utils/dates';
+import { formatCents } from '@/utils/money';
 import type { ScreenProps } from '@/utils/routes';
 
-import { OrderActionButton } from './actions/OrderActionButton';
+import { DESTRUCTIVE_ACTIONS, OrderActionButton } from './actions/OrderActionButton';
 import { BuyerCard, DocumentsCard, HistoryCard, RefundCard } from './StaffOrderCards';
 
 /** The action that completes each step, if staff have one. */
@@ -52,7 +53,12 @@ function LoadedOrder({ order, onRefresh }: { order: StaffOrderDetail; onRefresh:
   const navigation = useNavigation();
   const stepAction = order.next_step && ACTION_BY_STEP[order.next_step.kind];
   const primaryAction = order.staff_actions.find((action) => action === stepAction);
-  const otherActions = order.staff_actions.filter((action) => action !== primaryAction && action !== 'edit_documents');
+  const otherActions = order.staff_actions.filter(
+    (action) => action !== primaryAction && action !== 'edit_documents' && !DESTRUCTIVE_ACTIONS.includes(action),
+  );
+  const cancelActions = order.staff_actions.filter(
+    (action) => action === 'cancel' || action === 'fail_trade_inspection',
+  );
 
   function renderFooter() {
     const { next_step: step, finance_quote: quote } = order;
@@ -89,12 +95,16 @@ function LoadedOrder({ order, onRefresh }: { order: StaffOrderDetail; onRefresh:
       <OrderMoneyCards order={order} />
       <DocumentsCard order={order} />
       <HistoryCard order={order} />
+      {cancelActions.map((action) => (
+        <OrderActionButton key={action} order={order} action={action} />
+      ))}
     </Screen>
   );
 }
 
-function NextStepPanel({ order: { next_step: step, status } }: { order: StaffOrderDetail }) {
+function NextStepPanel({ order }: { order: StaffOrderDetail }) {
   const { t } = useTranslation();
+  const { next_step: step, status } = order;
   if (!step) {
     return (
       <HighlightPanel overline={t('orders.staff.closed')} title={t(`orders.status.${status}`)} titleVariant="price" />
@@ -105,7 +115,7 @@ function NextStepPanel({ order: { next_step: step, status } }: { order: StaffOrd
   return (
     <HighlightPanel
       overline={t(`orders.staff.waitingOn.${step.actor}`)}
-      title={t(`orders.staff.step.${step.kind}`)}
+      title={t(`orders.staff.step.${step.kind}`, { balance: formatCents(order.balance_cents) })}
       titleVariant="price"
       message={
         dueAt ? t(isPast(dueAt) ? 'orders.staff.late' : 'orders.staff.due', { time: formatDateTime(dueAt) }) : undefined

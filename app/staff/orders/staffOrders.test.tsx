@@ -3,6 +3,7 @@ import { addDays } from 'date-fns/addDays';
 import { Linking } from 'react-native';
 
 import { createLoan } from '@/e2e/factories/financing';
+import { completePaperwork, createAcceptedOffer } from '@/e2e/factories/offers';
 import {
   createDeliveredOrder,
   createPaidOrder,
@@ -53,6 +54,12 @@ test('an order that waits for a loan decision leads to the loan', async () => {
   expect(await screen.findByRole('button', { name: 'Record approval' })).toBeOnTheScreen();
 });
 
+test('the next step states the balance that is due', async () => {
+  await renderStaffOrder(await createPaidOrder(rider, staff));
+
+  expect(await screen.findByRole('heading', { name: '$8,000 by bank transfer' })).toBeOnTheScreen();
+});
+
 test('a partial transfer lowers the balance', async () => {
   await renderStaffOrder(await createPaidOrder(rider, staff));
 
@@ -86,6 +93,17 @@ test('staff change the delivery date', async () => {
   await press('Set delivery date');
 
   expect(await screen.findByText(`Arrives ${formatDate(deliveryDate)}`)).toBeOnTheScreen();
+});
+
+test('the delivery form leads to a failed trade-in inspection', async () => {
+  const trade = await completePaperwork(rider, await createAcceptedOffer(rider, staff, { kind: 'trade' }));
+  await renderStaffOrder(await scheduleOrder(staff, await createPaidOrder(rider, staff, { tradeOfferId: trade.id })));
+  await press('Record delivery');
+  await screen.findByLabelText('Odometer (miles)');
+
+  await press('Trade-in failed inspection');
+
+  expect(await screen.findByLabelText('Reason for the buyer')).toBeOnTheScreen();
 });
 
 test('a refund is not rejected without a reason', async () => {

@@ -8,6 +8,7 @@ import { SubmitError } from '@/components/form/SubmitError';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Stack } from '@/components/Stack';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { PublicationChip } from './PublicationChip';
 import { type PublicationRequests, usePublication } from './usePublication';
@@ -34,6 +35,7 @@ export function PublicationEditor<Values extends FieldValues, Input>({
   children,
 }: Props<Values, Input>) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const publication = usePublication(form, record?.id, requests);
   const [previewInput, setPreviewInput] = useState<Input>();
   const isPublished = Boolean(record?.published_at);
@@ -41,6 +43,15 @@ export function PublicationEditor<Values extends FieldValues, Input>({
   if (previewInput && Object.keys(form.formState.errors).length > 0) setPreviewInput(undefined);
   const showPreview = form.handleSubmit((input) => setPreviewInput(input));
   const secondaryActionProps = { isDisabled: publication.isPending, requiresNetwork: true };
+  // With large text it follows the fields, because two stacked buttons and the keyboard would hide the form.
+  const saveDraftButton = !isPublished && (
+    <Button
+      {...secondaryActionProps}
+      variant="outline"
+      label={t('learn.publication.action.saveDraft')}
+      onPress={publication.saveChanges}
+    />
+  );
 
   return (
     <Screen
@@ -64,14 +75,7 @@ export function PublicationEditor<Values extends FieldValues, Input>({
         <>
           <SubmitError control={form.control} mentionsFieldErrors />
           <ButtonRow>
-            {!isPublished && (
-              <Button
-                {...secondaryActionProps}
-                variant="outline"
-                label={t('learn.publication.action.saveDraft')}
-                onPress={publication.saveChanges}
-              />
-            )}
+            {!hasLargeText && saveDraftButton}
             <Button
               label={t(isPublished ? 'common.saveChanges' : 'learn.publication.action.publish')}
               onPress={isPublished ? publication.saveChanges : publication.publishRecord}
@@ -89,6 +93,7 @@ export function PublicationEditor<Values extends FieldValues, Input>({
           <Stack gap="xl">
             <FormProvider {...form}>{children}</FormProvider>
           </Stack>
+          {hasLargeText && saveDraftButton}
           {publication.isSaved && (
             <Button
               {...secondaryActionProps}

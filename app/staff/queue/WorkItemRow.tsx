@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { WorkItem } from '@/api/generated/endpoints';
 import { MediaImage } from '@/components/MediaImage';
@@ -12,8 +12,12 @@ import { formatCents } from '@/utils/money';
 import { DeadlineChip } from './DeadlineChip';
 import { useOpenWorkItem } from './useOpenWorkItem';
 
+// The deadline chip wraps under the text when it would leave the text less than this.
+const MIN_TEXT_WIDTH = 140;
+
 export function WorkItemRow({ item }: { item: WorkItem }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const openWorkItem = useOpenWorkItem();
 
   return (
@@ -26,7 +30,7 @@ export function WorkItemRow({ item }: { item: WorkItem }) {
           style={styles.thumbnail}
         />
         <Row gap="xs" isFlexible isWrapping>
-          <Stack gap="none" style={styles.text}>
+          <Stack gap="none" style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
             <Text variant="bodyStrong">
               {t(`staff.queue.kind.${item.kind}`, { amount: formatCents(item.amount_cents ?? 0) })}
             </Text>
@@ -43,6 +47,5 @@ export function WorkItemRow({ item }: { item: WorkItem }) {
 
 const styles = StyleSheet.create({
   thumbnail: { width: 64, height: 52, borderRadius: radii.tile },
-  // On a narrow screen, or with large text, the chip wraps under the text.
-  text: { flexBasis: 140, flexGrow: 1, flexShrink: 1 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type StaffOrderDetail, useGetStaffOrderQuery } from '@/api/generated/endpoints';
+import { FormSkeleton } from '@/components/form/FormSkeleton';
 import { QueryScreen } from '@/components/QueryScreen';
 import type { ScreenProps } from '@/utils/routes';
 
@@ -43,7 +44,7 @@ export function OrderActionScreen({ navigation, route }: ScreenProps<'StaffOrder
   );
 
   return (
-    <QueryScreen query={query} title={title}>
+    <QueryScreen query={query} title={title} skeleton={<FormSkeleton fieldCount={3} />}>
       {(order) => <OrderSnapshotForm latestOrder={order} action={action} fallback={fallback} />}
     </QueryScreen>
   );

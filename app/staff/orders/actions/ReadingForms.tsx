@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -9,6 +10,7 @@ import {
   useRecordOrderDeliveryMutation,
 } from '@/api/generated/endpoints';
 import { limits } from '@/api/generated/limits';
+import { Button } from '@/components/Button';
 import { CheckboxField } from '@/components/form/Checkbox';
 import { TextField } from '@/components/form/TextField';
 import { formatReading, sumRefundCents } from '@/components/order/orderText';
@@ -24,7 +26,12 @@ const readingSchema = z.object({ reading: createWholeNumberSchema(limits.OrderRe
 export function DeliveryForm({ order }: { order: StaffOrderDetail }) {
   const { t } = useTranslation();
   const [recordDelivery] = useRecordOrderDeliveryMutation();
+  const navigation = useNavigation();
   const { trade } = order;
+  const openFailedInspection = () =>
+    navigation.dispatch(
+      StackActions.replace('StaffOrderAction', { orderId: order.id, action: 'fail_trade_inspection' }),
+    );
   const schema = readingSchema.extend({
     is_trade_collected: z
       .boolean()
@@ -63,11 +70,18 @@ export function DeliveryForm({ order }: { order: StaffOrderDetail }) {
         inputMode="numeric"
       />
       {trade && (
-        <CheckboxField
-          control={form.control}
-          name="is_trade_collected"
-          label={t('orders.staff.form.tradeCollected', { vehicle: formatVehicleTitle(trade) })}
-        />
+        <>
+          <CheckboxField
+            control={form.control}
+            name="is_trade_collected"
+            label={t('orders.staff.form.tradeCollected', { vehicle: formatVehicleTitle(trade) })}
+          />
+          <Button
+            variant="dangerText"
+            label={t('orders.staff.action.fail_trade_inspection.label')}
+            onPress={openFailedInspection}
+          />
+        </>
       )}
     </OrderActionForm>
   );
@@ -81,6 +95,7 @@ export function CompleteRefundForm({ order }: { order: StaffOrderDetail }) {
   const hint =
     guarantee && reportedReading !== null
       ? t('orders.staff.form.reportedReading', {
+          delivered: formatReading(order, guarantee.delivery_reading),
           reading: formatReading(order, reportedReading),
           maximum: formatReading(order, guarantee.max_reading),
         })
