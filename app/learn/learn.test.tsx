@@ -46,6 +46,16 @@ describe('feed', () => {
     expect(await screen.findByText('Cornering')).toBeOnTheScreen();
   });
 
+  test('hides Back to your feed from a rider who follows no topic', async () => {
+    await createPublishedContent(staff, { title: 'Cornering' });
+    await renderApp({ path: 'learn' });
+
+    await press('Browse all');
+
+    await screen.findByText('Cornering');
+    expect(screen.queryByRole('button', { name: 'Back to your feed' })).toBeNull();
+  });
+
   test('filters by format', async () => {
     await createPublishedContent(staff, { title: 'Cornering' });
     await createPublishedContent(staff, { title: 'Braking quiz', body: QUIZ_BODY });

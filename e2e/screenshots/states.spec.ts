@@ -56,8 +56,14 @@ const PATHS = {
   ],
 };
 
-/** The deep link of every other screen. These show their content without waiting for a request. */
-const STATIC_PATHS = ['sell', 'sell/new', 'staff/search', 'staff/import', 'staff/vehicles/new'];
+/** The deep link and title of every other screen. These show their content without waiting for a request. */
+const STATIC_SCREENS = [
+  { path: 'sell', title: 'Sell or trade' },
+  { path: 'sell/new', title: 'Sell your vehicle' },
+  { path: 'staff/search', title: 'Search' },
+  { path: 'staff/import', title: 'Import CSV' },
+  { path: 'staff/vehicles/new', title: 'Add a vehicle' },
+];
 
 function buildCaptureName(path: string, state: string): string {
   return `states/${path.replace(':id', 'detail').replaceAll('/', '-')}-${state}`;
@@ -105,10 +111,12 @@ for (const path of Object.values(PATHS).flat()) {
   });
 }
 
-for (const path of STATIC_PATHS) {
+for (const { path, title } of STATIC_SCREENS) {
   test(`${path} offline`, async ({ page, context, testApi, openApp, capture }) => {
     await openApp(path, { user: await testApi.signInAsStaff() });
-    await page.waitForLoadState('networkidle');
+    await expect(page.getByRole('heading', { name: title, exact: true })).toBeVisible();
+    // The browser, unlike a phone, downloads the bundled pictures.
+    await page.waitForFunction(() => [...document.images].every((image) => image.complete || image.loading === 'lazy'));
     await context.setOffline(true);
     await expect(page.getByText(/^You're offline/).last()).toBeVisible();
     await capture(buildCaptureName(path, 'offline'));

@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useDeclineLoanMutation } from '@/api/generated/endpoints';
-import { ChipsField } from '@/components/form/ChipsField';
+import { Checkbox } from '@/components/form/Checkbox';
+import { Field } from '@/components/form/Field';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { StepHeading } from '@/components/StepHeading';
@@ -15,6 +16,12 @@ export function DeclineLoanScreen({ route }: ScreenProps<'StaffDeclineLoan'>) {
   const { t } = useTranslation();
   const [declineLoan] = useDeclineLoanMutation();
   const form = useForm({ resolver: zodResolver(declineSchema), defaultValues: { reasons: [], otherReason: '' } });
+  const { field, fieldState } = useController({ control: form.control, name: 'reasons' });
+
+  function toggleReason(reason: string) {
+    const otherReasons = field.value.filter((selectedReason) => selectedReason !== reason);
+    field.onChange(field.value.includes(reason) ? otherReasons : [...otherReasons, reason]);
+  }
 
   return (
     <FormScreen
@@ -31,15 +38,19 @@ export function DeclineLoanScreen({ route }: ScreenProps<'StaffDeclineLoan'>) {
       successMessage={t('financing.staff.decline.done')}
     >
       <StepHeading title={t('financing.staff.decline.heading')} message={t('financing.staff.decline.message')} />
-      <ChipsField
-        control={form.control}
-        name="reasons"
-        label={t('financing.staff.decline.reasons')}
-        options={COMMON_REASONS.map((name) => {
-          const label = t(`financing.staff.decline.commonReasons.${name}`);
-          return { value: label, label };
+      <Field label={t('financing.staff.decline.reasons')} errorMessage={fieldState.error?.message}>
+        {COMMON_REASONS.map((name) => {
+          const reason = t(`financing.staff.decline.commonReasons.${name}`);
+          return (
+            <Checkbox
+              key={name}
+              label={reason}
+              isChecked={field.value.includes(reason)}
+              onToggle={() => toggleReason(reason)}
+            />
+          );
         })}
-      />
+      </Field>
       <TextField control={form.control} name="otherReason" label={t('financing.staff.decline.otherReason')} />
     </FormScreen>
   );
