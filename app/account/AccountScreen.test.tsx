@@ -78,6 +78,18 @@ test('shows what a deletion waits for', async () => {
   expect(screen.getByRole('button', { name: /2019 Yamaha MT-09.*delivered or cancelled/ })).toBeOnTheScreen();
 });
 
+test('a deletion that waits removes the sell draft at once', async () => {
+  const rider = await testApi.signIn();
+  await createPaidOrder(rider, await testApi.signInAsStaff());
+  const device = await renderApp({ path: 'account/delete', user: rider });
+
+  await press('Delete my account');
+  await press('Delete for good');
+
+  await screen.findByText('Deletion requested');
+  expect(device.files.deleteDraftFiles).toHaveBeenCalled();
+});
+
 test('withdraws a waiting deletion', async () => {
   const rider = await testApi.signIn();
   await createPaidOrder(rider, await testApi.signInAsStaff());

@@ -18,6 +18,7 @@ import { Screen } from '@/components/Screen';
 import { StepHeading } from '@/components/StepHeading';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useAppDispatch } from '@/store/hooks';
+import { deleteDraft } from '@/store/sellDraft';
 import { clearSession } from '@/store/session';
 import { formatDate } from '@/utils/dates';
 
@@ -108,7 +109,10 @@ function DeleteButton({ status }: { status: AccountDeletionStatus }) {
     });
     if (!isConfirmed) return;
     const { data } = await requestDeletion();
-    if (!data?.is_completed) return;
+    if (!data) return;
+    // A deletion that completes later reaches the phone as an ended session, which keeps the draft.
+    dispatch(deleteDraft());
+    if (!data.is_completed) return;
     navigation.goBack();
     showToast(t('account.deletion.completed'));
     await dispatch(clearSession());

@@ -1,11 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { secondsInDay } from 'date-fns/constants';
 
 import { createInspectingOffer, createPricedOffer, createSubmittedOffer, runStaffAction } from '@/e2e/factories/offers';
 import { createPaidOrder, scheduleOrder } from '@/e2e/factories/orders';
 import { fillField, press, renderApp, testApi } from '@/e2e/support/renderApp';
 import type { TestUser } from '@/e2e/support/testApi';
-
-const TEN_DAYS_IN_SECONDS = 10 * 24 * 60 * 60;
 
 let rider: TestUser;
 let staff: TestUser;
@@ -22,7 +21,7 @@ function disconnectLiveUpdates() {
 
 async function createOverdueOrder() {
   const order = await createPaidOrder(rider, staff);
-  await testApi.backdateRow('orders', order.id, TEN_DAYS_IN_SECONDS);
+  await testApi.backdateRow('orders', order.id, 10 * secondsInDay);
   return order;
 }
 

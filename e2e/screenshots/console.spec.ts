@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { secondsInDay } from 'date-fns/constants';
 
 import { writeInventoryFile } from '@/e2e/factories/inventoryFiles';
 import {
@@ -10,8 +11,6 @@ import {
 import { createDeliveredOrder, createPaidOrder, postBuyerAction } from '@/e2e/factories/orders';
 import { createListedVehicle, generateVin } from '@/e2e/factories/vehicles';
 import { expect, fillFields, press, test } from '@/e2e/support/browserTest';
-
-const DAY_IN_SECONDS = 24 * 60 * 60;
 
 async function chooseFile(page: Page, lines: string[]) {
   const fileChooser = page.waitForEvent('filechooser');
@@ -37,7 +36,7 @@ test('console without work, and failing', async ({ page, testApi, openApp, captu
 test('a working day', async ({ page, testApi, openApp, capture }) => {
   const [rider, staff] = await Promise.all([testApi.signIn(), testApi.signInAsStaff()]);
   const overdueOrder = await createPaidOrder(rider, staff);
-  await testApi.backdateRow('orders', overdueOrder.id, 7 * DAY_IN_SECONDS);
+  await testApi.backdateRow('orders', overdueOrder.id, 7 * secondsInDay);
   await createDeliveredOrder(rider, staff);
   await postBuyerAction(rider, await createPaidOrder(rider, staff), 'cancel');
   await createSubmittedOffer(rider, { kind: 'trade', make: 'Harley-Davidson', model: 'Road Glide Special' });

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { secondsInDay } from 'date-fns/constants';
 
 import {
   completePaperwork,
@@ -9,8 +10,6 @@ import {
 } from '@/e2e/factories/offers';
 import { fillField, press, renderApp, testApi } from '@/e2e/support/renderApp';
 import type { TestUser } from '@/e2e/support/testApi';
-
-const TWO_DAYS_IN_SECONDS = 2 * 24 * 60 * 60;
 
 let rider: TestUser;
 let staff: TestUser;
@@ -37,7 +36,7 @@ async function submitDeduction(amount: string) {
 
 test('the queue marks a request that missed its target', async () => {
   const offer = await createSubmittedOffer(rider);
-  await testApi.backdateRow('offer_requests', offer.id, TWO_DAYS_IN_SECONDS);
+  await testApi.backdateRow('offer_requests', offer.id, 2 * secondsInDay);
 
   await renderApp({ path: 'staff/offers', user: staff });
 
