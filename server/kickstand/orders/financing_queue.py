@@ -20,17 +20,18 @@ from kickstand.orders.state import load_order_state
 # The last three values are the keysets' columns.
 LoanRow = tuple[LenderQuote, FinanceApplication, Order, LoanStage, datetime, UUID, int]
 
-# An approved quote stays attached to its order. Stating that lets the order's partial indexes serve the list.
-IS_APPROVED = and_(LenderQuote.status == QuoteStatus.APPROVED, col(Order.finance_quote_id).is_not(None))
+IS_APPROVED = col(LenderQuote.status) == QuoteStatus.APPROVED
+# IS_APPROVED implies this. It is stated so that the partial indexes of funded and cancelled loans apply.
+IS_FINANCED = col(Order.finance_quote_id).is_not(None)
 # A prepared statement's generic plan matches a partial index only to a literal value.
 IS_CANCELLED = col(Order.status) == literal(OrderStatus.CANCELLED.value, literal_execute=True)
 # The conditions are mutually exclusive.
 STAGE_CONDITIONS = {
     LoanStage.AWAITING_DECISION: col(LenderQuote.status) == QuoteStatus.SELECTED,
     LoanStage.AWAITING_FUNDING: and_(IS_APPROVED, col(Order.balance_due_at).is_not(None)),
-    LoanStage.FUNDED: and_(IS_APPROVED, col(Order.balance_due_at).is_(None), ~IS_CANCELLED),
+    LoanStage.FUNDED: and_(IS_APPROVED, IS_FINANCED, col(Order.balance_due_at).is_(None), ~IS_CANCELLED),
     LoanStage.DECLINED: col(LenderQuote.status) == QuoteStatus.DECLINED,
-    LoanStage.CANCELLED: and_(IS_APPROVED, IS_CANCELLED),
+    LoanStage.CANCELLED: and_(IS_APPROVED, IS_FINANCED, IS_CANCELLED),
 }
 
 OLDEST_FIRST = Keyset(col(LenderQuote.selected_at), col(LenderQuote.id))
