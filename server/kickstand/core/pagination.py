@@ -52,7 +52,8 @@ class Keyset:
         cursor_value = tuple_(*(bindparam(f"cursor_{column.key}", type_=column.type) for column in self._columns))
         self._is_after_cursor = row_value < cursor_value if is_descending else row_value > cursor_value
 
-        cursor_type: Any = GenericAlias(tuple, tuple(CURSOR_VALUE_TYPES[type(each.type)] for each in self._columns))
+        value_types = tuple(CURSOR_VALUE_TYPES[type(column.type)] for column in self._columns)
+        cursor_type: Any = GenericAlias(tuple, value_types)
         self._cursor_adapter: TypeAdapter[tuple[Any, ...]] = TypeAdapter(cursor_type)
 
     def build_statement(self, statement: AnySelect, *, has_cursor: bool) -> AnySelect:

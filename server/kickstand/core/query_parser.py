@@ -28,6 +28,5 @@ class QueryParser(Generic[ModelT]):
         try:
             return self._model.model_validate(values)
         except ValidationError as error:
-            raise RequestValidationError(
-                [{**each, "loc": ("query", *each["loc"])} for each in error.errors()]
-            ) from None
+            failures = [{**failure, "loc": ("query", *failure["loc"])} for failure in error.errors()]
+            raise RequestValidationError(failures) from None

@@ -25,7 +25,7 @@ async def send_outbox_emails(context: AppContext) -> None:
     while batch := await _claim_due_emails(context):
         results = await asyncio.gather(*(_deliver_email(context, email, recipient) for email, recipient in batch))
         if not any(results):
-            # The SMTP server is failing, and waiting out each timeout would hold up the other jobs.
+            # The SMTP server is failing, and a timeout for each remaining email would delay the other jobs.
             return
 
 

@@ -131,4 +131,6 @@ class SavedVehicle(SQLModel, table=True):
 vehicles_table = SQLModel.metadata.tables["vehicles"]
 
 # A view of the rows with status 'listed'. Row-level security on the table would stop LIKE from using its index.
-listed_vehicles_view = table("listed_vehicles", *(column(each.name, each.type) for each in vehicles_table.columns))
+listed_vehicles_view = table(
+    "listed_vehicles", *(column(source.name, source.type) for source in vehicles_table.columns)
+)

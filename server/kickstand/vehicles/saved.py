@@ -2,12 +2,12 @@
 
 from uuid import UUID
 
-from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, delete, select
 
 from kickstand.core.database import DatabaseSession
 from kickstand.core.errors import ConflictError
 from kickstand.core.pagination import Keyset, Page, PageQuery, fetch_page
+from kickstand.core.records import insert_unless_duplicate
 from kickstand.vehicles.models import SavedVehicle, Vehicle
 from kickstand.vehicles.schemas import VehicleSummary
 from kickstand.vehicles.service import get_vehicle
@@ -37,8 +37,7 @@ async def save_vehicle(session: DatabaseSession, user_id: UUID, vehicle_id: UUID
     if len({*await list_saved_vehicle_ids(session, user_id), vehicle_id}) > MAX_SAVED_VEHICLES:
         message = f"user_id={user_id} has {MAX_SAVED_VEHICLES} saved vehicles"
         raise ConflictError("saved_vehicle_limit", message, limit=MAX_SAVED_VEHICLES)
-    saved_vehicle = SavedVehicle(user_id=user_id, vehicle_id=vehicle_id)
-    await session.exec(insert(SavedVehicle).values(saved_vehicle.model_dump()).on_conflict_do_nothing())
+    await insert_unless_duplicate(session, SavedVehicle(user_id=user_id, vehicle_id=vehicle_id))
 
 
 async def unsave_vehicle(session: DatabaseSession, user_id: UUID, vehicle_id: UUID) -> None:
