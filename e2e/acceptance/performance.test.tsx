@@ -62,6 +62,7 @@ test('saving a vehicle renders no card, and no heart but its own', async () => {
   await renderApp({ user: rider });
   await press(`Save ${HONDA}`);
   await waitForSavedCount(1);
+  await screen.findByRole('button', { name: `Remove ${HONDA} from saved` });
   clearRenders();
 
   await press(`Save ${YAMAHA}`);

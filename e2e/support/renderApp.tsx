@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
@@ -11,6 +11,7 @@ import { createTestDevice, type TestDevice } from './testDevice';
 import { connectApp, disconnectApp } from './testNetwork';
 
 const LINK_PREFIX = 'kickstand://';
+const TOUCH_EVENT = { persist() {}, currentTarget: { measure() {} }, nativeEvent: { touches: [], changedTouches: [] } };
 
 /** The real API of this Jest worker, which is reset before each test. */
 export const testApi = connectToTestApi(process.env.TEST_API_URLS!.split(',')[Number(process.env.JEST_WORKER_ID) - 1]);
@@ -47,7 +48,18 @@ export async function renderApp({ path, user, device = createTestDevice() }: Opt
 
 /** Waits for an enabled control, then presses it. */
 export async function press(name: string | RegExp, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  const options = { name, disabled: false };
+  let control = await screen.findByRole(role, options);
+  // A reply can replace or disable the control before `findByRole` resolves.
+  while (screen.queryByRole(role, options) !== control) control = await screen.findByRole(role, options);
+
+  const { onResponderGrant, onResponderRelease } = control.props;
+  if (!onResponderGrant) return userEvent.press(control);
+  // `userEvent.press` sends these two events 130 ms apart, and a reply in between can cancel the press in the same way.
+  await act(() => {
+    onResponderGrant(TOUCH_EVENT);
+    onResponderRelease(TOUCH_EVENT);
+  });
 }
 
 /** Replaces the text of the field labelled `label`, and leaves the field. */
