@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
+import { secondsInDay } from 'date-fns/constants';
 
 import type { InventoryVehicle, OrderDetail } from '@/api/generated/endpoints';
 import { CARD_ANSWERS, DECLINED_CARD_NUMBER, setPaymentBehavior } from '@/e2e/factories/financing';
@@ -207,7 +208,7 @@ test('a trade-in that lapses before Confirm returns the buyer to the trade-in st
   await openTradeStep(rider, vehicle);
   await press(/MT-07/, 'radio');
   await enterCard();
-  await testApi.backdateRow('offer_requests', trade.id, 15 * 24 * 60 * 60);
+  await testApi.backdateRow('offer_requests', trade.id, 15 * secondsInDay);
 
   await placeOrder();
 

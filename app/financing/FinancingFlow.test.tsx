@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { secondsInDay } from 'date-fns/constants';
 
 import type { InventoryVehicle } from '@/api/generated/endpoints';
 import { createFinanceApplication, createLoan, declineLoan, setLenderMode } from '@/e2e/factories/financing';
@@ -113,7 +114,7 @@ test('a quote that expires before Confirm leads to new offers', async () => {
   await openTradeStep(rider, vehicle);
   await openFinancing();
   await press(/^Continue with/);
-  for (const quote of quotes) await testApi.backdateRow('lender_quotes', quote.id, 31 * 24 * 60 * 60);
+  for (const quote of quotes) await testApi.backdateRow('lender_quotes', quote.id, 31 * secondsInDay);
 
   await placeOrder();
   await press('Get new loan offers');

@@ -1,14 +1,15 @@
 import { type FieldValues, useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { Row } from '@/components/Stack';
 import type { IconName } from '@/constants/icons';
 import { spacing } from '@/constants/theme';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { type ControlledFieldProps, Field } from './Field';
 
+// In a narrower window, or with larger text, a tile would break a word such as "Snowmobiles".
+const MIN_WIDTH_FOR_TILES = 320;
 const TILE_WIDTHS = { 2: '50%', 3: '33.3%' } as const;
 
 type Props<Values extends FieldValues, Output> = ControlledFieldProps<Values, Output> & {
@@ -29,9 +30,8 @@ export function ChipsField<Values extends FieldValues, Output>({
   onChange,
 }: Props<Values, Output>) {
   const { field, fieldState } = useController({ control, name });
-  const hasLargeText = useHasLargeText();
-  // Tiles hold a word on one line, which large text does not allow.
-  const tileWidth = columnCount && !hasLargeText ? TILE_WIDTHS[columnCount] : undefined;
+  const { width, fontScale } = useWindowDimensions();
+  const tileWidth = columnCount && width / fontScale >= MIN_WIDTH_FOR_TILES ? TILE_WIDTHS[columnCount] : undefined;
   const isMultiple = Array.isArray(field.value);
   const selectedValues: unknown[] = isMultiple ? field.value : [field.value];
 

@@ -44,7 +44,7 @@ test('saved searches and their alerts', async ({ page, testApi, openApp, capture
   await openApp('notifications', { user });
   await capture('alert-inbox');
   await press(page, /2 new matches/);
-  await expect(page.getByText('2 vehicles', { exact: true })).toBeVisible();
+  await expect(page.getByText('2 vehicles', { exact: true }).filter({ visible: true })).toBeVisible();
   await capture('saved-search');
 
   await openApp('shop', { user });

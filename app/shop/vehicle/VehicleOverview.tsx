@@ -87,6 +87,11 @@ export function VehicleOverview({ vehicle, detail, error, onRetry }: Props) {
       </Columns>
       <Stack>
         <InfoRow
+          icon="tag-outline"
+          title={t('shop.vehicle.appPrice')}
+          description={t('shop.vehicle.appPriceDescription')}
+        />
+        <InfoRow
           icon="truck-outline"
           title={t('shop.vehicle.delivery')}
           description={t('shop.vehicle.deliveryDescription')}

@@ -75,6 +75,14 @@ test('a link that was cut short says so and leads back to the Shop', async () =>
   expect(await screen.findByText('No vehicles for sale yet')).toBeOnTheScreen();
 });
 
+test('the price is described as exclusive to the app', async () => {
+  const vehicle = await createListedVehicle(await testApi.signInAsStaff());
+
+  await renderApp({ path: `vehicles/${vehicle.id}` });
+
+  expect(await screen.findByText('App-only price')).toBeOnTheScreen();
+});
+
 test('a card shows a lowered price', async () => {
   const staff = await testApi.signInAsStaff();
   await setVehiclePrice(staff, await createListedVehicle(staff, { price_cents: 850_000 }), 790_000);
@@ -117,7 +125,7 @@ describe('condition report', () => {
   });
 
   test('the recall link opens the look-up for the VIN', async () => {
-    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
     const { vin } = await openInspectedVehicle();
 
     await press(/Check for recalls/, 'link');
