@@ -66,7 +66,7 @@ function Playback({ url, onRetry }: { url: string; onRetry: () => void }) {
   }
   return (
     <>
-      <VideoView player={player} playsInline fullscreenOptions={{ enable: true }} style={styles.fill} />
+      <VideoView player={player} fullscreenOptions={{ enable: true }} style={styles.fill} />
       {status === 'loading' && (
         <ActivityIndicator color={colors.textInverse} aria-label={t('common.loading')} style={styles.spinner} />
       )}
