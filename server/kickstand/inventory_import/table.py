@@ -61,12 +61,13 @@ def read_table(content: bytes) -> Table:
 
 
 def _decode_file(content: bytes) -> str:
-    # Excel on Windows saves plain "CSV" as Windows-1252.
-    encodings = ["utf-16"] if content.startswith((BOM_UTF16_LE, BOM_UTF16_BE)) else ["utf-8-sig", "cp1252"]
-    for encoding in encodings:
-        with suppress(UnicodeDecodeError):
-            return content.decode(encoding)
-    raise InvalidInputError("import_not_utf8", f"the file is in none of encodings={encodings}; save it as 'CSV UTF-8'")
+    """A legacy encoding is refused, because a wrong guess between Windows' and the Mac's would corrupt the text."""
+    encoding = "utf-16" if content.startswith((BOM_UTF16_LE, BOM_UTF16_BE)) else "utf-8-sig"
+    try:
+        return content.decode(encoding)
+    except UnicodeDecodeError as error:
+        message = f"byte {error.start} is not {error.encoding}; save the file as 'CSV UTF-8'"
+        raise InvalidInputError("import_not_utf8", message) from None
 
 
 def _generate_rows(text: str, delimiter: str, *, is_strict: bool) -> Iterator[list[str]]:
