@@ -2,11 +2,9 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { MessageDetail } from '@/api/generated/endpoints';
 
-import { signedOut } from './sessionSlice';
-
 export type OutboxMessage = MessageDetail & { threadRef: string; body: string };
 
-const initialState: { messages: OutboxMessage[] } = { messages: [] };
+const initialState: { ownerId: string | null; messages: OutboxMessage[] } = { ownerId: null, messages: [] };
 
 /** The messages that the server has not confirmed, newest first. */
 export const outboxSlice = createSlice({
@@ -19,12 +17,14 @@ export const outboxSlice = createSlice({
     outboxMessageRemoved(state, { payload: id }: PayloadAction<string>) {
       state.messages = state.messages.filter((message) => message.id !== id);
     },
+    /** Deletes the messages of any other owner. */
+    outboxOwnerChanged: (state, { payload: ownerId }: PayloadAction<string | null>) =>
+      ownerId !== null && ownerId === state.ownerId ? state : { ownerId, messages: [] },
   },
-  extraReducers: (builder) => builder.addCase(signedOut, () => initialState),
   selectors: {
     selectOutboxMessages: (state) => state.messages,
   },
 });
 
-export const { outboxMessageAdded, outboxMessageRemoved } = outboxSlice.actions;
+export const { outboxMessageAdded, outboxMessageRemoved, outboxOwnerChanged } = outboxSlice.actions;
 export const { selectOutboxMessages } = outboxSlice.selectors;

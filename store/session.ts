@@ -2,6 +2,7 @@ import { api, type SignInResult } from '@/api/generated/endpoints';
 
 import type { AppThunk } from '.';
 import { deleteOfflineCache } from './offlineCache';
+import { outboxOwnerChanged } from './outboxSlice';
 import { claimDraft, deleteDraft, selectIsDraftLocked, unlockEmptyDraft } from './sellDraft';
 import { sessionRestored, signedIn, signedOut } from './sessionSlice';
 
@@ -18,6 +19,7 @@ export function startSession({ token, profile }: SignInResult): AppThunk<Promise
     await device.tokenStorage.write(token);
     dispatch(api.util.upsertQueryEntries([{ endpointName: 'getProfile', arg: undefined, value: profile }]));
     dispatch(claimDraft(profile.id));
+    dispatch(outboxOwnerChanged(profile.id));
     dispatch(signedIn(token));
   };
 }
@@ -35,11 +37,12 @@ export function clearSession(): AppThunk<Promise<void>> {
   return (dispatch) => {
     const deletion = dispatch(deleteTokenAndCache());
     dispatch(deleteDraft());
+    dispatch(outboxOwnerChanged(null));
     return deletion;
   };
 }
 
-/** Ends a session that the server has refused. The sell draft stays, locked until its owner signs in again. */
+/** Ends a session that the server has refused. The sell draft and unsent messages wait for their owner's sign-in. */
 export function expireSession(): AppThunk<Promise<void>> {
   return (dispatch, getState) => {
     const deletion = dispatch(deleteTokenAndCache());

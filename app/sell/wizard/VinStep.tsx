@@ -21,7 +21,7 @@ export function VinStep() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isSignedIn = useIsSignedIn();
-  const { openNextStep } = useWizardSteps();
+  const { openStep } = useWizardSteps();
   const form = useDraftForm(vehicleIdentitySchema);
   const values = useWatch({ control: form.control });
   const validVin = vehicleIdentitySchema.safeParse(values).data?.vin;
@@ -33,7 +33,8 @@ export function VinStep() {
     // Without a valid check digit, the tenth character need not be a year code.
     const year = isValidVin(vin) ? suggestModelYear(vin) : null;
     dispatch(draftVinDecoded({ year: year?.toString() ?? '', make: suggestMake(vin) ?? '' }));
-    openNextStep();
+    // A new VIN changes the suggested year and make, so even a complete draft shows them.
+    openStep('details');
   });
 
   return (

@@ -128,6 +128,19 @@ test('an edit from the review returns to the review', async () => {
   expect(await screen.findByLabelText('Mileage: 13,000 mi')).toBeOnTheScreen();
 });
 
+test('a new VIN in a complete draft opens its suggested details', async () => {
+  const device = await renderApp({ path: 'sell/new' });
+  await openPhotosStep();
+  await addPhotos(device);
+  await press('Continue');
+  await press('Edit 2007 Yamaha YZF-R6');
+  await press('Back');
+
+  await completeVinStep(HONDA_2017_VIN);
+
+  expect(screen.getByLabelText('Make')).toHaveDisplayValue('Honda');
+});
+
 test('a draft made offline can be sent after reconnecting', async () => {
   const device = createTestDevice();
   device.setOffline(true);
