@@ -141,3 +141,18 @@ test('a task that is loading, failing or already done', async ({ page, context, 
   await expect(page.getByText('This task is no longer open')).toBeVisible();
   await capture('task-unavailable');
 });
+
+test('a deposit that the bank refused', async ({ page, testApi, openApp, capture }) => {
+  const [rider, staff] = await Promise.all([testApi.signIn(), testApi.signInAsStaff()]);
+  const offer = await runStaffAction(staff, await createInspectingOffer(rider, staff), 'pass-inspection');
+  // The server sends a deposit only on a business day, so the reply is edited.
+  const payouts = offer.payouts.map((payout) => ({ ...payout, status: 'failed' }));
+  await page.route(`${testApi.url}/staff/offers/${offer.id}`, (route) =>
+    route.fulfill({ json: { ...offer, payouts } }),
+  );
+
+  await openApp(`staff/offers/${offer.id}`, { user: staff });
+
+  await expect(page.getByText(/We asked the seller for another account/)).toBeVisible();
+  await capture('task-deposit-failed');
+});
