@@ -1,17 +1,20 @@
 """Creates, migrates and drops development and test databases."""
 
 import shutil
-from collections.abc import Iterator
+from collections.abc import Iterator, Mapping
 from contextlib import contextmanager
+from typing import Any
+from unittest.mock import patch
 from uuid import uuid4
 
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import Connection, Engine, NullPool, create_engine, event, make_url, text
+from sqlalchemy import ClauseElement, Connection, Engine, NullPool, create_engine, event, make_url, text
 from sqlmodel import SQLModel
 
 from dev.settings import SERVER_DIRECTORY, get_data_directory, get_database_url
 from kickstand.core.database import parse_database_url
+from kickstand.core.guest_pool import GuestPool
 
 
 def build_alembic_config(database_url: str) -> Config:
@@ -73,15 +76,24 @@ def disable_synchronous_commit(connection: Connection) -> None:
 
 @contextmanager
 def record_statements() -> Iterator[list[object]]:
-    """Collect the SQL statements that any engine executes inside the block."""
+    """Collect the SQL statements that any engine or guest pool executes inside the block."""
     statements: list[object] = []
 
     def record_statement(**arguments: object) -> None:
         statements.append(arguments["statement"])
 
+    fetch_rows = GuestPool.fetch_rows
+
+    async def record_and_fetch_rows(
+        pool: GuestPool, statement: ClauseElement, parameters: Mapping[str, object] | None = None
+    ) -> list[Any]:
+        statements.append(statement)
+        return await fetch_rows(pool, statement, parameters)
+
     event.listen(Engine, "before_cursor_execute", record_statement, named=True)
     try:
-        yield statements
+        with patch.object(GuestPool, "fetch_rows", record_and_fetch_rows):
+            yield statements
     finally:
         event.remove(Engine, "before_cursor_execute", record_statement)
 

@@ -113,6 +113,7 @@ async def drop_connections(database, context):
     # The pools outlive this test, and must not hand a terminated connection to the next one.
     await context.engine.dispose()
     await context.public_engine.dispose()
+    await context.guest_pool.connections.drain()
 
 
 @pytest.fixture

@@ -1,4 +1,3 @@
-import asyncio
 import logging
 from collections.abc import AsyncIterator, Awaitable, Callable, Iterator
 from contextlib import asynccontextmanager, contextmanager
@@ -7,10 +6,10 @@ from datetime import timedelta
 from uuid import UUID
 
 from obstore.store import LocalStore, ObjectStore, from_url
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
+from sqlalchemy.ext.asyncio import AsyncEngine
 
-from kickstand.core.database import POOL_TIMEOUT_SECONDS, SYSTEM_IDENTITY, DatabaseSession, create_database_engine
+from kickstand.core.database import SYSTEM_IDENTITY, DatabaseSession, create_database_engine
+from kickstand.core.guest_pool import GuestPool, open_guest_pool
 from kickstand.core.providers import Providers
 from kickstand.core.settings import Settings
 
@@ -26,22 +25,8 @@ class AppContext:
     engine: AsyncEngine
     public_engine: AsyncEngine
     """Autocommit connections that stay in the guest role, in a pool that slow writes cannot exhaust."""
-    public_semaphore: asyncio.Semaphore
+    guest_pool: GuestPool
     media_store: ObjectStore
-
-    @asynccontextmanager
-    async def open_public_connection(self) -> AsyncIterator[AsyncConnection]:
-        """Serve callers in arrival order. The pool alone lets a new caller overtake those that wait."""
-        try:
-            async with asyncio.timeout(POOL_TIMEOUT_SECONDS):
-                await self.public_semaphore.acquire()
-        except TimeoutError:
-            raise PoolTimeoutError(f"no public connection was free within {POOL_TIMEOUT_SECONDS} s") from None
-        try:
-            async with self.public_engine.connect() as connection:
-                yield connection
-        finally:
-            self.public_semaphore.release()
 
     @asynccontextmanager
     async def open_system_session(self) -> AsyncIterator[DatabaseSession]:
@@ -76,11 +61,11 @@ def isolate_failure(record_id: UUID) -> Iterator[None]:
 async def open_context(settings: Settings, providers: Providers) -> AsyncIterator[AppContext]:
     engine = create_database_engine(settings)
     public_engine = create_database_engine(settings, is_autocommit=True)
-    public_semaphore = asyncio.Semaphore(settings.database_pool_size)
     is_local = settings.media_url.startswith("file:")
     media_store = LocalStore.from_url(settings.media_url, mkdir=True) if is_local else from_url(settings.media_url)
     try:
-        yield AppContext(settings, providers, engine, public_engine, public_semaphore, media_store)
+        async with open_guest_pool(settings) as guest_pool:
+            yield AppContext(settings, providers, engine, public_engine, guest_pool, media_store)
     finally:
         await engine.dispose()
         await public_engine.dispose()

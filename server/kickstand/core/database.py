@@ -35,6 +35,8 @@ class Identity:
 GUEST_IDENTITY = Identity(DatabaseRole.GUEST)
 SYSTEM_IDENTITY = Identity(DatabaseRole.SYSTEM)
 
+# Connections start as the guest role, so a request with no identity has no private access.
+CONNECTION_OPTIONS = f"-c role={DatabaseRole.GUEST} -c timezone=UTC"
 SET_IDENTITY_SQL = "SELECT set_config('role', %s, true), set_config('kickstand.user_id', %s, true)"
 
 
@@ -101,11 +103,15 @@ def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+def build_connection_string(database_url: str) -> str:
+    """Return the URL that psycopg takes, which names no driver."""
+    return make_url(database_url).set(drivername="postgresql").render_as_string(hide_password=False)
+
+
 def create_database_engine(settings: DatabaseSettings, *, is_autocommit: bool = False) -> AsyncEngine:
     return create_async_engine(
         parse_database_url(settings.database_url),
-        # Connections start as the guest role, so a request with no identity has no private access.
-        connect_args={"options": f"-c role={DatabaseRole.GUEST} -c timezone=UTC"},
+        connect_args={"options": CONNECTION_OPTIONS},
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,

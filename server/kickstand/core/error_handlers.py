@@ -4,6 +4,7 @@ import logging
 from http import HTTPStatus
 from typing import Any
 
+import psycopg
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
@@ -50,6 +51,7 @@ def add_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(OperationalError)
     @app.exception_handler(PoolTimeoutError)
+    @app.exception_handler(psycopg.OperationalError)
     async def handle_database_error(_request: Request, error: Exception) -> JSONResponse:
         logger.error("database request failed", exc_info=error)
         return build_error_response(HTTPStatus.SERVICE_UNAVAILABLE, "database_unavailable", "database did not answer")

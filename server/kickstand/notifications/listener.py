@@ -9,7 +9,7 @@ import psycopg
 
 from kickstand.auth.models import Role
 from kickstand.auth.sessions import AuthenticatedUser
-from kickstand.core.database import DatabaseRole, parse_database_url
+from kickstand.core.database import DatabaseRole, build_connection_string
 from kickstand.notifications.events import EVENT_CHANNEL, LiveEvent
 
 APPLICATION_NAME = "kickstand_event_listener"
@@ -49,8 +49,7 @@ class Subscription:
 
 class EventListener:
     def __init__(self, database_url: str) -> None:
-        url = parse_database_url(database_url).set(drivername="postgresql")
-        self._connection_string = url.render_as_string(hide_password=False)
+        self._connection_string = build_connection_string(database_url)
         self._subscriptions_by_audience: dict[str, set[Subscription]] = {}
         self._is_listening = asyncio.Event()
 

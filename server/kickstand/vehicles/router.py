@@ -15,24 +15,21 @@ router = APIRouter()
 vehicle_query_parser = QueryParser(VehicleQuery)
 
 
-# The three public routes take the most traffic, so they use a plain connection and skip the cost of an ORM session.
+# The three public routes take the most traffic, so they skip the cost of an ORM session.
 @router.get("/vehicles", tags=["vehicles"], openapi_extra=vehicle_query_parser.openapi_extra)
 async def list_vehicles(request: Request, context: Context) -> VehiclePage:
     query = vehicle_query_parser.parse_request(request)
-    async with context.open_public_connection() as connection:
-        return await search.search_vehicles(connection, query)
+    return await search.search_vehicles(context.guest_pool, query)
 
 
 @router.get("/vehicles/makes", tags=["vehicles"])
 async def list_vehicle_makes(context: Context) -> list[str]:
-    async with context.open_public_connection() as connection:
-        return await spelling.list_makes(connection)
+    return await spelling.list_makes(context.guest_pool)
 
 
 @router.get("/vehicles/{vehicle_id}", tags=["vehicles"])
 async def get_vehicle(vehicle_id: UUID, context: Context) -> VehicleDetail:
-    async with context.open_public_connection() as connection:
-        return await service.get_vehicle_detail(connection, vehicle_id)
+    return await service.get_vehicle_detail(context.guest_pool, vehicle_id)
 
 
 @router.get("/saved-vehicles", tags=["saved_vehicles"])

@@ -5,10 +5,10 @@ from functools import lru_cache
 from typing import Any
 
 from sqlalchemy import ARRAY, ColumnElement, String, all_, any_, bindparam, null, true
-from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlmodel import col, func, select
 from sqlmodel.sql.expression import Select
 
+from kickstand.core.guest_pool import GuestPool
 from kickstand.core.pagination import AnySelect, Keyset
 from kickstand.vehicles.models import VehicleSearchText, listed_vehicles_view
 from kickstand.vehicles.schemas import VehiclePage, VehicleQuery, VehicleSort, VehicleSummary
@@ -46,15 +46,11 @@ SELECT_SEARCH_TEXTS = (
 )
 
 
-async def search_vehicles(connection: AsyncConnection, query: VehicleQuery) -> VehiclePage:
-    rows = await _fetch_rows(connection, query)
+async def search_vehicles(pool: GuestPool, query: VehicleQuery) -> VehiclePage:
+    rows = await _fetch_rows(pool, query)
     corrected_query = None
-    if (
-        not rows
-        and query.search_query
-        and (corrected_query := await correct_search_query(connection, query.search_query))
-    ):
-        rows = await _fetch_rows(connection, query.model_copy(update={"search_query": corrected_query}))
+    if not rows and query.search_query and (corrected_query := await correct_search_query(pool, query.search_query)):
+        rows = await _fetch_rows(pool, query.model_copy(update={"search_query": corrected_query}))
     return VehiclePage(
         items=[dict(zip(SUMMARY_FIELDS, row, strict=False)) for row in rows[: query.limit]],
         next_cursor=KEYSETS[query.sort].build_next_cursor(rows, query),
@@ -63,11 +59,11 @@ async def search_vehicles(connection: AsyncConnection, query: VehicleQuery) -> V
     )
 
 
-async def _fetch_rows(connection: AsyncConnection, query: VehicleQuery) -> Sequence[Any]:
-    values = _build_filter_values(query) | await _fetch_search_values(connection, query.search_query)
+async def _fetch_rows(pool: GuestPool, query: VehicleQuery) -> Sequence[Any]:
+    values = _build_filter_values(query) | await _fetch_search_values(pool, query.search_query)
     statement = _build_statement(tuple(values), query.sort, has_cursor=bool(query.cursor))
     parameters = values | KEYSETS[query.sort].build_parameters(query) | {"count_limit": MAX_TOTAL_COUNT}
-    return (await connection.execute(statement, parameters)).all()
+    return await pool.fetch_rows(statement, parameters)
 
 
 def build_term_patterns(search_query: str) -> list[str]:
@@ -81,7 +77,7 @@ def _build_filter_values(query: VehicleQuery) -> dict[str, Any]:
     return {name: value for name, value in values.items() if value not in (None, [])}
 
 
-async def _fetch_search_values(connection: AsyncConnection, search_query: str) -> dict[str, Any]:
+async def _fetch_search_values(pool: GuestPool, search_query: str) -> dict[str, Any]:
     """Return the bound value of the text condition.
 
     The texts that match are far fewer than the vehicles, and have an index and exact statistics. Terms that match
@@ -90,7 +86,7 @@ async def _fetch_search_values(connection: AsyncConnection, search_query: str) -
     if not search_query:
         return {}
     patterns = {"term_patterns": build_term_patterns(search_query)}
-    search_texts = (await connection.scalars(SELECT_SEARCH_TEXTS, patterns)).all()
+    search_texts = [search_text for (search_text,) in await pool.fetch_rows(SELECT_SEARCH_TEXTS, patterns)]
     return patterns if len(search_texts) > MAX_SEARCH_TEXT_COUNT else {"search_texts": search_texts}
 
 

@@ -4,9 +4,9 @@ import re
 from difflib import get_close_matches
 
 from sqlalchemy import true, tuple_
-from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlmodel import select
 
+from kickstand.core.guest_pool import GuestPool
 from kickstand.vehicles.models import VehicleType, listed_vehicles_view
 
 MIN_SIMILARITY = 0.75
@@ -25,16 +25,16 @@ def build_search_key(text: str) -> str:
     return re.sub("[^a-z0-9]", "", text.lower())
 
 
-async def list_makes(connection: AsyncConnection) -> list[str]:
+async def list_makes(pool: GuestPool) -> list[str]:
     """Return one spelling of each make in stock, preferring a capitalised one."""
-    makes = sorted({make for make, _model in await connection.execute(SELECT_LISTED_NAMES)}, key=str.swapcase)
+    makes = sorted({make for make, _model in await pool.fetch_rows(SELECT_LISTED_NAMES)}, key=str.swapcase)
     makes_by_key = {build_search_key(make): make for make in makes}
     return [makes_by_key[key] for key in sorted(makes_by_key)]
 
 
-async def correct_search_query(connection: AsyncConnection, search_query: str) -> str | None:
+async def correct_search_query(pool: GuestPool, search_query: str) -> str | None:
     """Replace each word that matches nothing in stock with the closest one that does. Return None if none changes."""
-    names = [*(" ".join(row) for row in await connection.execute(SELECT_LISTED_NAMES)), *VehicleType]
+    names = [*(" ".join(row) for row in await pool.fetch_rows(SELECT_LISTED_NAMES)), *VehicleType]
     name_keys = [build_search_key(name) for name in names]
     words = {build_search_key(word) for name in names for word in [*name.split(), *re.findall("[A-Za-z]{3,}", name)]}
 

@@ -20,10 +20,18 @@ async def test_api_reconnects_after_its_connections_are_dropped(rider, drop_conn
     assert (await rider.get("/profile")).status_code == 200
 
 
+async def test_dropped_connections_fail_only_one_shop_read(guest, context, drop_connections):
+    async with context.guest_pool.connections.connection(), context.guest_pool.connections.connection():
+        drop_connections()
+
+    assert [(await guest.get("/vehicles")).status_code for _ in range(2)] == [503, 200]
+
+
 async def test_shop_read_that_gets_no_connection_fails_as_unavailable(guest, context, monkeypatch):
+    pool = context.guest_pool.connections
     async with AsyncExitStack() as connections:
-        while not context.public_semaphore.locked():
-            await connections.enter_async_context(context.open_public_connection())
-        monkeypatch.setattr("kickstand.core.context.POOL_TIMEOUT_SECONDS", 0)
+        for _ in range(pool.max_size):
+            await connections.enter_async_context(pool.connection())
+        monkeypatch.setattr(pool, "timeout", 0.01)
 
         assert read_error(await guest.get("/vehicles")) == (503, "database_unavailable")

@@ -58,3 +58,7 @@ async def test_identity_does_not_pass_to_the_connections_next_session(session, c
 
     async with DatabaseSession(context.engine) as guest_session:
         assert await fetch_identity(guest_session) == Identity(DatabaseRole.GUEST)
+
+
+async def test_guest_pool_runs_as_the_guest_role(context):
+    assert await context.guest_pool.fetch_rows(text("SELECT current_user")) == [(DatabaseRole.GUEST,)]
