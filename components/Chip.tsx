@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentRef, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -50,9 +50,10 @@ export function Chip({ label, onPress, icon, isSelected = false, kind = 'radio',
 }
 
 /** A horizontally scrolling row of chips that extends over its parent's side padding. */
-export function ChipRow({ children }: { children: ReactNode }) {
+export function ChipRow({ children, ref }: { children: ReactNode; ref?: Ref<ComponentRef<typeof ScrollView>> }) {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

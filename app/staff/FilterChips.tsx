@@ -1,4 +1,8 @@
+import { type ComponentRef, useRef } from 'react';
+import { type LayoutChangeEvent, type ScrollView, View } from 'react-native';
+
 import { Chip, ChipRow } from '@/components/Chip';
+import { spacing } from '@/constants/theme';
 
 type Props<Value> = {
   values: readonly Value[];
@@ -15,15 +19,19 @@ export function FilterChips<Value extends string | undefined>({
   getLabel,
   onSelect,
 }: Props<Value>) {
+  const rowRef = useRef<ComponentRef<typeof ScrollView>>(null);
+
+  // A screen can open with any of its filters selected.
+  function scrollToChip({ nativeEvent }: LayoutChangeEvent) {
+    rowRef.current?.scrollTo({ x: Math.max(nativeEvent.layout.x - spacing.xxl, 0), animated: false });
+  }
+
   return (
-    <ChipRow>
+    <ChipRow ref={rowRef}>
       {values.map((value) => (
-        <Chip
-          key={String(value)}
-          label={getLabel(value)}
-          isSelected={value === selectedValue}
-          onPress={() => onSelect(value)}
-        />
+        <View key={String(value)} onLayout={value === selectedValue ? scrollToChip : undefined}>
+          <Chip label={getLabel(value)} isSelected={value === selectedValue} onPress={() => onSelect(value)} />
+        </View>
       ))}
     </ChipRow>
   );
