@@ -47,6 +47,9 @@ test('a working day', async ({ page, testApi, openApp, capture }) => {
   await openApp('staff', { user: staff });
   await expect(page.getByText('Up next')).toBeVisible();
   await capture('console');
+  await press(page, /Unanswered/);
+  await capture('console-queue-filtered');
+  await press(page, 'Back');
   await press(page, /^See all/);
   await capture('console-queue');
   await press(page, /Create a listing/);
