@@ -23,7 +23,7 @@ export default defineConfig<BrowserOptions>({
     timezoneId: 'America/Chicago',
   },
   projects: [
-    { name: 'journeys', testDir: 'e2e/journeys' },
+    { name: 'journeys', testDir: 'e2e/journeys', use: { deviceScaleFactor: 1 } },
     { name: 'screenshots', testDir: 'e2e/screenshots' },
     { name: 'screenshots-narrow', testDir: 'e2e/screenshots', use: { viewport: { width: 320, height: 568 } } },
     { name: 'screenshots-large-text', testDir: 'e2e/screenshots', use: { fontScale: 2 } },
