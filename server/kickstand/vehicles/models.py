@@ -78,8 +78,11 @@ class Vehicle(VehicleDescription, Record, table=True):
         Index(None, "make", "model", postgresql_where=IS_LISTED),
         Index(None, "year", postgresql_where=IS_LISTED),
         Index(None, "mileage", postgresql_where=IS_LISTED),
-        # The included columns let a filtered search count its matches without reading the table.
-        Index(None, "search_text", postgresql_include=["type", "price_cents", "mileage"], postgresql_where=IS_LISTED),
+        # With these two, a filtered search counts its matches without reading the table.
+        Index(
+            None, "search_text", "price_cents", "mileage", postgresql_include=["make_key"], postgresql_where=IS_LISTED
+        ),
+        Index(None, "search_text", "mileage", postgresql_include=["make_key"], postgresql_where=IS_LISTED),
         # For the staff search. The expression keeps the planner from using it for equality, where it is slow.
         Index(
             "ix_vehicles_search_text_trigram",
@@ -117,6 +120,9 @@ class VehicleSearchText(SQLModel, table=True):
     __tablename__ = "vehicle_search_texts"
 
     search_text: str = Field(primary_key=True)
+    make_key: str = Field(primary_key=True)
+    type: VehicleType = Field(sa_type=build_enum_type(VehicleType))
+    year: int
 
 
 class SavedVehicle(SQLModel, table=True):

@@ -4,8 +4,21 @@ from collections.abc import Sequence
 from functools import lru_cache
 from typing import Any
 
-from sqlalchemy import ARRAY, ColumnElement, String, all_, any_, bindparam, null, true
-from sqlmodel import col, func, select
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Integer,
+    String,
+    all_,
+    any_,
+    bindparam,
+    column,
+    false,
+    null,
+    true,
+    union_all,
+)
+from sqlmodel import and_, func, select
 from sqlmodel.sql.expression import Select
 
 from kickstand.core.guest_pool import GuestPool
@@ -15,35 +28,31 @@ from kickstand.vehicles.schemas import VehiclePage, VehicleQuery, VehicleSort, V
 from kickstand.vehicles.spelling import build_search_key, correct_search_query
 
 MAX_TOTAL_COUNT = 1_000
-MAX_SEARCH_TEXT_COUNT = 250
 SUMMARY_FIELDS = list(VehicleSummary.model_fields)
 
 listed = listed_vehicles_view.c
+# These columns name no table, so they also apply to a subquery and to `vehicle_search_texts`.
+_columns = {source.name: column(source.name, source.type) for source in listed}
 
+SELECT_SUMMARIES: AnySelect = Select(*(listed[name] for name in SUMMARY_FIELDS))
+COUNT_LIMIT = bindparam("count_limit", type_=Integer)
 KEYSETS: dict[VehicleSort, Keyset] = {
-    "newest": Keyset(listed.listed_at, listed.id, is_descending=True),
-    "price_asc": Keyset(listed.price_cents, listed.id),
-    "price_desc": Keyset(listed.price_cents, listed.id, is_descending=True),
+    "newest": Keyset(_columns["listed_at"], _columns["id"], is_descending=True),
+    "price_asc": Keyset(_columns["price_cents"], _columns["id"]),
+    "price_desc": Keyset(_columns["price_cents"], _columns["id"], is_descending=True),
 }
-FILTER_CONDITIONS: dict[str, ColumnElement[bool]] = {
-    "type": listed.type.in_(bindparam("type")),
-    "make": listed.make_key.in_(bindparam("make")),
-    "year_min": listed.year >= bindparam("year_min"),
-    "year_max": listed.year <= bindparam("year_max"),
+TEXT_CONDITIONS: dict[str, ColumnElement[bool]] = {
+    "search_query": _columns["search_text"].like(all_(bindparam("search_query", type_=ARRAY(String)))),
+    "type": _columns["type"].in_(bindparam("type")),
+    "make": _columns["make_key"].in_(bindparam("make")),
+    "year_min": _columns["year"] >= bindparam("year_min"),
+    "year_max": _columns["year"] <= bindparam("year_max"),
+}
+CONDITIONS = TEXT_CONDITIONS | {
     "price_min_cents": listed.price_cents >= bindparam("price_min_cents"),
     "price_max_cents": listed.price_cents <= bindparam("price_max_cents"),
     "mileage_max": listed.mileage <= bindparam("mileage_max"),
 }
-ALL_TERM_PATTERNS = all_(bindparam("term_patterns", type_=ARRAY(String)))
-CONDITIONS = FILTER_CONDITIONS | {
-    "search_texts": listed.search_text == any_(bindparam("search_texts", type_=ARRAY(String))),
-    "term_patterns": listed.search_text.like(ALL_TERM_PATTERNS),
-}
-SELECT_SEARCH_TEXTS = (
-    select(VehicleSearchText.search_text)
-    .where(col(VehicleSearchText.search_text).like(ALL_TERM_PATTERNS))
-    .limit(MAX_SEARCH_TEXT_COUNT + 1)
-)
 
 
 async def search_vehicles(pool: GuestPool, query: VehicleQuery) -> VehiclePage:
@@ -60,8 +69,9 @@ async def search_vehicles(pool: GuestPool, query: VehicleQuery) -> VehiclePage:
 
 
 async def _fetch_rows(pool: GuestPool, query: VehicleQuery) -> Sequence[Any]:
-    values = _build_filter_values(query) | await _fetch_search_values(pool, query.search_query)
-    statement = _build_statement(tuple(values), query.sort, has_cursor=bool(query.cursor))
+    values = _build_condition_values(query)
+    build_statement = _build_search_statement if "search_query" in values else _build_list_statement
+    statement = build_statement(tuple(values), query.sort, has_cursor=bool(query.cursor))
     parameters = values | KEYSETS[query.sort].build_parameters(query) | {"count_limit": MAX_TOTAL_COUNT}
     return await pool.fetch_rows(statement, parameters)
 
@@ -70,35 +80,57 @@ def build_term_patterns(search_query: str) -> list[str]:
     return [f"%{build_search_key(term)}%" for term in search_query.split()]
 
 
-def _build_filter_values(query: VehicleQuery) -> dict[str, Any]:
-    """Return the bound value of each filter that is set."""
-    values = {name: getattr(query, name) for name in FILTER_CONDITIONS}
+def _build_condition_values(query: VehicleQuery) -> dict[str, Any]:
+    """Return the bound value of each criterion that is set."""
+    values = {name: getattr(query, name) for name in CONDITIONS}
+    values["search_query"] = build_term_patterns(query.search_query)
     values["make"] = [build_search_key(make) for make in query.make]
     return {name: value for name, value in values.items() if value not in (None, [])}
 
 
-async def _fetch_search_values(pool: GuestPool, search_query: str) -> dict[str, Any]:
-    """Return the bound value of the text condition.
-
-    The texts that match are far fewer than the vehicles, and have an index and exact statistics. Terms that match
-    many texts also match many vehicles, so a scan with their patterns soon fills the page.
-    """
-    if not search_query:
-        return {}
-    patterns = {"term_patterns": build_term_patterns(search_query)}
-    search_texts = [search_text for (search_text,) in await pool.fetch_rows(SELECT_SEARCH_TEXTS, patterns)]
-    return patterns if len(search_texts) > MAX_SEARCH_TEXT_COUNT else {"search_texts": search_texts}
+@lru_cache(maxsize=256)
+def _build_list_statement(names: tuple[str, ...], sort: VehicleSort, *, has_cursor: bool) -> AnySelect:
+    conditions = [CONDITIONS[name] for name in names]
+    total_count: ColumnElement[Any] = null()
+    if not has_cursor:
+        total_count = _build_capped_count(*conditions)
+        # When nothing matches, a scan in sort order would read the whole inventory.
+        conditions.append(total_count > 0)
+    statement: AnySelect = Select(*SELECT_SUMMARIES.selected_columns, total_count.label("total_count"))
+    return KEYSETS[sort].build_statement(statement.where(*conditions), has_cursor=has_cursor)
 
 
 @lru_cache(maxsize=256)
-def _build_statement(value_names: tuple[str, ...], sort: VehicleSort, *, has_cursor: bool) -> AnySelect:
-    conditions = [CONDITIONS[name] for name in value_names]
-    total_count: ColumnElement[Any] = null()
-    if not has_cursor:
-        matches = select(true()).select_from(listed_vehicles_view).where(*conditions).limit(bindparam("count_limit"))
-        totals = select(func.count()).select_from(matches.subquery()).cte("totals")
-        total_count = select(*totals.c).scalar_subquery()
-        # When nothing matches, a scan in sort order would read the whole inventory.
-        conditions.append(total_count > 0)
-    statement: AnySelect = Select(*(listed[name] for name in SUMMARY_FIELDS), total_count.label("total_count"))
-    return KEYSETS[sort].build_statement(statement.where(*conditions), has_cursor=has_cursor)
+def _build_search_statement(names: tuple[str, ...], sort: VehicleSort, *, has_cursor: bool) -> AnySelect:
+    """Count the matches through their distinct texts, which are far fewer than the vehicles.
+
+    Few matches are all read and sorted. With many, a scan in sort order soon fills the page.
+    """
+    text_conditions = [CONDITIONS[name] for name in names if name in TEXT_CONDITIONS]
+    range_conditions = [CONDITIONS[name] for name in names if name not in TEXT_CONDITIONS]
+    search_texts = select(VehicleSearchText.search_text).where(*text_conditions).cte("search_texts")
+    has_matching_text = listed.search_text == any_(func.array(search_texts.select().scalar_subquery()))
+    index_conditions = [has_matching_text, *range_conditions]
+    if "make" in names:
+        # Two makes can share a text, because it does not mark where the model starts.
+        index_conditions.append(_hide_from_planner(CONDITIONS["make"]))
+    match_count = _build_capped_count(*index_conditions)
+
+    # The limit keeps the planner from making this a scan in sort order too.
+    few_matches = SELECT_SUMMARIES.where(match_count < COUNT_LIMIT, *index_conditions).limit(COUNT_LIMIT)
+    scan_conditions = [_hide_from_planner(*text_conditions), *range_conditions]
+    many_matches = SELECT_SUMMARIES.where(match_count == COUNT_LIMIT, *scan_conditions)
+    matches = union_all(few_matches, KEYSETS[sort].build_statement(many_matches, has_cursor=has_cursor)).subquery()
+    total_count = null() if has_cursor else match_count
+    return KEYSETS[sort].build_statement(Select(*matches.c, total_count.label("total_count")), has_cursor=has_cursor)
+
+
+def _build_capped_count(*conditions: ColumnElement[bool]) -> ColumnElement[int]:
+    matches = select(true()).select_from(listed_vehicles_view).where(*conditions).limit(COUNT_LIMIT)
+    totals = select(func.count().label("match_count")).select_from(matches.subquery()).cte("totals")
+    return select(totals.c.match_count).scalar_subquery()
+
+
+def _hide_from_planner(*conditions: ColumnElement[bool]) -> ColumnElement[bool]:
+    """The planner takes words, make and type to be independent, and would choose an index for too few rows."""
+    return func.coalesce(and_(*conditions), false())

@@ -83,10 +83,35 @@ async def test_pages_neither_repeat_nor_skip_equal_prices(guest, staff):
     assert sorted([first_page["items"][0]["model"], *remaining_models]) == ["A", "B", "C"]
 
 
-async def test_term_that_matches_many_texts_finds_the_same_vehicles(guest, inventory, monkeypatch):
-    monkeypatch.setattr(search, "MAX_SEARCH_TEXT_COUNT", 0)
+@pytest.fixture(params=[1, 2, 3], ids=["over_cap", "at_cap", "under_cap"])
+def two_match_query(request, inventory, monkeypatch):
+    monkeypatch.setattr(search, "MAX_TOTAL_COUNT", request.param)
+    return {"search_query": "motorcycle 201"}
 
-    assert await list_models(guest, search_query="motorcycle 201") == ["GSX-R750", "Iron 883"]
+
+async def test_search_finds_each_match_once(guest, two_match_query):
+    assert await list_models(guest, **two_match_query) == ["GSX-R750", "Iron 883"]
+
+
+async def test_search_applies_the_filters(guest, two_match_query):
+    assert await list_models(guest, **two_match_query, make="suzuki") == ["GSX-R750"]
+
+
+@pytest.mark.parametrize(
+    ("sort", "expected_model"), [("newest", "Iron 883"), ("price_asc", "GSX-R750"), ("price_desc", "Iron 883")]
+)
+async def test_cursor_continues_a_search(guest, two_match_query, sort, expected_model):
+    query = two_match_query | {"sort": sort}
+    first_page = read_json(await guest.get("/vehicles", params=query | {"limit": 1}))
+
+    assert await list_models(guest, **query, cursor=first_page["next_cursor"]) == [expected_model]
+
+
+async def test_make_filter_separates_makes_that_share_a_search_text(guest, staff):
+    await create_listed_vehicle(staff, make="Harley", model="Davidson Iron")
+    await create_listed_vehicle(staff, make="Harley-Davidson", model="Iron")
+
+    assert await list_models(guest, search_query="iron", make="Harley-Davidson") == ["Iron"]
 
 
 async def test_renamed_vehicle_is_found_only_by_its_new_model(guest, staff):
