@@ -2,10 +2,10 @@
 
 import math
 
-from sqlalchemy import ColumnElement, Integer, cast, literal
+from sqlalchemy import ColumnElement, Integer, Uuid, cast, column, literal
 from sqlalchemy.dialects.postgresql import distinct_on
-from sqlalchemy.orm import Mapped
-from sqlmodel import col, func, select
+from sqlalchemy.orm import Mapped, aliased
+from sqlmodel import col, exists, func, select
 
 from kickstand.core.database import DatabaseSession
 from kickstand.core.models import get_current_time
@@ -20,6 +20,7 @@ RADIUS_MARGIN_MILES = 1
 FEET_PER_MILE = 5_280
 
 SOONEST_FIRST = Keyset(col(Event.starts_at), col(Event.id))
+NEAREST_FIRST = Keyset(column("distance_feet", Integer), column("place_id", Uuid))
 POINT_POSITION = func.point(PlaceSearchPoint.lng, PlaceSearchPoint.lat)
 
 PositionModel = type[Event] | type[PlaceSearchPoint]
@@ -42,11 +43,9 @@ async def list_upcoming_events(session: DatabaseSession, query: NearbyQuery) -> 
 
 
 async def list_nearest_places(session: DatabaseSession, query: NearbyPlaceQuery) -> Page[NearbyPlace]:
-    radius_miles: float = query.radius_miles + RADIUS_MARGIN_MILES
-    if not query.cursor:
-        radius_miles = await _narrow_radius_to_first_page(session, query, radius_miles)
+    radius_miles = await _narrow_radius_to_page(session, query, query.radius_miles + RADIUS_MARGIN_MILES)
     place_id = col(PlaceSearchPoint.place_id)
-    distance_feet = cast(_build_distance_miles(PlaceSearchPoint, query) * FEET_PER_MILE, Integer).label("distance_feet")
+    distance_feet = _build_distance_feet(PlaceSearchPoint, query).label("distance_feet")
     point_by_place = (
         select(
             place_id,
@@ -69,14 +68,13 @@ async def list_nearest_places(session: DatabaseSession, query: NearbyPlaceQuery)
     statement = select(*PLACE_SUMMARY_COLUMNS, *nearest_points.c).join(
         nearest_points, nearest_points.c.place_id == Place.id
     )
-    nearest_first = Keyset(nearest_points.c.distance_feet, nearest_points.c.place_id)
-    return await fetch_page(session, statement, nearest_first, query, NearbyPlace.model_validate)
+    return await fetch_page(session, statement, NEAREST_FIRST, query, NearbyPlace.model_validate)
 
 
-async def _narrow_radius_to_first_page(session: DatabaseSession, query: NearbyPlaceQuery, radius_miles: float) -> float:
+async def _narrow_radius_to_page(session: DatabaseSession, query: NearbyPlaceQuery, radius_miles: float) -> float:
     """Return a radius that holds more than a page of places, so that the search reads no point beyond it.
 
-    The first points of any `limit + 1` places give such a radius. The index's planar order only makes it small.
+    The first points of any `limit + 1` places after the cursor give one. The index's planar order only makes it small.
     """
     statement = (
         select(_build_distance_miles(PlaceSearchPoint, query))
@@ -84,6 +82,11 @@ async def _narrow_radius_to_first_page(session: DatabaseSession, query: NearbyPl
         .order_by(POINT_POSITION.op("<->")(func.point(query.lng, query.lat)))
         .limit(query.limit + 1)
     )
+    if query.cursor:
+        cursor_distance_feet = NEAREST_FIRST.build_parameters(query)["cursor_distance_feet"]
+        point = aliased(PlaceSearchPoint)
+        is_before_cursor = _build_distance_feet(point, query) <= cursor_distance_feet
+        statement = statement.where(~exists().where(col(point.place_id) == PlaceSearchPoint.place_id, is_before_cursor))
     distances_miles = (await session.exec(statement)).all()
     if len(distances_miles) <= query.limit:
         return radius_miles
@@ -91,15 +94,19 @@ async def _narrow_radius_to_first_page(session: DatabaseSession, query: NearbyPl
     return min(radius_miles, max(distances_miles) + RADIUS_MARGIN_MILES)
 
 
-def _build_literal_range_condition(column: Mapped[float], minimum: float, maximum: float) -> ColumnElement[bool]:
+def _build_literal_range_condition(value: Mapped[float], minimum: float, maximum: float) -> ColumnElement[bool]:
     """The best index depends on the number of rows in the range, which a generic plan cannot see in a parameter."""
-    return column.between(literal(minimum, literal_execute=True), literal(maximum, literal_execute=True))
+    return value.between(literal(minimum, literal_execute=True), literal(maximum, literal_execute=True))
 
 
 def _build_point_conditions(query: NearbyPlaceQuery, radius_miles: float) -> list[ColumnElement[bool]]:
     corners = calculate_bounding_box((query.lat, query.lng), radius_miles)
     bounding_box = func.box(*(func.point(lng, lat) for lat, lng in corners))
     return [col(PlaceSearchPoint.category) == query.category, POINT_POSITION.bool_op("<@")(bounding_box)]
+
+
+def _build_distance_feet(model: PositionModel, query: NearbyQuery) -> ColumnElement[int]:
+    return cast(_build_distance_miles(model, query) * FEET_PER_MILE, Integer)
 
 
 def _build_distance_miles(model: PositionModel, query: NearbyQuery) -> ColumnElement[float]:

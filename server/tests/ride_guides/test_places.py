@@ -85,6 +85,18 @@ async def test_full_first_page_has_a_passing_route_that_starts_beyond_the_others
     assert route["id"] == passing_route["id"]
 
 
+async def test_pages_continue_beyond_the_starts_of_routes_already_listed(staff, guest):
+    for _ in range(2):
+        await create_route(staff, PASSING_ROUTE)
+    await create_route(staff, [[[38.6, -82.55], [38.6, -82.5]]], title="207 miles")
+    query = {"category": "route", "radius_miles": 250}
+
+    first_page = await fetch_places(guest, **query, limit=2)
+    second_page = await fetch_places(guest, **query, limit=1, cursor=first_page["next_cursor"])
+
+    assert read_titles(second_page) == ["207 miles"]
+
+
 async def test_search_crosses_the_antimeridian(staff, guest):
     await create_place(staff, title="Amchitka", lat=51.5, lng=179.5)
 
