@@ -29,10 +29,14 @@ class LiveEvent(BaseModel):
     user_id: UUID | None
     to_staff: bool
 
+    def to_parameters(self) -> dict[str, str]:
+        """Return the bound value of `PUBLISH_EVENT`, or of a statement built on it."""
+        return {"event": self.model_dump_json()}
+
 
 async def publish_event(
     session: DatabaseSession, topic: EventTopic, record_id: UUID, *, user_id: UUID | None = None, to_staff: bool = False
 ) -> None:
     """Tell the open apps of `user_id`, and of all staff if `to_staff`, that a record changed."""
     event = LiveEvent(topic=topic, record_id=record_id, user_id=user_id, to_staff=to_staff)
-    await session.exec(PUBLISH_EVENT, params={"event": event.model_dump_json()})
+    await session.exec(PUBLISH_EVENT, params=event.to_parameters())

@@ -59,7 +59,7 @@ async def notify_user(
     notification = Notification(user_id=user_id, title=title, body=body, target_type=target_type, target_id=target_id)
     event = LiveEvent(topic=EventTopic.NOTIFICATIONS, record_id=notification.id, user_id=user_id, to_staff=False)
     email_values = {"email_body": email_body or body, "unsubscribe_url": unsubscribe_url}
-    values = notification.model_dump() | email_values | {"event": event.model_dump_json()}
+    values = notification.model_dump() | email_values | event.to_parameters()
     async with use_system_role(session):
         await session.exec(SEND_NOTIFICATION, params=values)
 

@@ -1,9 +1,12 @@
 """The status table of an order, and the one function that changes a status."""
 
+from sqlalchemy import bindparam
+from sqlmodel import insert
+
 from kickstand.core.database import DatabaseSession
 from kickstand.core.errors import ConflictError
 from kickstand.core.models import get_current_time
-from kickstand.notifications.events import EventTopic, publish_event
+from kickstand.notifications.events import PUBLISH_EVENT, EventTopic, LiveEvent
 from kickstand.orders.models import Order, OrderEvent, OrderEventKind, OrderStatus
 from kickstand.orders.notices import notify_buyer
 
@@ -28,6 +31,9 @@ TRANSITIONS: dict[OrderEventKind, tuple[set[OrderStatus], OrderStatus]] = {
     OrderEventKind.REFUNDED: ({OrderStatus.REFUND_REQUESTED}, OrderStatus.REFUNDED),
 }
 
+_insert_event = insert(OrderEvent).values({name: bindparam(name) for name in OrderEvent.model_fields})
+INSERT_AND_PUBLISH_EVENT = PUBLISH_EVENT.add_cte(_insert_event.cte())
+
 
 async def record_event(
     session: DatabaseSession, order: Order, kind: OrderEventKind, *, amount_cents: int | None = None, note: str = ""
@@ -45,11 +51,14 @@ async def record_event(
     # Whichever request notices an overdue reservation, the deadline is what ends it.
     actor_id = None if kind == OrderEventKind.EXPIRED else session.identity.user_id
     event = OrderEvent(order_id=order.id, actor_id=actor_id, kind=kind, amount_cents=amount_cents, note=note)
-    session.add(event)
+    await session.exec(INSERT_AND_PUBLISH_EVENT, params=event.model_dump() | _build_live_event(order).to_parameters())
     await notify_buyer(session, order, event)
-    await publish_order_change(session, order)
     return event
 
 
 async def publish_order_change(session: DatabaseSession, order: Order) -> None:
-    await publish_event(session, EventTopic.ORDERS, order.id, user_id=order.buyer_id, to_staff=True)
+    await session.exec(PUBLISH_EVENT, params=_build_live_event(order).to_parameters())
+
+
+def _build_live_event(order: Order) -> LiveEvent:
+    return LiveEvent(topic=EventTopic.ORDERS, record_id=order.id, user_id=order.buyer_id, to_staff=True)
