@@ -1,15 +1,14 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { spacing, type Tone } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 import { IconCircle } from './IconCircle';
 import { Stack } from './Stack';
 import { Text } from './Text';
-
-// Below this window height, divided by the font scale, the full-size icon would push the buttons out of view.
-const MIN_TALL_WINDOW_HEIGHT = 700;
 
 type Props = {
   icon: IconName;
@@ -20,12 +19,13 @@ type Props = {
   children?: ReactNode;
 };
 
+/** The icon shrinks, or is omitted, where it would push the buttons out of view. */
 export function EmptyState({ icon, title, message, tone, children }: Props) {
-  const { height, fontScale } = useWindowDimensions();
-  const isTallWindow = height / fontScale >= MIN_TALL_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
+  const hasLargeText = useHasLargeText();
   return (
-    <Stack style={[styles.container, isTallWindow && styles.tallContainer]}>
-      <IconCircle icon={icon} size={isTallWindow ? 120 : 72} tone={tone} />
+    <Stack style={[styles.container, !isShortWindow && styles.tallContainer, hasLargeText && styles.fullWidth]}>
+      {!hasLargeText && <IconCircle icon={icon} size={isShortWindow ? 72 : 120} tone={tone} />}
       <Text variant="sectionTitle" align="center" role="heading">
         {title}
       </Text>
@@ -40,5 +40,6 @@ export function EmptyState({ icon, title, message, tone, children }: Props) {
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.lg },
   tallContainer: { paddingHorizontal: spacing.xl, paddingVertical: spacing.xxl },
+  fullWidth: { paddingHorizontal: 0 },
   actions: { minWidth: 232, marginTop: spacing.xs },
 });

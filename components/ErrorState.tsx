@@ -2,9 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { isApiError, isNotFound } from '@/api/errors';
 import { getErrorMessage } from '@/hooks/errorMessages';
+import { useIsOffline } from '@/hooks/useIsOffline';
 
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { useHideOfflineBanner } from './OfflineBanner';
 
 type Props = {
   error: unknown;
@@ -15,6 +17,10 @@ type Props = {
 
 export function ErrorState({ error, onRetry, onBack }: Props) {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const isNetworkError = isApiError(error) && error.status === null;
+
+  if (isOffline && isNetworkError) return <OfflineState onRetry={onRetry} />;
   if (isNotFound(error)) {
     return (
       <EmptyState icon="magnify-close" title={t('common.notFound')} message={getErrorMessage(error)}>
@@ -24,10 +30,20 @@ export function ErrorState({ error, onRetry, onBack }: Props) {
   }
   return (
     <EmptyState
-      icon={isApiError(error) && error.status === null ? 'cloud-off-outline' : 'alert-circle-outline'}
+      icon={isNetworkError ? 'cloud-off-outline' : 'alert-circle-outline'}
       title={t('common.loadFailed')}
       message={getErrorMessage(error)}
     >
+      <Button label={t('common.retry')} onPress={onRetry} />
+    </EmptyState>
+  );
+}
+
+function OfflineState({ onRetry }: Pick<Props, 'onRetry'>) {
+  const { t } = useTranslation();
+  useHideOfflineBanner();
+  return (
+    <EmptyState icon="cloud-off-outline" title={t('common.offline.title')} message={t('common.offline.message')}>
       <Button label={t('common.retry')} onPress={onRetry} />
     </EmptyState>
   );

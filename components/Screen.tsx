@@ -7,7 +7,7 @@ import { colors, spacing } from '@/constants/theme';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
 import { BottomBar } from './BottomBar';
-import { OfflineBanner } from './OfflineBanner';
+import { OfflineBannerHost } from './OfflineBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 type Props = ScreenHeaderProps & {
@@ -37,21 +37,22 @@ export function Screen({
   return (
     <View style={[styles.screen, { backgroundColor: colors[background], paddingBottom: footer ? 0 : insets.bottom }]}>
       <ScreenHeader {...headerProps} />
-      <OfflineBanner />
-      {isScrollable ? (
-        <KeyboardAwareScrollView
-          // A new step starts at the top.
-          key={headerProps.progress?.step}
-          bottomOffset={footerHeight + spacing.xl}
-          keyboardShouldPersistTaps="handled"
-          refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </KeyboardAwareScrollView>
-      ) : (
-        <View style={styles.screen}>{children}</View>
-      )}
+      <OfflineBannerHost>
+        {isScrollable ? (
+          <KeyboardAwareScrollView
+            // A new step starts at the top.
+            key={headerProps.progress?.step}
+            bottomOffset={footerHeight + spacing.xl}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+        ) : (
+          <View style={styles.screen}>{children}</View>
+        )}
+      </OfflineBannerHost>
       {footer && <BottomBar onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>{footer}</BottomBar>}
     </View>
   );

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { cardShadow, colors, radii, sizes, spacing } from '@/constants/theme';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 
-import { OfflineBanner } from './OfflineBanner';
+import { OfflineBannerHost } from './OfflineBanner';
 import { Row } from './Stack';
 import { Text } from './Text';
 
@@ -38,17 +38,18 @@ export function TabScreen({ title, headerAction, headerContent, isScrollable = t
         </Row>
         {headerContent}
       </View>
-      <OfflineBanner />
-      {isScrollable ? (
-        <ScrollView
-          refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
-      ) : (
-        <View style={styles.screen}>{children}</View>
-      )}
+      <OfflineBannerHost>
+        {isScrollable ? (
+          <ScrollView
+            refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.screen}>{children}</View>
+        )}
+      </OfflineBannerHost>
     </View>
   );
 }
