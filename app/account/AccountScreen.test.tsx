@@ -107,5 +107,5 @@ test('asks a guest to sign in for a row that needs an account', async () => {
 
   await press(/Saved vehicles/);
 
-  expect(await screen.findByText('Sign in to see this')).toBeOnTheScreen();
+  expect(await screen.findByText('Sign in to save vehicles')).toBeOnTheScreen();
 });

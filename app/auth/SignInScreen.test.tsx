@@ -86,6 +86,6 @@ test('signs the user out when the server has revoked the session', async () => {
 
   const device = await renderApp({ path: 'saved', user: rider });
 
-  expect(await screen.findByText('Sign in to see this')).toBeOnTheScreen();
+  expect(await screen.findByText('Sign in to save vehicles')).toBeOnTheScreen();
   expect(await device.tokenStorage.read()).toBeNull();
 });

@@ -1,29 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGetProfileQuery } from '@/api/generated/endpoints';
+import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
-import { SignInPrompt } from '@/components/SignInPrompt';
 import { useIsSignedIn } from '@/hooks/useSession';
 import type { RouteAccess } from '@/utils/routes';
 
+import { SignedOutScreen } from './SignedOutScreen';
+
+type Props = { routeName: string; access: RouteAccess; children: ReactNode };
+
 /** Replaces a screen that the user may not see. The server enforces access; this explains it. */
-export function AccessGate({ access, children }: { access: RouteAccess; children: ReactNode }) {
-  const { t } = useTranslation();
-  if (!useIsSignedIn()) {
-    return (
-      <Screen title={t('common.appName')}>
-        <SignInPrompt />
-      </Screen>
-    );
-  }
+export function AccessGate({ routeName, access, children }: Props) {
+  if (!useIsSignedIn()) return <SignedOutScreen routeName={routeName} />;
   return access === 'staff' ? <StaffGate>{children}</StaffGate> : children;
 }
 
 function StaffGate({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const query = useGetProfileQuery();
   return (
     <QueryScreen query={query} title={t('staff.title')}>
@@ -32,7 +31,9 @@ function StaffGate({ children }: { children: ReactNode }) {
           children
         ) : (
           <Screen title={t('staff.title')}>
-            <EmptyState icon="lock-outline" title={t('staff.restricted')} message={t('errors.staff_only')} />
+            <EmptyState icon="lock-outline" title={t('staff.restricted')} message={t('errors.staff_only')}>
+              <Button variant="outline" label={t('common.goBack')} onPress={navigation.goBack} />
+            </EmptyState>
           </Screen>
         )
       }

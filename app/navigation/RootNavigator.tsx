@@ -49,7 +49,14 @@ export function RootNavigator({ linkPrefixes }: { linkPrefixes: string[] }) {
             key={name}
             name={name}
             {...screenProps}
-            layout={access && (({ children }) => <AccessGate access={access}>{children}</AccessGate>)}
+            layout={
+              access &&
+              (({ children }) => (
+                <AccessGate routeName={name} access={access}>
+                  {children}
+                </AccessGate>
+              ))
+            }
           />
         ))}
       </Stack.Navigator>

@@ -58,7 +58,7 @@ test('browsing the demo inventory', async ({ page, context, testApi, openApp, ca
 
 test('signing in', async ({ page, openApp, capture }) => {
   await openApp('saved');
-  await expect(page.getByText('Sign in to see this')).toBeVisible();
+  await expect(page.getByText('Sign in to save vehicles')).toBeVisible();
   await capture('signed-out');
   await press(page, 'Sign in');
   await fillFields(page, { Email: 'rider@example.com' });

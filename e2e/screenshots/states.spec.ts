@@ -1,5 +1,7 @@
 import type { Page, Route } from '@playwright/test';
 
+import { createPaidOrder, createUnpaidOrder } from '@/e2e/factories/orders';
+import { createPlace } from '@/e2e/factories/rideGuides';
 import { expect, test } from '@/e2e/support/browserTest';
 
 const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
@@ -102,6 +104,7 @@ for (const path of Object.values(PATHS).flat()) {
     await context.setOffline(true);
     await expect(page.getByText(/^You're offline/).last()).toBeVisible();
     await capture(buildCaptureName(path, 'offline'));
+    for (const retryButton of await retryButtons.all()) await expect(retryButton).toBeInViewport({ ratio: 0.9 });
 
     await page.unrouteAll();
     await context.setOffline(false);
@@ -126,7 +129,7 @@ for (const { path, title } of STATIC_SCREENS) {
 for (const path of [...PATHS.user, 'staff']) {
   test(`${path} signed out`, async ({ page, openApp, capture }) => {
     await openApp(path.replace(':id', UNKNOWN_ID));
-    await expect(page.getByText('Sign in to see this')).toBeVisible();
+    await expect(page.getByRole('heading', { name: /^Sign in to / })).toBeVisible();
     await capture(buildCaptureName(path, 'signed-out'));
   });
 }
@@ -135,4 +138,28 @@ test('staff refused to a rider', async ({ page, testApi, openApp, capture }) => 
   await openApp('staff', { user: await testApi.signIn() });
   await expect(page.getByText('Staff only')).toBeVisible();
   await capture(buildCaptureName('staff', 'refused'));
+});
+
+test('orders/:id/deposit filled', async ({ page, testApi, openApp, capture }) => {
+  const rider = await testApi.signIn();
+  const order = await createUnpaidOrder(rider, await testApi.signInAsStaff());
+  await openApp(`orders/${order.id}/deposit`, { user: rider });
+  await expect(page.getByRole('textbox', { name: 'Card number' })).toBeVisible();
+  await capture(buildCaptureName('orders/:id/deposit', 'filled'));
+});
+
+test('orders/:id/deposit already paid', async ({ page, testApi, openApp, capture }) => {
+  const rider = await testApi.signIn();
+  const order = await createPaidOrder(rider, await testApi.signInAsStaff());
+  await openApp(`orders/${order.id}/deposit`, { user: rider });
+  await expect(page.getByRole('button', { name: /order$/ })).toBeVisible();
+  await capture(buildCaptureName('orders/:id/deposit', 'paid'));
+});
+
+test('staff/places/:id filled', async ({ page, testApi, openApp, capture }) => {
+  const staff = await testApi.signInAsStaff();
+  const place = await createPlace(staff);
+  await openApp(`staff/places/${place.id}`, { user: staff });
+  await expect(page.getByRole('heading', { name: /^Edit / })).toBeVisible();
+  await capture(buildCaptureName('staff/places/:id', 'filled'));
 });
