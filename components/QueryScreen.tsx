@@ -5,7 +5,7 @@ import { isNotFound } from '@/api/errors';
 
 import { ErrorState } from './ErrorState';
 import { Screen } from './Screen';
-import { RowsSkeleton } from './Skeleton';
+import { RecordSkeleton } from './Skeleton';
 
 type Props<Data> = {
   query: { currentData?: Data; error?: unknown; isFetching: boolean; refetch: () => unknown };
@@ -17,7 +17,7 @@ type Props<Data> = {
 };
 
 /** Shows the loading and error states of a screen about one record. Cached data outlives a failed refresh. */
-export function QueryScreen<Data>({ query, title, skeleton = <RowsSkeleton rowCount={3} />, children }: Props<Data>) {
+export function QueryScreen<Data>({ query, title, skeleton = <RecordSkeleton />, children }: Props<Data>) {
   const navigation = useNavigation();
 
   if (query.currentData !== undefined && !isNotFound(query.error)) return children(query.currentData);

@@ -8,6 +8,8 @@ import { colors, radii, spacing } from '@/constants/theme';
 import { Card } from './Card';
 import { Row, Stack } from './Stack';
 
+const DETAIL_ROW_COUNT = 5;
+
 const PULSE_ANIMATION = {
   animationName: { to: { opacity: 0.5 } },
   animationDuration: '800ms',
@@ -36,26 +38,52 @@ export function Skeleton({ children }: { children: ReactNode }) {
   );
 }
 
-/** The loading state of a list of thumbnail rows, or of a screen of cards. */
+/** The loading state of a list of thumbnail rows. */
 export function RowsSkeleton({ rowCount = 5 }: { rowCount?: number }) {
   return (
     <Skeleton>
       {Array.from({ length: rowCount }, (_, index) => (
-        <Card key={index}>
-          <Row gap="md">
-            <SkeletonBlock width={72} height={56} radius={radii.tile} />
-            <Stack gap="sm" isFlexible>
-              <SkeletonBlock width="80%" />
-              <SkeletonBlock width="45%" height={12} />
-            </Stack>
-          </Row>
-        </Card>
+        <ThumbnailRowPlaceholder key={index} />
       ))}
     </Skeleton>
+  );
+}
+
+/** The loading state of a screen about one record: its status panel, its vehicle and a card of details. */
+export function RecordSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={112} radius={radii.card} />
+      <ThumbnailRowPlaceholder />
+      <Card>
+        <SkeletonBlock width="40%" height={20} />
+        {Array.from({ length: DETAIL_ROW_COUNT }, (_, index) => (
+          <Row key={index} style={styles.detailRow}>
+            <SkeletonBlock width="50%" />
+            <SkeletonBlock width="20%" />
+          </Row>
+        ))}
+      </Card>
+    </Skeleton>
+  );
+}
+
+function ThumbnailRowPlaceholder() {
+  return (
+    <Card>
+      <Row gap="md">
+        <SkeletonBlock width={72} height={56} radius={radii.tile} />
+        <Stack gap="sm" isFlexible>
+          <SkeletonBlock width="80%" />
+          <SkeletonBlock width="45%" height={12} />
+        </Stack>
+      </Row>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
   group: { gap: spacing.md },
   block: { backgroundColor: colors.divider },
+  detailRow: { justifyContent: 'space-between', paddingTop: spacing.sm },
 });
