@@ -8,6 +8,7 @@ import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
 import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { colors, radii, spacing } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 const AVATAR_SIZE = 64;
 
@@ -20,13 +21,16 @@ function formatInitials(name: string): string {
 export function ProfileBlock({ profile: { name, email } }: { profile: ProfileDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   return (
     <Row gap="md" style={styles.block}>
-      <View aria-hidden style={styles.avatar}>
-        <Text variant="price" maxFontSizeMultiplier={1.2}>
-          {formatInitials(name || email)}
-        </Text>
-      </View>
+      {!hasLargeText && (
+        <View aria-hidden style={styles.avatar}>
+          <Text variant="price" maxFontSizeMultiplier={1.2}>
+            {formatInitials(name || email)}
+          </Text>
+        </View>
+      )}
       <Stack gap="none" isFlexible>
         <Text variant="sectionTitle" numberOfLines={2}>
           {name || t('account.profile.defaultName')}

@@ -6,13 +6,16 @@ import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { IconName } from '@/constants/icons';
 import { spacing } from '@/constants/theme';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 type Props = { icon: IconName; title: string; children: ReactNode };
 
+/** A short window omits the icon, which leaves room for the field above the keyboard. */
 export function StepIntroduction({ icon, title, children }: Props) {
+  const isShortWindow = useIsShortWindow();
   return (
     <Stack style={styles.introduction}>
-      <IconCircle icon={icon} size={88} />
+      {!isShortWindow && <IconCircle icon={icon} size={88} />}
       <Text variant="screenTitle" align="center" role="heading">
         {title}
       </Text>

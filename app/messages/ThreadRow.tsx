@@ -27,12 +27,9 @@ export function ThreadRow({ thread }: { thread: ThreadSummary }) {
       <Row gap="md" style={styles.row}>
         <SubjectPhoto thread={thread} size={56} />
         <Stack gap="xs" isFlexible>
-          <Row style={styles.row}>
-            <Text variant="cardTitle" numberOfLines={2} style={styles.title}>
-              {isStaffView ? getPartyName(thread, 'customer') : thread.subject_title}
-            </Text>
-            {unread_count > 0 && <StatusChip tone="primary" label={t('messages.unread', { count: unread_count })} />}
-          </Row>
+          <Text variant="cardTitle" numberOfLines={2}>
+            {isStaffView ? getPartyName(thread, 'customer') : thread.subject_title}
+          </Text>
           <Text
             variant={unread_count > 0 ? 'secondaryStrong' : 'secondary'}
             color={unread_count > 0 ? 'text' : 'textSecondary'}
@@ -40,22 +37,27 @@ export function ThreadRow({ thread }: { thread: ThreadSummary }) {
           >
             {isOwnMessage ? t(`messages.ownPreview.${viewer_party}`, { body }) : body}
           </Text>
-          <Text variant="caption" color="textSecondary">
-            {joinDetails(
-              t(`messages.subject.${thread.subject_type}`),
-              isStaffView ? thread.subject_title : formatDateTime(last_message.created_at),
-            )}
-          </Text>
-          {isStaffView && (
-            <Text
-              variant={awaiting_reply_since ? 'captionStrong' : 'caption'}
-              color={awaiting_reply_since ? 'primaryText' : 'textSecondary'}
-            >
-              {awaiting_reply_since
-                ? t('messages.waiting', { time: formatDateTime(awaiting_reply_since) })
-                : formatDateTime(last_message.created_at)}
-            </Text>
-          )}
+          <Row>
+            <Stack gap="xs" isFlexible>
+              <Text variant="caption" color="textSecondary">
+                {joinDetails(
+                  t(`messages.subject.${thread.subject_type}`),
+                  isStaffView ? thread.subject_title : formatDateTime(last_message.created_at),
+                )}
+              </Text>
+              {isStaffView && (
+                <Text
+                  variant={awaiting_reply_since ? 'captionStrong' : 'caption'}
+                  color={awaiting_reply_since ? 'primaryText' : 'textSecondary'}
+                >
+                  {awaiting_reply_since
+                    ? t('messages.waiting', { time: formatDateTime(awaiting_reply_since) })
+                    : formatDateTime(last_message.created_at)}
+                </Text>
+              )}
+            </Stack>
+            {unread_count > 0 && <StatusChip tone="primary" label={t('messages.unread', { count: unread_count })} />}
+          </Row>
         </Stack>
       </Row>
     </Card>
@@ -65,5 +67,4 @@ export function ThreadRow({ thread }: { thread: ThreadSummary }) {
 const styles = StyleSheet.create({
   card: { padding: spacing.md },
   row: { alignItems: 'flex-start' },
-  title: { flex: 1 },
 });

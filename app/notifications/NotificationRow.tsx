@@ -8,6 +8,7 @@ import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import type { IconName } from '@/constants/icons';
 import { colors, radii, spacing } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { formatDateTime } from '@/utils/dates';
 
 const MESSAGE_PREVIEW_LINE_COUNT = 2;
@@ -25,16 +26,19 @@ type Props = { notification: NotificationDetail; onPress: () => void };
 
 export function NotificationRow({ notification, onPress }: Props) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { title, body, target_type, created_at, read_at } = notification;
   const isUnread = read_at === null;
 
   return (
     <Card onPress={onPress} style={styles.card}>
       <Row gap="md" style={styles.row}>
-        <IconCircle
-          icon={target_type ? TARGET_ICONS[target_type] : 'bell-outline'}
-          tone={isUnread ? 'primary' : 'neutral'}
-        />
+        {!hasLargeText && (
+          <IconCircle
+            icon={target_type ? TARGET_ICONS[target_type] : 'bell-outline'}
+            tone={isUnread ? 'primary' : 'neutral'}
+          />
+        )}
         <Stack gap="xs" isFlexible>
           <Text variant={isUnread ? 'bodyStrong' : 'body'}>{title}</Text>
           <Text

@@ -6,6 +6,7 @@ import {
   useMarkNotificationReadMutation,
 } from '@/api/generated/endpoints';
 import { useNotificationPagesInfiniteQuery } from '@/api/notifications';
+import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { PagedList } from '@/components/PagedList';
@@ -68,7 +69,9 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
             icon="bell-outline"
             title={t('notifications.empty.title')}
             message={t('notifications.empty.message')}
-          />
+          >
+            <Button label={t('shop.browse')} onPress={() => navigation.popTo('Home', { screen: 'Shop' })} />
+          </EmptyState>
         }
       />
     </Screen>

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
+import { typography } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 export type ControlledFieldProps<Values extends FieldValues, Output> = {
@@ -25,6 +26,7 @@ type Props = {
 
 /** Puts the label above a control, and its error or hint below. */
 export function Field({ label, labelAccessory, hint, errorMessage, children }: Props) {
+  const errorLineHeight = typography.secondary.lineHeight * useWindowDimensions().fontScale;
   useAnnouncement(errorMessage);
   return (
     <Stack gap="xs">
@@ -43,7 +45,9 @@ export function Field({ label, labelAccessory, hint, errorMessage, children }: P
       {children}
       {errorMessage ? (
         <Row gap="xs" style={styles.error}>
-          <Icon name="alert-circle-outline" size={18} color="error" />
+          <Row style={{ height: errorLineHeight }}>
+            <Icon name="alert-circle-outline" size={18} color="error" />
+          </Row>
           <Text variant="secondary" color="error" role="alert" aria-live="polite" style={styles.text}>
             {errorMessage}
           </Text>

@@ -74,3 +74,18 @@ test('signing in with mistakes, to an account with a long name', async ({ page, 
   await press(page, 'Sign out');
   await capture('account-sign-out');
 });
+
+test('signing in offline', async ({ page, context, openApp, capture }) => {
+  await openApp('account');
+  await press(page, 'Sign in');
+  await fillFields(page, { Email: 'rider@example.com' });
+  await context.setOffline(true);
+  await expect(page.getByRole('button', { name: 'Email me a code' })).toBeDisabled();
+  await capture('sign-in-offline');
+});
+
+test('the account of a staff member', async ({ page, testApi, openApp, capture }) => {
+  await openApp('account', { user: await testApi.signInAsStaff() });
+  await expect(page.getByText('Staff console')).toBeVisible();
+  await capture('account-staff');
+});

@@ -2,6 +2,7 @@ import { secondsInDay } from 'date-fns/constants';
 
 import { sendMessage } from '@/e2e/factories/messages';
 import { createPaidOrder } from '@/e2e/factories/orders';
+import { createListedVehicle } from '@/e2e/factories/vehicles';
 import { expect, fillFields, press, test } from '@/e2e/support/browserTest';
 
 test('empty inboxes', async ({ page, testApi, openApp, capture }) => {
@@ -63,4 +64,32 @@ test('a support thread', async ({ page, testApi, openApp, capture }) => {
   await capture('staff-inbox');
   await press(page, /Demo Rider/);
   await capture('staff-thread');
+});
+
+test('a support thread with long names', async ({ page, context, testApi, openApp, capture }) => {
+  const rider = await testApi.signIn();
+  const staff = await testApi.signInAsStaff();
+  await rider.client.patch('/profile', { name: 'Maximiliana Featherstonehaugh-Wojciechowski' });
+  const vehicle = await createListedVehicle(staff, {
+    make: 'Harley-Davidson',
+    model: 'CVO Road Glide Limited Anniversary Edition',
+  });
+  const order = await createPaidOrder(rider, staff, { vehicleId: vehicle.id });
+  await sendMessage(rider, order.id, 'Is this the one? https://example.com/listings/cvoroadglidelimitedanniversary');
+  await openApp('staff/messages', { user: staff });
+  await expect(page.getByText('1 new')).toBeVisible();
+  await capture('messages-long-customer-name');
+  await press(page, /Maximiliana/);
+  await expect(page.getByText('Today')).toBeVisible();
+  await capture('thread-long-customer-name');
+
+  await sendMessage(staff, order.id, 'Yes, that is the one.');
+  await openApp('messages', { user: rider });
+  await expect(page.getByText('1 new')).toBeVisible();
+  await capture('messages-long-vehicle-name');
+  await press(page, /Harley-Davidson/);
+  await expect(page.getByText('Today')).toBeVisible();
+  await context.setOffline(true);
+  await expect(page.getByText(/^You're offline/).last()).toBeVisible();
+  await capture('thread-offline');
 });
