@@ -24,7 +24,7 @@ export function EmptyState({ icon, title, message, tone, children }: Props) {
   const isShortWindow = useIsShortWindow();
   const hasLargeText = useHasLargeText();
   return (
-    <Stack style={[styles.container, !isShortWindow && styles.tallContainer, hasLargeText && styles.fullWidth]}>
+    <Stack style={[styles.container, !isShortWindow && styles.tallContainer, hasLargeText && styles.wideContainer]}>
       {!hasLargeText && <IconCircle icon={icon} size={isShortWindow ? 72 : 120} tone={tone} />}
       <Text variant="sectionTitle" align="center" role="heading">
         {title}
@@ -32,7 +32,7 @@ export function EmptyState({ icon, title, message, tone, children }: Props) {
       <Text color="textSecondary" align="center">
         {message}
       </Text>
-      <Stack style={styles.actions}>{children}</Stack>
+      <Stack style={[styles.actions, hasLargeText && styles.wideActions]}>{children}</Stack>
     </Stack>
   );
 }
@@ -40,6 +40,7 @@ export function EmptyState({ icon, title, message, tone, children }: Props) {
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.lg },
   tallContainer: { paddingHorizontal: spacing.xl, paddingVertical: spacing.xxl },
-  fullWidth: { paddingHorizontal: 0 },
+  wideContainer: { paddingHorizontal: 0 },
   actions: { minWidth: 232, marginTop: spacing.xs },
+  wideActions: { alignSelf: 'stretch' },
 });

@@ -4,6 +4,8 @@ import type { ComponentType } from 'react';
 /** Each area's `routes.ts` adds its screens to `ReactNavigation.RootParamList`, so no area imports another. */
 type RootParamList = { [Name in keyof ReactNavigation.RootParamList]: ReactNavigation.RootParamList[Name] };
 
+export type RouteName = keyof RootParamList;
+
 export type ScreenProps<Name extends keyof RootParamList> = NativeStackScreenProps<RootParamList, Name>;
 
 export type RouteAccess = 'user' | 'staff';

@@ -21,6 +21,8 @@ export function ThreadRow({ thread }: { thread: ThreadSummary }) {
   const isStaffView = viewer_party === 'staff';
   const body = last_message.body ?? t('messages.removed');
   const isOwnMessage = last_message.sender_party === viewer_party;
+  const subjectType = t(`messages.subject.${thread.subject_type}`);
+  const lastMessageTime = formatDateTime(last_message.created_at);
 
   return (
     <Card onPress={() => navigation.navigate('Thread', { threadRef: thread.id })} style={styles.card}>
@@ -37,25 +39,21 @@ export function ThreadRow({ thread }: { thread: ThreadSummary }) {
           >
             {isOwnMessage ? t(`messages.ownPreview.${viewer_party}`, { body }) : body}
           </Text>
-          <Row>
-            <Stack gap="xs" isFlexible>
-              <Text variant="caption" color="textSecondary">
-                {joinDetails(
-                  t(`messages.subject.${thread.subject_type}`),
-                  isStaffView ? thread.subject_title : formatDateTime(last_message.created_at),
-                )}
+          {isStaffView && (
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              {joinDetails(subjectType, thread.subject_title)}
+            </Text>
+          )}
+          <Row isWrapping style={styles.footer}>
+            {isStaffView && awaiting_reply_since ? (
+              <Text variant="captionStrong" color="primaryText">
+                {t('messages.waiting', { time: formatDateTime(awaiting_reply_since) })}
               </Text>
-              {isStaffView && (
-                <Text
-                  variant={awaiting_reply_since ? 'captionStrong' : 'caption'}
-                  color={awaiting_reply_since ? 'primaryText' : 'textSecondary'}
-                >
-                  {awaiting_reply_since
-                    ? t('messages.waiting', { time: formatDateTime(awaiting_reply_since) })
-                    : formatDateTime(last_message.created_at)}
-                </Text>
-              )}
-            </Stack>
+            ) : (
+              <Text variant="caption" color="textSecondary">
+                {isStaffView ? lastMessageTime : joinDetails(subjectType, lastMessageTime)}
+              </Text>
+            )}
             {unread_count > 0 && <StatusChip tone="primary" label={t('messages.unread', { count: unread_count })} />}
           </Row>
         </Stack>
@@ -67,4 +65,5 @@ export function ThreadRow({ thread }: { thread: ThreadSummary }) {
 const styles = StyleSheet.create({
   card: { padding: spacing.md },
   row: { alignItems: 'flex-start' },
+  footer: { justifyContent: 'space-between' },
 });

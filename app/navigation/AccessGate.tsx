@@ -8,11 +8,11 @@ import { EmptyState } from '@/components/EmptyState';
 import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
 import { useIsSignedIn } from '@/hooks/useSession';
-import type { RouteAccess } from '@/utils/routes';
+import type { RouteAccess, RouteName } from '@/utils/routes';
 
 import { SignedOutScreen } from './SignedOutScreen';
 
-type Props = { routeName: string; access: RouteAccess; children: ReactNode };
+type Props = { routeName: RouteName; access: RouteAccess; children: ReactNode };
 
 /** Replaces a screen that the user may not see. The server enforces access; this explains it. */
 export function AccessGate({ routeName, access, children }: Props) {

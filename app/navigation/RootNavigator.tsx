@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 
 import { navigationTheme } from '@/constants/theme';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
-import type { RouteAccess, ScreenSource } from '@/utils/routes';
+import type { RouteAccess, RouteName, ScreenSource } from '@/utils/routes';
 
 import { AccessGate } from './AccessGate';
 import { HomeScreen, TAB_PATHS, type TabParamList } from './HomeScreen';
@@ -25,7 +25,7 @@ type RegisteredRoute = ScreenSource<object> & {
 };
 
 const Stack = createNativeStackNavigator();
-const routeEntries = Object.entries(routes) as [string, RegisteredRoute][];
+const routeEntries = Object.entries(routes) as [RouteName, RegisteredRoute][];
 
 const linkingConfig: LinkingOptions<ReactNavigation.RootParamList>['config'] = {
   // A screen opened by a link has Home beneath it, so Back stays in the app.

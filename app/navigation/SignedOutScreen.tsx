@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/Screen';
 import { SignInPrompt } from '@/components/SignInPrompt';
+import type { RouteName } from '@/utils/routes';
 
 const SUBJECTS = {
   account: { icon: 'account-outline', screenTitleKey: 'tabs.Account' },
@@ -14,7 +15,7 @@ const SUBJECTS = {
   savedVehicles: { icon: 'heart-outline', screenTitleKey: 'shop.saved.title' },
 } as const;
 
-const ROUTE_SUBJECTS: Partial<Record<string, keyof typeof SUBJECTS>> = {
+const ROUTE_SUBJECTS: Partial<Record<RouteName, keyof typeof SUBJECTS>> = {
   Checkout: 'checkout',
   CheckoutFinancing: 'checkout',
   DeleteAccount: 'account',
@@ -33,10 +34,10 @@ const ROUTE_SUBJECTS: Partial<Record<string, keyof typeof SUBJECTS>> = {
   SavedVehicles: 'savedVehicles',
   Thread: 'messages',
   Threads: 'messages',
-} satisfies Partial<Record<keyof ReactNavigation.RootParamList, keyof typeof SUBJECTS>>;
+};
 
 /** Tells a guest what signing in would show on the route. A route without a subject gets the generic prompt. */
-export function SignedOutScreen({ routeName }: { routeName: string }) {
+export function SignedOutScreen({ routeName }: { routeName: RouteName }) {
   const { t } = useTranslation();
   const subject = ROUTE_SUBJECTS[routeName];
   if (!subject) {
