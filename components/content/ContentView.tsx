@@ -1,5 +1,6 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ContentInput } from '@/api/generated/endpoints';
 import { MediaImage } from '@/components/MediaImage';
@@ -20,9 +21,16 @@ import { VideoPlayer } from './VideoPlayer';
 /** A published item, or the editor's unsaved values. */
 type Content = ContentInput & { published_at?: string | null };
 
+type Props = {
+  content: Content;
+  /** Called with the body's offset from the top of this view, when a quiz shows its next page. */
+  onScrollRequest?: (offset: number) => void;
+};
+
 /** Renders an item of any format, on the reader's screen and in the editor's preview. */
-export function ContentView({ content }: { content: Content }) {
+export function ContentView({ content, onScrollRequest }: Props) {
   const { t } = useTranslation();
+  const bodyOffset = useRef(0);
   const { title, summary, topics = [], published_at: publishedAt } = content;
   return (
     <Stack gap="lg" style={styles.content}>
@@ -41,7 +49,9 @@ export function ContentView({ content }: { content: Content }) {
           </Text>
         ) : null}
       </Stack>
-      <BodyView content={content} />
+      <View onLayout={(event) => (bodyOffset.current = event.nativeEvent.layout.y)}>
+        <BodyView content={content} onPageChange={() => onScrollRequest?.(bodyOffset.current)} />
+      </View>
     </Stack>
   );
 }
@@ -53,7 +63,7 @@ function LeadingMedia({ content: { body, cover_key: coverKey } }: { content: Con
   return <MediaImage mediaKey={coverKey} size="full" style={styles.cover} />;
 }
 
-function BodyView({ content: { body, title } }: { content: Content }) {
+function BodyView({ content: { body, title }, onPageChange }: { content: Content; onPageChange: () => void }) {
   const { t } = useTranslation();
   switch (body.format) {
     case 'article':
@@ -63,7 +73,7 @@ function BodyView({ content: { body, title } }: { content: Content }) {
     case 'diy':
       return <DiyGuideView guide={body} />;
     case 'quiz':
-      return <QuizView questions={body.questions} />;
+      return <QuizView questions={body.questions} onPageChange={onPageChange} />;
     case 'slideshow':
       return <SlideshowView slides={body.slides} />;
     case 'infographic':

@@ -11,7 +11,13 @@ import { LabeledProgress } from './LabeledProgress';
 import { QuizAnswerButton } from './QuizAnswerButton';
 import { QuizScore } from './QuizScore';
 
-export function QuizView({ questions }: { questions: QuizQuestion[] }) {
+type Props = {
+  questions: QuizQuestion[];
+  /** Called when another question or the score replaces what is shown. */
+  onPageChange: () => void;
+};
+
+export function QuizView({ questions, onPageChange }: Props) {
   const { t } = useTranslation();
   const [questionIndex, setQuestionIndex] = useState(0);
   const [chosenIndexes, setChosenIndexes] = useState<number[]>([]);
@@ -24,8 +30,13 @@ export function QuizView({ questions }: { questions: QuizQuestion[] }) {
     AccessibilityInfo.announceForAccessibility(`${verdict}. ${answer.feedback}`);
   }
 
+  function showQuestion(index: number) {
+    setQuestionIndex(index);
+    onPageChange();
+  }
+
   function restartQuiz() {
-    setQuestionIndex(0);
+    showQuestion(0);
     setChosenIndexes([]);
   }
 
@@ -54,7 +65,7 @@ export function QuizView({ questions }: { questions: QuizQuestion[] }) {
       {chosenIndex !== undefined && (
         <Button
           label={t(questionIndex === questions.length - 1 ? 'learn.quiz.finish' : 'learn.quiz.next')}
-          onPress={() => setQuestionIndex(questionIndex + 1)}
+          onPress={() => showQuestion(questionIndex + 1)}
         />
       )}
     </Stack>

@@ -75,6 +75,7 @@ test('reading the demo content', async ({ page, testApi, openApp, capture }) => 
   await capture('learn-quiz');
   for (const answer of [/Both brakes/, /Just after/, /Leave more room/]) {
     await press(page, 'Next question');
+    await expect(page.getByText(/^Question \d of 4$/)).toBeInViewport();
     await press(page, answer);
   }
   await press(page, 'See your score');
