@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { radii, spacing } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 import { Card } from './Card';
@@ -32,24 +33,46 @@ export function ThumbnailRow({
   status,
   onPress,
 }: Props) {
+  const hasLargeText = useHasLargeText();
   const isNarrow = useIsNarrowWindow();
+  const thumbnail = (
+    <MediaImage
+      mediaKey={photoKey}
+      isPrivate={isPhotoPrivate}
+      fallbackIcon={fallbackIcon}
+      style={[styles.thumbnail, isNarrow && styles.smallThumbnail]}
+    />
+  );
+  const text = (
+    <View>
+      <Text variant="cardTitle">{title}</Text>
+      {description ? (
+        <Text variant="secondary" color="textSecondary">
+          {description}
+        </Text>
+      ) : null}
+    </View>
+  );
 
+  if (hasLargeText) {
+    return (
+      <Card onPress={onPress} style={[styles.card, styles.stackedCard]}>
+        {text}
+        <Row gap="md">
+          {thumbnail}
+          <Row gap="xs" isWrapping isFlexible>
+            {status}
+          </Row>
+        </Row>
+      </Card>
+    );
+  }
   return (
     <Card onPress={onPress} style={styles.card}>
       <Row gap="md" style={isNarrow && styles.topAligned}>
-        <MediaImage
-          mediaKey={photoKey}
-          isPrivate={isPhotoPrivate}
-          fallbackIcon={fallbackIcon}
-          style={[styles.thumbnail, isNarrow && styles.smallThumbnail]}
-        />
+        {thumbnail}
         <View style={styles.text}>
-          <Text variant="cardTitle">{title}</Text>
-          {description ? (
-            <Text variant="secondary" color="textSecondary">
-              {description}
-            </Text>
-          ) : null}
+          {text}
           {status && (
             <Row gap="xs" isWrapping style={styles.status}>
               {status}
@@ -64,6 +87,8 @@ export function ThumbnailRow({
 
 const styles = StyleSheet.create({
   card: { padding: spacing.md },
+  // The thumbnail and status are drawn first, but a screen reader starts with the title.
+  stackedCard: { flexDirection: 'column-reverse', gap: spacing.xs },
   thumbnail: { width: 84, height: 64, borderRadius: radii.tile },
   smallThumbnail: { width: 60, height: 48 },
   topAligned: { alignItems: 'flex-start' },

@@ -9,10 +9,13 @@ import { Card } from '@/components/Card';
 import { formatContentLabel } from '@/components/content/contentFormats';
 import { PlayBadge } from '@/components/content/PlayBadge';
 import { MediaImage } from '@/components/MediaImage';
-import { RowsSkeleton, Skeleton, SkeletonBlock } from '@/components/Skeleton';
+import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
 import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
-import { radii, spacing } from '@/constants/theme';
+import { colors, radii, spacing } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
+
+const SKELETON_ROW_COUNT = 2;
 
 function formatAge(publishedAt: string): string {
   const isNew = differenceInHours(Date.now(), publishedAt) < 1;
@@ -22,6 +25,7 @@ function formatAge(publishedAt: string): string {
 /** A row of the feed. The featured card has its cover on top, at full width. */
 export function ContentCard({ item, isFeatured }: { item: ContentSummary; isFeatured: boolean }) {
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const openItem = () => navigation.navigate('ContentItem', { contentId: item.id });
   const label = (
     <Text variant="overline" color="primaryText">
@@ -56,7 +60,7 @@ export function ContentCard({ item, isFeatured }: { item: ContentSummary; isFeat
             {item.published_at && formatAge(item.published_at)}
           </Text>
         </Stack>
-        {cover}
+        {!hasLargeText && cover}
       </Row>
     </Card>
   );
@@ -64,12 +68,26 @@ export function ContentCard({ item, isFeatured }: { item: ContentSummary; isFeat
 
 export function ContentCardsSkeleton() {
   return (
-    <Stack>
-      <Skeleton>
-        <SkeletonBlock height={280} radius={radii.card} />
-      </Skeleton>
-      <RowsSkeleton rowCount={3} />
-    </Stack>
+    <Skeleton>
+      <Card style={styles.featuredCard}>
+        <View style={[styles.featuredCover, styles.placeholder]} />
+        <Stack gap="sm" style={styles.featuredText}>
+          <SkeletonBlock width="35%" height={12} />
+          <SkeletonBlock width="85%" height={20} />
+        </Stack>
+      </Card>
+      {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
+        <Card key={index} style={styles.card}>
+          <Row gap="md">
+            <Stack gap="sm" isFlexible>
+              <SkeletonBlock width="45%" height={12} />
+              <SkeletonBlock width="90%" />
+            </Stack>
+            <View style={[styles.thumbnail, styles.placeholder]} />
+          </Row>
+        </Card>
+      ))}
+    </Skeleton>
   );
 }
 
@@ -79,4 +97,5 @@ const styles = StyleSheet.create({
   featuredCard: { padding: 0 },
   featuredCover: { aspectRatio: 16 / 10, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   featuredText: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  placeholder: { backgroundColor: colors.divider },
 });

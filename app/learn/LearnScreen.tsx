@@ -110,5 +110,5 @@ function ScopeHeader({ topicCount, isBrowsingAll, onChange }: ScopeHeaderProps) 
 
 const styles = StyleSheet.create({
   scope: { minHeight: sizes.touchTarget, paddingTop: spacing.xs },
-  scopeText: { flex: 1 },
+  scopeText: { flex: 1, paddingVertical: spacing.sm },
 });

@@ -15,7 +15,7 @@ export function CounterTile({ count, label, color, onPress }: Props) {
       <Text variant="price" color={color}>
         {formatNumber(count)}
       </Text>
-      <Text variant="caption" color="textSecondary" style={styles.label}>
+      <Text variant={hasLargeText ? 'secondary' : 'caption'} color="textSecondary" style={styles.label}>
         {label}
       </Text>
     </Card>
@@ -24,6 +24,12 @@ export function CounterTile({ count, label, color, onPress }: Props) {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, gap: spacing.none, padding: spacing.md, paddingRight: spacing.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: {
+    flexDirection: 'row-reverse',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+    paddingRight: spacing.lg,
+  },
   label: { flexShrink: 1 },
 });

@@ -10,6 +10,7 @@ import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
 import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { radii } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { formatDate } from '@/utils/dates';
 import { formatCents } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
@@ -17,9 +18,12 @@ import { formatCondition, formatVehicleTitle, formatVehicleUsage } from '@/utils
 
 function ComparableRow({ comparable }: { comparable: Comparable }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
+  const Container = hasLargeText ? Stack : Row;
+  const amountAlignment = hasLargeText ? undefined : 'right';
   return (
-    <Row accessible>
-      <Stack gap="none" isFlexible>
+    <Container gap="sm" accessible>
+      <Stack gap="none" isFlexible={!hasLargeText}>
         <Text variant="bodyStrong">{formatVehicleTitle(comparable)}</Text>
         <Text variant="secondary" color="textSecondary">
           {joinDetails(
@@ -30,14 +34,18 @@ function ComparableRow({ comparable }: { comparable: Comparable }) {
         </Text>
       </Stack>
       <Stack gap="none">
-        <Text variant="bodyStrong" align="right">
+        <Text variant="bodyStrong" align={amountAlignment}>
           {formatCents(comparable.amount_cents)}
         </Text>
-        <Text variant="secondary" color={comparable.kind === 'sale' ? 'success' : 'textSecondary'} align="right">
+        <Text
+          variant="secondary"
+          color={comparable.kind === 'sale' ? 'success' : 'textSecondary'}
+          align={amountAlignment}
+        >
           {t(`staff.comparables.kind.${comparable.kind}`)}
         </Text>
       </Stack>
-    </Row>
+    </Container>
   );
 }
 
@@ -74,10 +82,10 @@ export function Comparables({ offerId }: { offerId: string }) {
           max: formatCents(estimate.max_cents),
         })}
       />
-      {items.map((comparable) => (
+      {items.map((comparable, index) => (
         <Fragment key={comparable.id}>
+          {index > 0 && <Divider />}
           <ComparableRow comparable={comparable} />
-          <Divider />
         </Fragment>
       ))}
     </Stack>

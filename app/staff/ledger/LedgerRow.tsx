@@ -8,6 +8,7 @@ import { IconCircle } from '@/components/IconCircle';
 import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { spacing } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { formatDateTime } from '@/utils/dates';
 import { formatExactCents } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
@@ -15,6 +16,8 @@ import { joinDetails } from '@/utils/text';
 export function LedgerRow({ line }: { line: LedgerReportLine }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
+  const maxLineCount = hasLargeText ? 2 : 1;
   const isReceived = line.signed_amount_cents > 0;
   const customerLabel = line.customer_name || (line.customer_email ?? t('staff.ledger.deletedAccount'));
 
@@ -26,11 +29,13 @@ export function LedgerRow({ line }: { line: LedgerReportLine }) {
   return (
     <Card onPress={openSubject} style={styles.card}>
       <Row gap="md">
-        <IconCircle
-          icon={isReceived ? 'arrow-bottom-left' : 'arrow-top-right'}
-          tone={isReceived ? 'success' : 'neutral'}
-          size={36}
-        />
+        {!hasLargeText && (
+          <IconCircle
+            icon={isReceived ? 'arrow-bottom-left' : 'arrow-top-right'}
+            tone={isReceived ? 'success' : 'neutral'}
+            size={36}
+          />
+        )}
         <Stack gap="none" isFlexible>
           <Row gap="xs" isWrapping style={styles.titleRow}>
             <Text variant="bodyStrong" style={styles.title}>
@@ -40,10 +45,10 @@ export function LedgerRow({ line }: { line: LedgerReportLine }) {
               {`${isReceived ? '+' : ''}${formatExactCents(line.signed_amount_cents)}`}
             </Text>
           </Row>
-          <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+          <Text variant="secondary" color="textSecondary" numberOfLines={maxLineCount}>
             {joinDetails(line.order_number, line.vehicle_title)}
           </Text>
-          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          <Text variant="caption" color="textSecondary" numberOfLines={maxLineCount}>
             {joinDetails(formatDateTime(line.created_at), customerLabel)}
           </Text>
         </Stack>

@@ -7,6 +7,7 @@ import { Row, Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { radii } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { formatCents } from '@/utils/money';
 
 import { DeadlineChip } from './DeadlineChip';
@@ -18,23 +19,26 @@ const MIN_TEXT_WIDTH = 140;
 export function WorkItemRow({ item }: { item: WorkItem }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   const openWorkItem = useOpenWorkItem();
 
   return (
     <Touchable onPress={() => openWorkItem(item)}>
       <Row gap="md">
-        <MediaImage
-          mediaKey={item.photo_key}
-          isPrivate={item.is_photo_private}
-          fallbackIcon="motorbike"
-          style={styles.thumbnail}
-        />
+        {!hasLargeText && (
+          <MediaImage
+            mediaKey={item.photo_key}
+            isPrivate={item.is_photo_private}
+            fallbackIcon="motorbike"
+            style={styles.thumbnail}
+          />
+        )}
         <Row gap="xs" isFlexible isWrapping>
           <Stack gap="none" style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
             <Text variant="bodyStrong">
               {t(`staff.queue.kind.${item.kind}`, { amount: formatCents(item.amount_cents ?? 0) })}
             </Text>
-            <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+            <Text variant="secondary" color="textSecondary" numberOfLines={2}>
               {item.vehicle_title}
             </Text>
           </Stack>
