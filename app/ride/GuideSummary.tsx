@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { Icon } from '@/components/Icon';
 import { MediaImage } from '@/components/MediaImage';
 import { GUIDE_ICONS } from '@/components/ride/guideKinds';
 import { Row, Stack } from '@/components/Stack';
@@ -9,7 +10,7 @@ import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import type { NearbyGuide } from './nearbyGuides';
 
-export function GuideSummary({ guide }: { guide: NearbyGuide }) {
+export function GuideSummary({ guide, hasChevron }: { guide: NearbyGuide; hasChevron?: boolean }) {
   const hasLargeText = useHasLargeText();
   return (
     <Row gap="md">
@@ -29,6 +30,7 @@ export function GuideSummary({ guide }: { guide: NearbyGuide }) {
           </Text>
         )}
       </Stack>
+      {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
     </Row>
   );
 }

@@ -72,7 +72,7 @@ export function NearbyMap({ guides, origin, query, onOpen }: Props) {
       <View onLayout={(event) => setCardHeight(event.nativeEvent.layout.height)} style={styles.footer}>
         <Card style={styles.card}>
           <Touchable onPress={() => onOpen(selectedGuide)}>
-            <GuideSummary guide={selectedGuide} />
+            <GuideSummary guide={selectedGuide} hasChevron={!hasRoomForButtons} />
           </Touchable>
           <ErrorNotice error={query.isFetchNextPageError ? query.error : routeQuery.error} />
           {hasRoomForButtons && (

@@ -56,6 +56,7 @@ export function OriginFields({ zipForm, onLocated }: Props) {
         control={zipForm.control}
         name="zip"
         label={t('ride.origin.zip')}
+        placeholder={t('ride.origin.zipExample')}
         autoComplete="postal-code"
         inputMode="numeric"
         enterKeyHint="search"

@@ -42,7 +42,7 @@ export function OriginScreen({ isLoading }: { isLoading: boolean }) {
                 {t('ride.origin.message')}
               </Text>
             </View>
-            <Card>
+            <Card style={styles.form}>
               <OriginFields zipForm={zipForm} />
               <Button label={t('ride.origin.searchZip')} onPress={zipForm.submitZip} />
             </Card>
@@ -56,4 +56,5 @@ export function OriginScreen({ isLoading }: { isLoading: boolean }) {
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, padding: spacing.lg },
   introduction: { alignItems: 'center', gap: spacing.sm },
+  form: { gap: spacing.lg },
 });

@@ -27,7 +27,9 @@ export type NearbyGuide = (EventSummary | NearbyPlace) & {
 function describeEvent(event: EventSummary, origin: Coordinates): NearbyGuide {
   const nearestPoint = { lat: event.lat, lng: event.lng };
   const distanceMiles = calculateDistanceMiles(origin, nearestPoint);
-  const details = joinDetails(formatDistance(distanceMiles), t(`ride.eventKind.${event.kind}`));
+  // The general kind would only repeat the name of the tab.
+  const kindLabel = event.kind !== 'event' && t(`ride.eventKind.${event.kind}`);
+  const details = joinDetails(formatDistance(distanceMiles), kindLabel);
   return { ...event, guideKind: 'event', nearestPoint, distanceMiles, overline: formatEventStart(event), details };
 }
 

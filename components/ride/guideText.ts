@@ -16,7 +16,9 @@ function isSingleDay(event: EventSchedule): boolean {
 /** "Sat, Jan 16" or "Fri, Feb 12 – Sun, Feb 14" */
 export function formatEventDates(event: EventSchedule): string {
   const start = formatDate(event.local_starts_at);
-  return isSingleDay(event) ? start : t('ride.range', { start, end: formatDate(event.local_ends_at) });
+  // No-break spaces move the whole end date to the next line.
+  const end = formatDate(event.local_ends_at).replaceAll(' ', '\u00a0');
+  return isSingleDay(event) ? start : t('ride.range', { start, end });
 }
 
 /** "8:30 AM – 11:30 AM EST" or "Starts 12:00 PM EST, ends 4:00 PM on the last day" */
