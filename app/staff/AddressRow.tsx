@@ -1,5 +1,5 @@
 import type { Address } from '@/api/generated/endpoints';
-import { formatAddress, formatPhoneNumber } from '@/components/form/addressSchema';
+import { formatMultilineAddress, formatPhoneNumber } from '@/components/form/addressSchema';
 import { InfoRow } from '@/components/InfoRow';
 
 import { CallButton } from './CallButton';
@@ -10,7 +10,7 @@ export function AddressRow({ address }: { address: Address }) {
     <InfoRow
       icon="map-marker-outline"
       title={address.name}
-      description={`${formatAddress(address)}\n${formatPhoneNumber(address.phone)}`}
+      description={`${formatMultilineAddress(address)}\n${formatPhoneNumber(address.phone)}`}
       trailing={<CallButton contact={address} />}
     />
   );

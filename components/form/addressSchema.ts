@@ -25,13 +25,14 @@ export type AddressValues = z.input<typeof addressSchema>;
 
 export const EMPTY_ADDRESS: AddressValues = { name: '', phone: '', street: '', city: '', state: '', zip: '' };
 
-export function formatAddress({
-  street,
-  city,
-  state,
-  zip,
-}: Pick<Address, 'street' | 'city' | 'state' | 'zip'>): string {
+type PostalAddress = Pick<Address, 'street' | 'city' | 'state' | 'zip'>;
+
+export function formatAddress({ street, city, state, zip }: PostalAddress): string {
   return `${street}, ${city}, ${state} ${zip}`;
+}
+
+export function formatMultilineAddress({ street, city, state, zip }: PostalAddress): string {
+  return `${street}\n${city}, ${state} ${zip}`;
 }
 
 export function formatPhoneNumber(digits: string): string {

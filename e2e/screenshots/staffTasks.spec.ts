@@ -76,7 +76,7 @@ test('taking an expensive order from its balance to its title', async ({ page, t
   await openApp(`staff/orders/${order.id}`, { user: staff });
   await expect(page.getByText('Message the buyer')).toBeAttached();
   await capture('task-order');
-  await page.getByText('Message the buyer').scrollIntoViewIfNeeded();
+  await page.getByText('Message the buyer').evaluate((element) => element.scrollIntoView());
   await capture('task-order-buyer');
   await press(page, 'Extend balance deadline');
   await capture('task-extend-balance');

@@ -11,7 +11,7 @@ import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { Card } from '@/components/Card';
 import { ConfirmedButton } from '@/components/ConfirmedButton';
-import { formatAddress, formatPhoneNumber } from '@/components/form/addressSchema';
+import { formatMultilineAddress, formatPhoneNumber } from '@/components/form/addressSchema';
 import { Notice } from '@/components/Notice';
 import { LoanTerms } from '@/components/payment/LoanTerms';
 import { QueryScreen } from '@/components/QueryScreen';
@@ -97,7 +97,7 @@ function ApplicantCard({ applicant }: { applicant: LoanApplicant }) {
   const { date_of_birth, address } = applicant;
   const rows = [
     ['dateOfBirth', date_of_birth && formatDate(date_of_birth)],
-    ['address', address && formatAddress(address)],
+    ['address', address && formatMultilineAddress(address)],
     ['phone', address && formatPhoneNumber(address.phone)],
     ['employment', t(`financing.employment.${applicant.employment}`)],
     ['income', formatCents(applicant.income_cents)],

@@ -5,6 +5,7 @@ import { Row, Stack } from '@/components/Stack';
 import { StatusChip } from '@/components/StatusChip';
 import { Text } from '@/components/Text';
 import type { Tone } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { formatCents } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 import { formatVehicleTitle, formatVehicleUsage } from '@/utils/vehicles';
@@ -28,7 +29,9 @@ export function ErrorRow({ error }: { error: ImportRowError }) {
         </Text>
       )}
       <Text variant="secondary" color="error">
-        {t([`staff.import.rowError.${error.code}`, `errors.${error.code}`], t('validation.invalid'))}
+        {t([`staff.import.rowError.${error.code}`, `errors.${error.code}`], t('validation.invalid'), {
+          context: error.field ?? undefined,
+        })}
       </Text>
     </Stack>
   );
@@ -36,12 +39,14 @@ export function ErrorRow({ error }: { error: ImportRowError }) {
 
 export function VehicleRow({ row }: { row: ImportRowPreview }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
+  const Container = hasLargeText ? Stack : Row;
   const price = formatCents(row.price_cents);
   const storedPrice = formatCents(row.stored_price_cents ?? row.price_cents);
   const changedFieldNames = row.changed_fields.map((field) => t(`staff.import.field.${field}`));
   return (
-    <Row accessible>
-      <Stack gap="none" isFlexible>
+    <Container gap="sm" accessible>
+      <Stack gap="none" isFlexible={!hasLargeText}>
         <Text variant="bodyStrong">{formatVehicleTitle(row)}</Text>
         <Text variant="secondary">
           {joinDetails(
@@ -59,7 +64,9 @@ export function VehicleRow({ row }: { row: ImportRowPreview }) {
           </Text>
         )}
       </Stack>
-      <StatusChip label={t(`staff.import.outcome.${row.outcome}`)} tone={OUTCOME_TONES[row.outcome]} />
-    </Row>
+      <Row>
+        <StatusChip label={t(`staff.import.outcome.${row.outcome}`)} tone={OUTCOME_TONES[row.outcome]} />
+      </Row>
+    </Container>
   );
 }

@@ -34,6 +34,12 @@ test('an error names its row and column', async () => {
   expect(screen.getByText('Write it as a number, such as 8500 or 8,500.')).toBeOnTheScreen();
 });
 
+test('a new vehicle marked "Call for price" asks for a price in dollars', async () => {
+  await chooseFile([INVENTORY_HEADER, `${generateVin()},2022,Honda,Grom,Call for price`]);
+
+  expect(await screen.findByText('A new vehicle needs a price in dollars, such as 8,500.')).toBeOnTheScreen();
+});
+
 test('an update shows the price that it replaces', async () => {
   const vehicle = await createListedVehicle(staff, { price_cents: 850_000 });
 

@@ -48,7 +48,13 @@ export function InspectionFields({ area }: { area: InspectionArea }) {
             const flawLabel = t('shop.reportEditor.flaw', { area: areaLabel, position: index + 1 });
             return (
               <Stack key={id} style={styles.flaw}>
-                <TextField control={control} name={`${path}.flaws.${index}.description`} label={flawLabel} multiline />
+                <TextField
+                  control={control}
+                  name={`${path}.flaws.${index}.description`}
+                  label={flawLabel}
+                  multiline
+                  style={styles.flawDescription}
+                />
                 <PhotoListField
                   name={`${path}.flaws.${index}.photo_key`}
                   label={t('shop.reportEditor.photo')}
@@ -83,4 +89,5 @@ const styles = StyleSheet.create({
   },
   heading: { justifyContent: 'space-between', minHeight: sizes.touchTarget },
   flaw: { paddingLeft: spacing.md, borderLeftWidth: 3, borderLeftColor: colors.primary },
+  flawDescription: { minHeight: sizes.touchTarget },
 });

@@ -11,6 +11,7 @@ import {
 } from '@/api/generated/endpoints';
 import { limits } from '@/api/generated/limits';
 import { TextField } from '@/components/form/TextField';
+import { StepHeading } from '@/components/StepHeading';
 import { createTextSchema } from '@/utils/fieldSchemas';
 
 import { OfferActionForm } from './OfferActionForm';
@@ -43,13 +44,8 @@ export function NoteForm({ offer, action }: { offer: StaffOfferDetail; action: N
       sendRequest={(offerNoteInput) => sendNote({ offerId: offer.id, offerNoteInput }).unwrap()}
       successMessage={t(`sell.staff.note.${action}.done`)}
     >
-      <TextField
-        control={form.control}
-        name="note"
-        label={t('sell.staff.note.label')}
-        hint={t('sell.staff.note.hint')}
-        multiline
-      />
+      <StepHeading title={t(`sell.staff.note.${action}.heading`)} message={t('sell.staff.note.hint')} />
+      <TextField control={form.control} name="note" label={t('sell.staff.note.label')} multiline />
     </OfferActionForm>
   );
 }

@@ -17,6 +17,7 @@ import { HistoryFacts, IdentityFacts, UsageFacts } from '@/components/offer/Offe
 import { PhotoStrip } from '@/components/offer/PhotoStrip';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Stack } from '@/components/Stack';
+import { Text } from '@/components/Text';
 import { typography } from '@/constants/theme';
 import { createCentsSchema, createOptionalSchema } from '@/utils/fieldSchemas';
 import { formatCents } from '@/utils/money';
@@ -121,6 +122,9 @@ export function PriceForm({ offer }: { offer: StaffOfferDetail }) {
         </Field>
       )}
       <Stack gap="sm">
+        <Text variant="sectionTitle" role="heading">
+          {t('sell.staff.description')}
+        </Text>
         <UsageFacts offer={offer} />
         <HistoryFacts offer={offer} />
         <IdentityFacts offer={offer} />

@@ -8,6 +8,7 @@ import { z } from 'zod';
 import { type StaffOfferDetail, useRecordOfferShortfallMutation } from '@/api/generated/endpoints';
 import { limits } from '@/api/generated/limits';
 import { TextField } from '@/components/form/TextField';
+import { InfoRow } from '@/components/InfoRow';
 import { createCentsSchema } from '@/utils/fieldSchemas';
 import { formatCents } from '@/utils/money';
 
@@ -42,11 +43,15 @@ export function ShortfallForm({ offer }: { offer: StaffOfferDetail }) {
       }
       successMessage={t('sell.staff.shortfall.done')}
     >
+      <InfoRow
+        icon="bank-outline"
+        title={t('sell.staff.shortfall.title', { amount: amountDue })}
+        description={t('sell.staff.shortfall.instructions')}
+      />
       <TextField
         control={form.control}
         name="amount_cents"
         label={t('sell.staff.shortfall.amount')}
-        hint={t('sell.staff.shortfall.hint', { amount: amountDue })}
         inputMode="decimal"
       />
     </OfferActionForm>

@@ -88,11 +88,27 @@ test('staff change the delivery date', async () => {
   const deliveryDate = addDays(new Date(), 10);
   await renderStaffOrder(await scheduleOrder(staff, await createPaidOrder(rider, staff)));
 
-  await press('Set delivery date');
+  await press('Change delivery date');
   await fireEvent(await screen.findByLabelText('Delivery date'), 'change', deliveryDate);
-  await press('Set delivery date');
+  await press('Change delivery date');
 
   expect(await screen.findByText(`Arrives ${formatDate(deliveryDate)}`)).toBeOnTheScreen();
+});
+
+test('the extension form states the current deadline', async () => {
+  await renderStaffOrder(await createPaidOrder(rider, staff));
+
+  await press('Extend balance deadline');
+
+  expect(await screen.findByText(/^The current deadline for \$8,000 is/)).toBeOnTheScreen();
+});
+
+test('the cancellation form states the refund', async () => {
+  await renderStaffOrder(await createPaidOrder(rider, staff));
+
+  await press('Cancel order');
+
+  expect(await screen.findByLabelText('Total to send back: $500')).toBeOnTheScreen();
 });
 
 test('the delivery form leads to a failed trade-in inspection', async () => {
@@ -123,7 +139,7 @@ test('staff attach a document', async () => {
 
   await press('Attach a document');
   await fillField('Document name', 'Temporary tag');
-  await press('Choose a PDF or photo');
+  await press('Choose a file');
   await screen.findByText(TEST_PHOTO.name);
   await press('Attach a document');
 

@@ -12,6 +12,8 @@ import {
   useScheduleOrderDeliveryMutation,
 } from '@/api/generated/endpoints';
 import { DateField } from '@/components/form/DateField';
+import { formatDateTime } from '@/utils/dates';
+import { formatCents } from '@/utils/money';
 
 import { OrderActionForm } from './OrderActionForm';
 
@@ -30,6 +32,13 @@ export function DateForm({ order, action }: Props) {
   const [today] = useState(() => new Date());
   const form = useForm({ defaultValues: { date: suggestDate(order, today) } });
   const isDelivery = action === 'schedule_delivery';
+  const hint =
+    !isDelivery && order.balance_due_at
+      ? t('orders.staff.form.currentDeadline', {
+          amount: formatCents(order.balance_cents),
+          time: formatDateTime(order.balance_due_at),
+        })
+      : undefined;
 
   function sendDate({ date }: { date: Date }) {
     const orderDateRequest = { date: format(date, 'yyyy-MM-dd'), expected_version: order.version };
@@ -42,6 +51,7 @@ export function DateForm({ order, action }: Props) {
         control={form.control}
         name="date"
         label={t(isDelivery ? 'orders.staff.form.deliveryDate' : 'orders.staff.form.deadline')}
+        hint={hint}
         minimumDate={today}
       />
     </OrderActionForm>

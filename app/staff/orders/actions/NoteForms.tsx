@@ -13,6 +13,7 @@ import {
 import { limits } from '@/api/generated/limits';
 import { TextField } from '@/components/form/TextField';
 import { sumRefundCents } from '@/components/order/orderText';
+import { ReceiptRow } from '@/components/ReceiptRow';
 import { createTextSchema } from '@/utils/fieldSchemas';
 import { formatCents } from '@/utils/money';
 
@@ -51,6 +52,9 @@ export function ReasonForm({ order, action }: ReasonFormProps) {
       }
     >
       <TextField control={form.control} name="note" label={t('orders.staff.form.reason')} multiline />
+      {action !== 'reject_refund' && refundCents > 0 && (
+        <ReceiptRow label={t('orders.staff.form.refundTotal')} value={formatCents(refundCents)} isTotal />
+      )}
     </OrderActionForm>
   );
 }

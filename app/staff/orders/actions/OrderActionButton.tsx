@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { t as translate } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -15,6 +16,12 @@ import { formatCents } from '@/utils/money';
 
 export const DESTRUCTIVE_ACTIONS: StaffOrderAction[] = ['cancel', 'fail_trade_inspection', 'reject_refund'];
 
+export function formatActionLabel(order: StaffOrderDetail, action: StaffOrderAction): string {
+  return action === 'schedule_delivery' && order.delivery_date
+    ? translate('orders.staff.action.schedule_delivery.changeLabel')
+    : translate(`orders.staff.action.${action}.label`);
+}
+
 type Props = { order: StaffOrderDetail; action: StaffOrderAction; isPrimary?: boolean };
 
 /** Opens the action's form, or asks once and sends it if it needs none. */
@@ -25,7 +32,7 @@ export function OrderActionButton({ order, action, isPrimary }: Props) {
   const [recordTitleReceived] = useRecordTitleReceivedMutation();
   const [recordRefund] = useRecordOrderRefundMutation();
   const { id: orderId, version } = order;
-  const label = t(`orders.staff.action.${action}.label`);
+  const label = formatActionLabel(order, action);
   const variant = isPrimary ? 'primary' : 'outline';
   const successMessage = t(`orders.staff.action.${action}.done`);
   const question = {

@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { StaffOrderAction, StaffOrderDetail } from '@/api/generated/endpoints';
 import { FormScreen } from '@/components/form/FormScreen';
-import { OrderRow } from '@/components/order/OrderRow';
+import { OrderRow, OrderStatusChips } from '@/components/order/OrderRow';
 import { StepHeading } from '@/components/StepHeading';
-import { joinDetails } from '@/utils/text';
 
-import { DESTRUCTIVE_ACTIONS } from './OrderActionButton';
+import { DESTRUCTIVE_ACTIONS, formatActionLabel } from './OrderActionButton';
 import { AddressRow } from '../../AddressRow';
 
 const ACTIONS_WITH_ADDRESS: StaffOrderAction[] = ['schedule_delivery', 'record_delivery', 'record_title_sent'];
@@ -37,7 +36,7 @@ export function OrderActionForm<Values extends FieldValues, Output>({
   const navigation = useNavigation();
   // `popTo` replaces the form when the order's screen is not beneath it, so Back never returns to a stale form.
   const openOrder = () => navigation.dispatch(StackActions.popTo('StaffOrder', { orderId: order.id }));
-  const label = t(`orders.staff.action.${action}.label`);
+  const label = formatActionLabel(order, action);
   const answerLabels = { confirmLabel: t('orders.staff.confirm.label'), cancelLabel: t('orders.staff.confirm.back') };
 
   return (
@@ -52,7 +51,8 @@ export function OrderActionForm<Values extends FieldValues, Output>({
     >
       <OrderRow
         order={order}
-        description={joinDetails(order.buyer_name, t(`orders.status.${order.status}`))}
+        description={order.buyer_name ?? t('orders.staff.deletedBuyer')}
+        status={<OrderStatusChips order={order} />}
         onPress={openOrder}
       />
       <StepHeading title={label} message={t(`orders.staff.explanation.${action}`)} />
