@@ -119,6 +119,17 @@ test('a new request replaces the draft of another vehicle once the seller agrees
   expect(await screen.findByLabelText('VIN')).toHaveDisplayValue(offer.vin);
 });
 
+test('the payout form that follows acceptance opens with the accepted offer', async () => {
+  await renderOffer(await createPricedOffer(rider, staff));
+  await press('Accept $4,000');
+
+  await press('Accept offer');
+
+  // The short polling interval finds the form before the offer is refetched.
+  await screen.findByLabelText('Routing number', {}, { interval: 1 });
+  expect(screen.getByRole('progressbar', { name: 'Step 1 of 3' })).toBeOnTheScreen();
+});
+
 test('a bad routing number is explained and the form keeps its input', async () => {
   await renderOffer(await createAcceptedOffer(rider, staff));
 

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import {
+  api,
   type OfferDetail,
   useAcceptOfferMutation,
   useDeclineOfferMutation,
@@ -10,6 +11,7 @@ import {
 } from '@/api/generated/endpoints';
 import { getErrorMessage } from '@/hooks/errorMessages';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useAppDispatch } from '@/store/hooks';
 import { formatCents } from '@/utils/money';
 
 import { findMissingStep } from '../paperwork/steps';
@@ -20,6 +22,7 @@ type Answer = 'accept' | 'decline' | 'withdraw';
 export function useOfferAnswers(offer: OfferDetail) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const dispatch = useAppDispatch();
   const { confirm, showToast } = useFeedback();
   const [acceptOffer] = useAcceptOfferMutation();
   const [declineOffer] = useDeclineOfferMutation();
@@ -50,6 +53,8 @@ export function useOfferAnswers(offer: OfferDetail) {
 
   async function acceptAndOpenPaperwork() {
     const acceptedOffer = await acceptOffer({ offerId, body: { expected_offer_cents: offerCents } }).unwrap();
+    // A form opened with the stale offer would remount when the refetch adds its step number, and lose the focus.
+    dispatch(api.util.updateQueryData('getOffer', { offerId }, () => acceptedOffer));
     const step = findMissingStep(acceptedOffer);
     if (step && acceptedOffer.kind === 'sell') navigation.navigate('OfferPaperwork', { offerId, step });
   }
