@@ -8,6 +8,7 @@ import { AddressFields } from '@/components/form/AddressFields';
 import { CheckboxField } from '@/components/form/Checkbox';
 import { ChipsField } from '@/components/form/ChipsField';
 import { MaskedField } from '@/components/form/MaskedField';
+import { MoneyField } from '@/components/form/MoneyField';
 import { TextField } from '@/components/form/TextField';
 import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Stack';
@@ -45,21 +46,17 @@ export function IncomeFields() {
         columnCount={2}
         onChange={() => clearErrors('employment')}
       />
-      <TextField
+      <MoneyField
         control={control}
         name="income_cents"
         label={t('financing.income.annualIncome')}
         hint={t('financing.income.annualIncomeHint')}
-        placeholder="$"
-        inputMode="decimal"
       />
-      <TextField
+      <MoneyField
         control={control}
         name="housing_cents"
         label={t('financing.income.housing')}
         hint={t('financing.income.housingHint')}
-        placeholder="$"
-        inputMode="decimal"
       />
     </>
   );

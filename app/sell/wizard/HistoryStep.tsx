@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { ChipsField } from '@/components/form/ChipsField';
+import { MoneyField } from '@/components/form/MoneyField';
 import { SubmitError } from '@/components/form/SubmitError';
 import { TextField } from '@/components/form/TextField';
 import { buildDamageOptions, DAMAGE_TYPES } from '@/components/offer/damageTypes';
@@ -42,13 +43,11 @@ export function HistoryStep() {
             label={t('sell.wizard.history.lienholder')}
             autoCapitalize="words"
           />
-          <TextField
+          <MoneyField
             control={control}
             name="lien_payoff_cents"
             label={t('sell.wizard.history.payoff')}
             hint={t('sell.wizard.history.payoffHint')}
-            placeholder="$"
-            inputMode="decimal"
           />
         </>
       )}

@@ -8,6 +8,7 @@ import { useListVehicleMakesQuery, useListVehiclesQuery } from '@/api/generated/
 import { Button } from '@/components/Button';
 import { ChipsField } from '@/components/form/ChipsField';
 import { FieldRow } from '@/components/form/FieldRow';
+import { MoneyField } from '@/components/form/MoneyField';
 import { TextField } from '@/components/form/TextField';
 import { Screen } from '@/components/Screen';
 import { SEARCH_DEBOUNCE_MS } from '@/components/SearchField';
@@ -69,8 +70,8 @@ export function FiltersScreen({ navigation }: ScreenProps<'Filters'>) {
           columnCount={3}
         />
         <FieldRow>
-          <TextField {...boundProps} name="priceMinCents" label={t('shop.filters.priceMin')} />
-          <TextField {...boundProps} name="priceMaxCents" label={t('shop.filters.priceMax')} />
+          <MoneyField {...boundProps} name="priceMinCents" label={t('shop.filters.priceMin')} />
+          <MoneyField {...boundProps} name="priceMaxCents" label={t('shop.filters.priceMax')} />
         </FieldRow>
         <FieldRow>
           <TextField {...boundProps} name="yearMin" label={t('shop.filters.yearMin')} />
