@@ -21,7 +21,7 @@ export function IdentityFacts({ offer: { type, vin, vin_format } }: { offer: Ide
   return (
     <>
       <ReceiptRow label={t('vehicle.fields.type')} value={t(`vehicle.type.${type}.singular`)} />
-      <ReceiptRow label={t(`vehicle.identifier.${getIdentifierKind(type, vin_format)}`)} value={vin} />
+      <ReceiptRow label={t(`vehicle.identifier.${getIdentifierKind(type, vin_format)}`)} value={vin} isIdentifier />
     </>
   );
 }
@@ -55,7 +55,7 @@ export function HistoryFacts({ offer }: { offer: History }) {
       />
       {offer.has_lien && <ReceiptRow label={t('sell.wizard.history.lienholder')} value={offer.lienholder_name ?? ''} />}
       <ReceiptRow label={t('address.zip')} value={offer.zip} />
-      <ReceiptRow label={t('sell.facts.knownDamage')} value={formatDamageList(offer.known_damage)} />
+      <ReceiptRow label={t('sell.facts.knownDamage')} value={formatDamageList(offer.known_damage, '\n')} />
       {offer.damage_notes !== '' && <Text variant="secondary">{offer.damage_notes}</Text>}
     </>
   );

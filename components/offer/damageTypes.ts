@@ -18,6 +18,6 @@ export function buildDamageOptions(damageTypes: readonly DamageType[]) {
   return damageTypes.map((value) => ({ value, label: t(`sell.damage.${value}`) }));
 }
 
-export function formatDamageList(damageTypes: DamageType[]): string {
-  return damageTypes.map((damageType) => t(`sell.damage.${damageType}`)).join(', ') || t('sell.facts.none');
+export function formatDamageList(damageTypes: DamageType[], separator = ', '): string {
+  return damageTypes.map((damageType) => t(`sell.damage.${damageType}`)).join(separator) || t('sell.facts.none');
 }

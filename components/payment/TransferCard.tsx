@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Divider } from 'react-native-paper';
 
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { InfoRow } from '@/components/InfoRow';
+import { ReceiptRow } from '@/components/ReceiptRow';
+import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useDevice } from '@/device';
@@ -15,11 +18,7 @@ type Props = { instructions: string; amountCents: number; reference: string };
 export function TransferCard({ instructions, amountCents, reference }: Props) {
   const { t } = useTranslation();
   const { sharing } = useDevice();
-  const details = [
-    instructions,
-    t('orders.transfer.amount', { amount: formatCents(amountCents) }),
-    t('orders.transfer.reference', { reference }),
-  ].join('\n');
+  const amount = formatCents(amountCents);
 
   return (
     <Card>
@@ -30,13 +29,16 @@ export function TransferCard({ instructions, amountCents, reference }: Props) {
           <IconButton
             icon="share-variant-outline"
             label={t('orders.transfer.share')}
-            onPress={() => sharing.shareText(details)}
+            onPress={() => sharing.shareText(t('orders.transfer.sharedText', { instructions, amount, reference }))}
           />
         }
       />
-      <Text selectable variant="bodyStrong" style={styles.details}>
-        {details}
-      </Text>
+      <Stack gap="sm" style={styles.details}>
+        <Text selectable>{instructions}</Text>
+        <Divider />
+        <ReceiptRow label={t('orders.transfer.amount')} value={amount} />
+        <ReceiptRow label={t('orders.transfer.reference')} value={reference} isIdentifier />
+      </Stack>
       <Text variant="caption" color="textSecondary">
         {t('orders.transfer.note')}
       </Text>
@@ -45,5 +47,5 @@ export function TransferCard({ instructions, amountCents, reference }: Props) {
 }
 
 const styles = StyleSheet.create({
-  details: { padding: spacing.md, borderRadius: radii.tile, backgroundColor: colors.background, lineHeight: 26 },
+  details: { padding: spacing.md, borderRadius: radii.tile, backgroundColor: colors.background },
 });

@@ -87,6 +87,8 @@ test('an offer in each state', async ({ page, testApi, openApp, capture }) => {
     }),
   );
   await captureOffer('offer-shortfall', await createAcceptedOffer(rider, staff, AMOUNTS_WITH_SHORTFALL));
+  await page.getByText(/^Include the reference/).scrollIntoViewIfNeeded();
+  await capture('offer-shortfall-transfer');
   await captureOffer('offer-trade-credit', await createAcceptedOffer(rider, staff, { kind: 'trade' }));
   await captureOffer('offer-revised', await reviseOffer(staff, await createInspectingOffer(rider, staff)));
 
