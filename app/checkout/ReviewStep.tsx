@@ -37,7 +37,7 @@ export function ReviewStep({ checkout, preview, submission, progress }: StepProp
 
   const confirmOrder = async () => {
     const isConfirmed = await confirm({
-      title: t('checkout.review.dialog.title', { vehicle: formatVehicleTitle(preview.vehicle) }),
+      title: t('checkout.review.dialog.title', { make: preview.vehicle.make }),
       message: paymentText.dialogMessage,
       confirmLabel: t('checkout.review.dialog.confirm'),
       cancelLabel: t('checkout.review.dialog.cancel'),
@@ -103,8 +103,8 @@ export function ReviewStep({ checkout, preview, submission, progress }: StepProp
       <Card>
         <InfoRow
           icon="map-marker-outline"
-          title={t('checkout.review.deliverTo', { name: address.name })}
-          description={formatAddress(address)}
+          title={t('checkout.review.deliverTo')}
+          description={`${address.name}\n${formatAddress(address)}`}
           trailing={renderEditButton('address')}
         />
         <Divider />

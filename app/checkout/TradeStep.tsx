@@ -15,6 +15,7 @@ import { RowsSkeleton } from '@/components/Skeleton';
 import { Stack } from '@/components/Stack';
 import { StepHeading } from '@/components/StepHeading';
 import { radii } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useAppDispatch } from '@/store/hooks';
 import { draftValuesChanged } from '@/store/sellDraftSlice';
 import { formatDate } from '@/utils/dates';
@@ -97,6 +98,7 @@ type OptionProps = { offer: OfferSummary; isSelected: boolean; onSelect: () => v
 
 function TradeOption({ offer, ...radioProps }: OptionProps) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   const payoffCents = offer.proceeds?.lien_payoff_cents ?? 0;
   const lines = [
     offer.offer_cents !== null && t('checkout.trade.offer', { amount: formatCents(offer.offer_cents) }),
@@ -109,7 +111,7 @@ function TradeOption({ offer, ...radioProps }: OptionProps) {
       {...radioProps}
       label={formatVehicleTitle(offer)}
       description={lines.filter(Boolean).join('\n')}
-      trailing={<MediaImage mediaKey={offer.photo_keys[0]} isPrivate style={styles.thumbnail} />}
+      trailing={!isNarrow && <MediaImage mediaKey={offer.photo_keys[0]} isPrivate style={styles.thumbnail} />}
     />
   );
 }

@@ -66,7 +66,7 @@ test('a retry after the lenders refuse the details opens the step that holds the
   await openConsentStep();
   await submitApplication();
 
-  await press('Try again');
+  await press('Check my details');
 
   expect(await screen.findByLabelText('Date of birth')).toHaveDisplayValue('04/12/1988');
 });

@@ -38,12 +38,13 @@ export function RoutingStatus({ routing, onRetry, onPayByCard }: Props) {
   }
 
   const isRefused = REFUSAL_CODES.some((code) => hasErrorCode(routing.error, code));
+  const retryKey = hasErrorCode(routing.error, 'lender_refused') ? 'financing.routing.checkDetails' : 'common.retry';
   return (
     <Screen
       title={t('financing.quotes.title')}
       footer={
         <>
-          <Button label={t('common.retry')} onPress={onRetry} />
+          <Button label={t(retryKey)} onPress={onRetry} />
           <Button variant="text" label={payByCardLabel} onPress={onPayByCard} />
         </>
       }

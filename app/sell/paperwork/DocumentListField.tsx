@@ -60,7 +60,11 @@ export function DocumentListField({ name, label, hint, maxCount }: Props) {
           <DocumentUploadRow
             key={document.id}
             document={document}
-            label={t('sell.paperwork.documents.numbered', { document: label, position: index + 1 })}
+            label={
+              documents.length > 1
+                ? t('sell.paperwork.documents.numbered', { document: label, position: index + 1 })
+                : label
+            }
             onUploaded={(key) =>
               updateDocuments((current) => current.map((each) => (each.id === document.id ? { ...each, key } : each)))
             }
