@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, type ViewProps } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { type ColorName, colors, sizes, spacing } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useIsOffline } from '@/hooks/useIsOffline';
 
 import { Icon } from './Icon';
@@ -43,9 +44,12 @@ export function Button({
   style,
 }: Props) {
   const isOffline = useIsOffline();
+  const hasLargeText = useHasLargeText();
   const isUnavailable = Boolean(isDisabled || (requiresNetwork && isOffline));
   const { fill, content, border } = VARIANTS[variant];
   const isTextOnly = fill === 'transparent';
+  // Large text needs the icon's width to keep a pill's label on one line.
+  const showsIcon = isTextOnly || !hasLargeText;
   const contentColor = isUnavailable ? 'textSecondary' : content;
   // `isLoading` arrives a render after the press, which is too late to stop a double tap.
   const isSubmittingRef = useRef(false);
@@ -76,7 +80,7 @@ export function Button({
       {isLoading ? (
         <ActivityIndicator color={colors[contentColor]} aria-hidden />
       ) : (
-        icon && <Icon name={icon} size={20} color={contentColor} />
+        icon && showsIcon && <Icon name={icon} size={20} color={contentColor} />
       )}
       <Text variant={isTextOnly ? 'bodyStrong' : 'button'} color={contentColor} align="center" style={styles.label}>
         {label}

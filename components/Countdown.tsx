@@ -2,15 +2,22 @@ import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useCountdown } from '@/hooks/useCountdown';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
 
-type Props = { deadline: string; formatLabel: (secondsLeft: number) => string; onDeadline: () => unknown };
+type Props = {
+  deadline: string;
+  formatLabel: (secondsLeft: number) => string;
+  onDeadline: () => unknown;
+  align?: 'center';
+};
 
 /** The time left until `deadline`, for a navy panel. */
-export function Countdown({ deadline, formatLabel, onDeadline }: Props) {
+export function Countdown({ deadline, formatLabel, onDeadline, align }: Props) {
+  const hasLargeText = useHasLargeText();
   const secondsLeft = useCountdown(Date.parse(deadline));
   const hasEnded = secondsLeft === 0;
   const reportDeadline = useEffectEvent(onDeadline);
@@ -21,8 +28,8 @@ export function Countdown({ deadline, formatLabel, onDeadline }: Props) {
 
   return (
     <Row gap="xs">
-      <Icon name="clock-outline" size={18} color="primary" />
-      <Text variant="secondaryStrong" color="textInverse" style={styles.label}>
+      {!hasLargeText && <Icon name="clock-outline" size={18} color="primary" />}
+      <Text variant="secondaryStrong" color="textInverse" align={align} style={styles.label}>
         {formatLabel(secondsLeft)}
       </Text>
     </Row>

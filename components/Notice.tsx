@@ -6,6 +6,7 @@ import type { IconName } from '@/constants/icons';
 import { colors, radii, spacing, type Tone, tones } from '@/constants/theme';
 import { getErrorMessage } from '@/hooks/errorMessages';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -28,10 +29,11 @@ type Props = { message: string; tone?: Tone; icon?: IconName; action?: ReactNode
 export function Notice({ message, tone = 'info', icon = TONE_ICONS[tone], action }: Props) {
   const { foreground, background } = tones[tone];
   const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   useAnnouncement(tone === 'error' ? message : null);
   return (
     <Row style={[styles.notice, { backgroundColor: colors[background] }]}>
-      <Icon name={icon} size={20} color={foreground} />
+      {!hasLargeText && <Icon name={icon} size={20} color={foreground} />}
       <Row isWrapping isFlexible style={styles.content}>
         <Text
           variant="secondary"

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
 import { type ColorName, colors, radii, spacing } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -37,13 +38,14 @@ export function Timeline({ steps }: { steps: TimelineStep[] }) {
 
 function TimelineRow({ step, isLast }: { step: TimelineStep; isLast: boolean }) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { icon, title, description, state } = step;
   const { fill, content } = MARKERS[state];
   const label = [title, t(`orders.stepState.${state}`), description].filter(Boolean).join(', ');
 
   return (
     <View role="listitem" accessible aria-label={label} style={styles.row}>
-      <View style={styles.track}>
+      <View style={[styles.track, hasLargeText && styles.largeTextTrack]}>
         <View style={[styles.marker, { backgroundColor: colors[fill] }, state === 'current' && styles.currentMarker]}>
           <Icon name={state === 'done' ? 'check' : icon} size={18} color={content} />
         </View>
@@ -64,6 +66,8 @@ function TimelineRow({ step, isLast }: { step: TimelineStep; isLast: boolean }) 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
   track: { alignItems: 'center' },
+  // Centres the marker on the taller first line of the title.
+  largeTextTrack: { top: spacing.sm },
   marker: {
     width: MARKER_SIZE,
     height: MARKER_SIZE,

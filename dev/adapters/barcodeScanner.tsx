@@ -7,7 +7,7 @@ function ScannerView({ onScan }: ScannerViewProps) {
   return (
     <TextInput
       aria-label="Barcode"
-      placeholder="No camera here: type a barcode"
+      placeholder="Type a barcode here"
       placeholderTextColor={colors.textInverseSecondary}
       onSubmitEditing={({ nativeEvent }) => onScan(nativeEvent.text)}
       style={styles.input}

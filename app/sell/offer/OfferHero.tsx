@@ -10,6 +10,7 @@ import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { VEHICLE_TYPE_ICONS } from '@/components/vehicle/vehicleTypes';
 import { colors, radii, spacing } from '@/constants/theme';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { formatDateTime } from '@/utils/dates';
 import { formatCents } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
@@ -19,8 +20,10 @@ type Props = { offer: OfferDetail; onDeadline: () => unknown };
 
 export function OfferHero({ offer, onDeadline }: Props) {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const stage = getOfferStage(offer);
   const amountCents = isOfferClosed(offer) ? null : offer.offer_cents;
+  const vehicleDetails = [formatVehicleTitle(offer), formatVehicleUsage(offer)].filter(Boolean);
 
   function getMessage() {
     if (stage === 'submitted' && offer.staff_open_at)
@@ -40,7 +43,7 @@ export function OfferHero({ offer, onDeadline }: Props) {
       />
       <Stack gap="xs" style={styles.panel}>
         <Text variant="secondary" color="textInverseSecondary" align="center">
-          {joinDetails(formatVehicleTitle(offer), formatVehicleUsage(offer))}
+          {hasLargeText ? vehicleDetails.join('\n') : joinDetails(...vehicleDetails)}
         </Text>
         {amountCents !== null && (
           <Text variant="display" color="primary" align="center">
@@ -68,10 +71,12 @@ export function OfferHero({ offer, onDeadline }: Props) {
             deadline={offer.deadline}
             formatLabel={(secondsLeft) =>
               t(`sell.offer.countdown.${stage === 'credit' ? 'credit' : 'offer'}`, {
-                duration: formatTimeLeft(secondsLeft, 2),
+                // No-break spaces keep the duration on one line.
+                duration: formatTimeLeft(secondsLeft, 2).replaceAll(' ', '\u00a0'),
               })
             }
             onDeadline={onDeadline}
+            align="center"
           />
         )}
       </Stack>

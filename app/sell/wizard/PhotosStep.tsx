@@ -7,6 +7,7 @@ import { StatusChip } from '@/components/StatusChip';
 import { Text } from '@/components/Text';
 import { spacing } from '@/constants/theme';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { usePhotoPicker } from '@/hooks/usePhotoPicker';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { type DraftPhoto, draftPhotoRemoved, draftPhotoUploaded, selectSellDraft } from '@/store/sellDraftSlice';
@@ -74,6 +75,7 @@ export function PhotosStep() {
 function DraftPhotoCell({ photo }: { photo: DraftPhoto }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const hasLargeText = useHasLargeText();
   const label = formatSlotLabel(photo.slotIndex);
   return (
     <View style={styles.cell}>
@@ -84,12 +86,12 @@ function DraftPhotoCell({ photo }: { photo: DraftPhoto }) {
         onUploaded={(key) => dispatch(draftPhotoUploaded({ id: photo.id, key }))}
         onRemove={() => dispatch(draftPhotoRemoved(photo.id))}
       />
+      <Text variant="secondaryStrong">{label}</Text>
       {photo.key && (
-        <View style={styles.badge}>
+        <View style={hasLargeText ? styles.inlineBadge : styles.overlayBadge}>
           <StatusChip tone="success" icon="check" label={t('sell.wizard.photos.uploaded')} />
         </View>
       )}
-      <Text variant="secondaryStrong">{label}</Text>
     </View>
   );
 }
@@ -97,5 +99,6 @@ function DraftPhotoCell({ photo }: { photo: DraftPhoto }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: spacing.md },
   cell: { width: '48%', gap: spacing.xs },
-  badge: { position: 'absolute', top: spacing.sm, left: spacing.sm },
+  inlineBadge: { alignSelf: 'flex-start' },
+  overlayBadge: { position: 'absolute', top: spacing.sm, left: spacing.sm },
 });
