@@ -10,7 +10,7 @@ from sqlalchemy import (
     Integer,
     String,
     all_,
-    any_,
+   
     bindparam,
     column,
     false,
@@ -109,8 +109,7 @@ def _build_search_statement(names: tuple[str, ...], sort: VehicleSort, *, has_cu
     text_conditions = [CONDITIONS[name] for name in names if name in TEXT_CONDITIONS]
     range_conditions = [CONDITIONS[name] for name in names if name not in TEXT_CONDITIONS]
     search_texts = select(VehicleSearchText.search_text).where(*text_conditions).cte("search_texts")
-    has_matching_text = listed.search_text == any_(func.array(search_texts.select().scalar_subquery()))
-    index_conditions = [has_matching_text, *range_conditions]
+    index_conditions = [listed.search_text.in_(search_texts.select()), *range_conditions]
     if "make" in names:
         # Two makes can share a text, because it does not mark where the model starts.
         index_conditions.append(_hide_from_planner(CONDITIONS["make"]))
