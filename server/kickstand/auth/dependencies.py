@@ -7,7 +7,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from kickstand.auth.models import Role
 from kickstand.auth.sessions import AuthenticatedUser, authenticate_token
-from kickstand.core.database import DatabaseRole, Identity
+from kickstand.core.database import DatabaseRole, Identity, disable_generic_plans
 from kickstand.core.dependencies import Context, Session
 from kickstand.core.errors import ForbiddenError, UnauthorizedError
 
@@ -32,6 +32,8 @@ async def require_staff(credentials: Credentials, context: Context, session: Ses
     if user.role != Role.STAFF:
         raise ForbiddenError("staff_only", f"user_id={user.id} does not have role 'staff'")
     await session.set_identity(Identity(DatabaseRole.STAFF, user.id))
+    # Staff search and filter whole tables.
+    await disable_generic_plans(session)
     return user
 
 

@@ -10,7 +10,6 @@ from sqlalchemy import (
     Integer,
     String,
     all_,
-   
     bindparam,
     column,
     false,
