@@ -23,6 +23,8 @@ function createProject(platform, testMatch) {
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/e2e/support/setupJest.ts'],
+    // Reading a global is slow in Jest's sandbox, and React reads some of these for each element.
+    sandboxInjectedGlobals: ['Array', 'Boolean', 'Error', 'Object', 'RegExp', 'String'],
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
       '/node_modules/@react-native/babel-preset/',
