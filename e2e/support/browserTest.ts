@@ -1,11 +1,24 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { test as baseTest, expect, type Page } from '@playwright/test';
+import axe from 'axe-core';
 
 import { startApiProcess } from './apiProcess';
 import { buildOnboardedStorage } from './onboardedStorage';
 import { connectToTestApi, TEST_PHOTO_PATH, type TestApi, type TestUser } from './testApi';
 
+declare global {
+  interface Window {
+    axe: typeof axe;
+  }
+}
+
 const SETTLE_DELAY_MS = 600;
+const STABLE_DOCUMENT_INTERVAL_MS = 100;
+const AXE_OPTIONS: axe.RunOptions = {
+  runOnly: { type: 'tag', values: ['wcag2a', 'wcag2aa'] },
+  // Keyboard scrolling belongs to the browser preview, not to a phone.
+  rules: { 'scrollable-region-focusable': { enabled: false } },
+  resultTypes: ['violations'],
+};
 
 type OpenOptions = { user?: TestUser; isOnboarded?: boolean };
 
@@ -94,11 +107,21 @@ export async function signInThroughScreens(page: Page, testApi: TestApi, email: 
   await fillFields(page, { 'Six-digit code': await testApi.readSignInCode(email) });
 }
 
+/** Waits until the document stops changing. Text that is fading in or out has too little contrast. */
+async function waitForStableDocument(page: Page) {
+  await page.evaluate(async (intervalMs) => {
+    let previousHtml;
+    while (previousHtml !== document.body.innerHTML) {
+      previousHtml = document.body.innerHTML;
+      await new Promise((resolve) => setTimeout(resolve, intervalMs));
+    }
+  }, STABLE_DOCUMENT_INTERVAL_MS);
+}
+
 export async function expectNoAccessibilityViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page })
-    .withTags(['wcag2a', 'wcag2aa'])
-    // Keyboard scrolling belongs to the browser preview, not to a phone.
-    .disableRules(['scrollable-region-focusable'])
-    .analyze();
+  // The app has no frames, so axe runs in the page. `@axe-core/playwright` would open a new tab for each check.
+  if (await page.evaluate(() => !window.axe)) await page.addScriptTag({ content: axe.source });
+  await waitForStableDocument(page);
+  const violations = await page.evaluate(async (options) => (await window.axe.run(options)).violations, AXE_OPTIONS);
   expect(violations.map(({ id, nodes }) => ({ id, elements: nodes.map((node) => node.html) }))).toEqual([]);
 }
