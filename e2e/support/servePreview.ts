@@ -7,9 +7,7 @@ import sirv from 'sirv';
 
 /** Playwright's global setup: builds the browser preview and serves it. `REUSE_PREVIEW=1` skips the build. */
 export default async function servePreview() {
-  if (!process.env.REUSE_PREVIEW) {
-    execSync('npx expo export --platform=web --no-minify', { cwd: 'dev', env: { ...process.env, EXPO_OFFLINE: '1' } });
-  }
+  if (!process.env.REUSE_PREVIEW) execSync('npm run build:preview');
   const server = createServer(sirv('dev/dist', { single: true })).listen(0, '127.0.0.1');
   await once(server, 'listening');
   process.env.PREVIEW_URL = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
