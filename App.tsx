@@ -5,7 +5,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
@@ -16,7 +16,7 @@ import { RootNavigator } from '@/app/navigation/RootNavigator';
 import { ErrorState } from '@/components/ErrorState';
 import { FeedbackProvider } from '@/components/FeedbackProvider';
 import { fontAssets } from '@/constants/fonts';
-import { colors, paperTheme } from '@/constants/theme';
+import { colors, paperTheme, spacing } from '@/constants/theme';
 import { type DeviceAdapters, DeviceContext } from '@/device';
 import { useStoreLifecycle } from '@/hooks/useStoreLifecycle';
 import { createAppStore } from '@/store';
@@ -48,7 +48,13 @@ export function App({ apiUrl, device, linkPrefix }: Props) {
             <StoreProvider store={store}>
               <PaperProvider theme={paperTheme}>
                 <StatusBar style="dark" />
-                <ErrorBoundary fallback={({ error, resetError }) => <ErrorState error={error} onRetry={resetError} />}>
+                <ErrorBoundary
+                  fallback={({ error, resetError }) => (
+                    <View style={styles.fallback}>
+                      <ErrorState error={error} onRetry={resetError} />
+                    </View>
+                  )}
+                >
                   <FeedbackProvider>
                     <RootNavigator linkPrefixes={[linkPrefix, `${apiUrl}/share`]} />
                   </FeedbackProvider>
@@ -64,4 +70,5 @@ export function App({ apiUrl, device, linkPrefix }: Props) {
 
 const styles = StyleSheet.create({
   root: { flex: 1, backgroundColor: colors.surface },
+  fallback: { flex: 1, padding: spacing.lg },
 });

@@ -34,7 +34,7 @@ export function useHideOfflineBanner(): void {
 
 export function OfflineBanner() {
   const { t } = useTranslation();
-  // The banner does not scroll, and its full text would take four lines at 200%.
+  // The banner does not scroll, and its full text would take three lines at 200%.
   const message = t(useHasLargeText() ? 'common.offline.title' : 'common.offline.banner');
   if (!useIsOffline()) return null;
   return (

@@ -49,10 +49,11 @@ export function ProfileBlock({ profile: { name, email } }: { profile: ProfileDet
 }
 
 export function ProfileSkeleton() {
+  const hasLargeText = useHasLargeText();
   return (
     <Skeleton>
       <Row gap="md" style={styles.block}>
-        <SkeletonBlock width={AVATAR_SIZE} height={AVATAR_SIZE} radius={radii.pill} />
+        {!hasLargeText && <SkeletonBlock width={AVATAR_SIZE} height={AVATAR_SIZE} radius={radii.pill} />}
         <Stack gap="sm" isFlexible>
           <SkeletonBlock width="50%" />
           <SkeletonBlock width="70%" height={12} />
