@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { VehicleDetail } from '@/api/generated/endpoints';
 import { limits } from '@/api/generated/limits';
+import { MoneyField } from '@/components/form/MoneyField';
 import { TextField } from '@/components/form/TextField';
 import { Notice } from '@/components/Notice';
 import { PhotoListField } from '@/components/photos/PhotoListField';
@@ -43,7 +44,7 @@ export function ListingFields({ orderedVehicle }: Props) {
       />
       {!orderedVehicle && (
         <>
-          <TextField control={control} name="price_cents" label={t('vehicle.fields.price')} inputMode="decimal" />
+          <MoneyField control={control} name="price_cents" label={t('vehicle.fields.price')} />
           <VehicleIdentityFields />
           <VehicleDetailsFields />
         </>

@@ -12,7 +12,7 @@ import {
 } from '@/api/generated/endpoints';
 import { limits } from '@/api/generated/limits';
 import { Field } from '@/components/form/Field';
-import { TextField } from '@/components/form/TextField';
+import { MoneyField } from '@/components/form/MoneyField';
 import { HistoryFacts, IdentityFacts, UsageFacts } from '@/components/offer/OfferFacts';
 import { PhotoStrip } from '@/components/offer/PhotoStrip';
 import { SegmentedControl } from '@/components/SegmentedControl';
@@ -93,22 +93,19 @@ export function PriceForm({ offer }: { offer: StaffOfferDetail }) {
       successMessage={t('sell.staff.price.done')}
     >
       <PhotoStrip photoKeys={offer.photo_keys} />
-      <TextField
+      <MoneyField
         control={form.control}
         name="offer_cents"
         label={t('sell.staff.price.amount')}
         hint={estimate ? t('staff.comparables.hint', { typical: formatCents(estimate.typical_cents) }) : undefined}
-        placeholder="$"
-        inputMode="decimal"
         style={typography.screenTitle}
       />
       {offer.has_lien && (
-        <TextField
+        <MoneyField
           control={form.control}
           name="lien_payoff_cents"
           label={t('sell.staff.price.payoff')}
           hint={t('sell.staff.price.payoffHint', { lienholder: offer.lienholder_name })}
-          inputMode="decimal"
         />
       )}
       {defaultDays !== undefined && (

@@ -7,6 +7,7 @@ import { type StaffOfferDetail, useReviseOfferMutation } from '@/api/generated/e
 import { limits } from '@/api/generated/limits';
 import { Button } from '@/components/Button';
 import { ChipsField } from '@/components/form/ChipsField';
+import { MoneyField } from '@/components/form/MoneyField';
 import { TextField } from '@/components/form/TextField';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
@@ -81,12 +82,10 @@ export function RevisionForm({ offer }: { offer: StaffOfferDetail }) {
               name={`deductions.${index}.description`}
               label={t('sell.staff.revision.description')}
             />
-            <TextField
+            <MoneyField
               control={control}
               name={`deductions.${index}.amount_cents`}
               label={t('sell.staff.revision.amount')}
-              placeholder="$"
-              inputMode="decimal"
             />
             <PhotoListField
               name={`deductions.${index}.photo_keys`}

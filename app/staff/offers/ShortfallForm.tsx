@@ -7,7 +7,7 @@ import { z } from 'zod';
 
 import { type StaffOfferDetail, useRecordOfferShortfallMutation } from '@/api/generated/endpoints';
 import { limits } from '@/api/generated/limits';
-import { TextField } from '@/components/form/TextField';
+import { MoneyField } from '@/components/form/MoneyField';
 import { InfoRow } from '@/components/InfoRow';
 import { createCentsSchema } from '@/utils/fieldSchemas';
 import { formatCents } from '@/utils/money';
@@ -48,12 +48,7 @@ export function ShortfallForm({ offer }: { offer: StaffOfferDetail }) {
         title={t('sell.staff.shortfall.title', { amount: amountDue })}
         description={t('sell.staff.shortfall.instructions')}
       />
-      <TextField
-        control={form.control}
-        name="amount_cents"
-        label={t('sell.staff.shortfall.amount')}
-        inputMode="decimal"
-      />
+      <MoneyField control={form.control} name="amount_cents" label={t('sell.staff.shortfall.amount')} />
     </OfferActionForm>
   );
 }

@@ -7,7 +7,7 @@ import { z } from 'zod';
 
 import { type StaffOrderDetail, useRecordOrderPaymentMutation } from '@/api/generated/endpoints';
 import { limits } from '@/api/generated/limits';
-import { TextField } from '@/components/form/TextField';
+import { MoneyField } from '@/components/form/MoneyField';
 import { Notice } from '@/components/Notice';
 import { createCentsSchema } from '@/utils/fieldSchemas';
 import { formatCents } from '@/utils/money';
@@ -47,12 +47,11 @@ export function PaymentForm({ order, action }: { order: StaffOrderDetail; action
       }
     >
       {order.status === 'cancelled' && <Notice tone="primary" message={t('orders.staff.form.latePayment')} />}
-      <TextField
+      <MoneyField
         control={form.control}
         name="amount_cents"
         label={t('orders.staff.form.amount')}
         hint={owedAmount && t('orders.staff.form.amountHint', { amount: owedAmount })}
-        inputMode="decimal"
       />
     </OrderActionForm>
   );
