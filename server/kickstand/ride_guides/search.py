@@ -85,8 +85,10 @@ async def _narrow_radius_to_page(session: DatabaseSession, query: NearbyPlaceQue
     if query.cursor:
         cursor_distance_feet = NEAREST_FIRST.build_parameters(query)["cursor_distance_feet"]
         point = aliased(PlaceSearchPoint)
-        is_before_cursor = _build_distance_feet(point, query) <= cursor_distance_feet
-        statement = statement.where(~exists().where(col(point.place_id) == PlaceSearchPoint.place_id, is_before_cursor))
+        is_at_or_before_cursor = _build_distance_feet(point, query) <= cursor_distance_feet
+        statement = statement.where(
+            ~exists().where(col(point.place_id) == PlaceSearchPoint.place_id, is_at_or_before_cursor)
+        )
     distances_miles = (await session.exec(statement)).all()
     if len(distances_miles) <= query.limit:
         return radius_miles

@@ -24,11 +24,13 @@ async def test_every_upgrade_keeps_the_rows_of_a_populated_database(database):
     with create_temporary_database(revision="base") as database_url:
         config = build_alembic_config(database_url)
         with connect_as_owner(database_url) as connection:
+            known_table_names = set()
             # Each table is filled as soon as it exists, so every later revision runs on its rows.
             for script in reversed(list(ScriptDirectory.from_config(config).walk_revisions())):
                 command.upgrade(config, script.revision)
                 for table in reflect_tables(connection):
-                    if not read_rows(connection, table):
+                    if table.name not in known_table_names and not read_rows(connection, table):
                         connection.execute(insert(table), expected_rows[table.name])
+                    known_table_names.add(table.name)
 
             assert {table.name: read_rows(connection, table) for table in reflect_tables(connection)} == expected_rows

@@ -12,6 +12,7 @@ from kickstand.auth.models import Profile, Role
 from kickstand.notifications import listener, websocket
 from kickstand.notifications.events import EventTopic, publish_event
 from tests.notifications.factories import create_notification
+from tests.orders.factories import create_unpaid_order
 
 TIMEOUT_SECONDS = 10
 
@@ -59,6 +60,13 @@ async def test_user_receives_topic_and_id(events_url, context, rider):
         expected_message = await publish_order_event(context, user_id=rider.user_id)
 
         assert await receive_message(socket) == expected_message
+
+
+async def test_placing_an_order_publishes_an_event(events_url, rider, staff):
+    async with open_socket(events_url, staff) as socket:
+        order = await create_unpaid_order(rider, staff)
+
+        assert await receive_message(socket) == {"type": "event", "topic": "orders", "id": order["id"]}
 
 
 async def test_notification_publishes_an_event(events_url, context, rider):
