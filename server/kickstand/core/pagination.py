@@ -46,13 +46,13 @@ class Keyset:
 
     def __init__(self, *columns: ColumnExpressionArgument[Any], is_descending: bool = False) -> None:
         row_value = tuple_(*columns)
-        self._columns = list(row_value.clauses)
-        self._order_by = [column.desc() if is_descending else column.asc() for column in self._columns]
+        self.columns = list(row_value.clauses)
+        self._order_by = [column.desc() if is_descending else column.asc() for column in self.columns]
 
-        cursor_value = tuple_(*(bindparam(f"cursor_{column.key}", type_=column.type) for column in self._columns))
+        cursor_value = tuple_(*(bindparam(f"cursor_{column.key}", type_=column.type) for column in self.columns))
         self._is_after_cursor = row_value < cursor_value if is_descending else row_value > cursor_value
 
-        value_types = tuple(CURSOR_VALUE_TYPES[type(column.type)] for column in self._columns)
+        value_types = tuple(CURSOR_VALUE_TYPES[type(column.type)] for column in self.columns)
         cursor_type: Any = GenericAlias(tuple, value_types)
         self._cursor_adapter: TypeAdapter[tuple[Any, ...]] = TypeAdapter(cursor_type)
 
@@ -71,13 +71,13 @@ class Keyset:
             values = self._cursor_adapter.validate_json(urlsafe_b64decode(query.cursor))
         except ValueError:
             raise InvalidFieldError("cursor", "invalid_cursor", "cursor was not issued for this list") from None
-        return parameters | {f"cursor_{column.key}": value for column, value in zip(self._columns, values, strict=True)}
+        return parameters | {f"cursor_{column.key}": value for column, value in zip(self.columns, values, strict=True)}
 
     def build_next_cursor(self, rows: Sequence[object], query: PageQuery) -> str | None:
         if len(rows) <= query.limit:
             return None
         last_row = rows[query.limit - 1]
-        return urlsafe_b64encode(to_json([getattr(last_row, str(column.key)) for column in self._columns])).decode()
+        return urlsafe_b64encode(to_json([getattr(last_row, str(column.key)) for column in self.columns])).decode()
 
 
 async def fetch_page(

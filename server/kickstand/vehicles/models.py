@@ -45,6 +45,11 @@ IN_STOCK_VIN_INDEX = "uq_vehicles_in_stock_vin"
 IS_LISTED = text("status = 'listed'")
 
 
+def _build_search_index(*key_columns: str, included_columns: list[str]) -> Index:
+    """With `included_columns`, a search filters and counts its matches without reading the table."""
+    return Index(None, "search_text", *key_columns, postgresql_include=included_columns, postgresql_where=IS_LISTED)
+
+
 class VehicleDescription(SQLModel):
     """The columns that identify and describe a vehicle, in the inventory or in an offer request."""
 
@@ -74,15 +79,11 @@ class Vehicle(VehicleDescription, Record, table=True):
         Index(None, "price_cents", "id", postgresql_where=IS_LISTED),
         Index(None, "type", "listed_at", "id", postgresql_where=IS_LISTED),
         Index(None, "type", "price_cents", "id", postgresql_where=IS_LISTED),
-        Index(None, "make_key", "type", "price_cents", "id", postgresql_where=IS_LISTED),
         Index(None, "make", "model", postgresql_where=IS_LISTED),
-        Index(None, "year", postgresql_where=IS_LISTED),
         Index(None, "mileage", postgresql_where=IS_LISTED),
-        # With these two, a filtered search counts its matches without reading the table.
-        Index(
-            None, "search_text", "price_cents", "mileage", postgresql_include=["make_key"], postgresql_where=IS_LISTED
-        ),
-        Index(None, "search_text", "mileage", postgresql_include=["make_key"], postgresql_where=IS_LISTED),
+        _build_search_index("listed_at", "id", included_columns=["make_key", "price_cents", "mileage"]),
+        _build_search_index("price_cents", "id", included_columns=["make_key", "mileage"]),
+        _build_search_index("mileage", included_columns=["make_key"]),
         # For the staff search. The expression keeps the planner from using it for equality, where it is slow.
         Index(
             "ix_vehicles_search_text_trigram",
@@ -115,11 +116,12 @@ class Vehicle(VehicleDescription, Record, table=True):
 
 
 class VehicleSearchText(SQLModel, table=True):
-    """Each `search_text` that a listed vehicle has had. A trigger on `vehicles` adds the rows."""
+    """Each year, make, model and type that a listed vehicle has had. A trigger on `vehicles` adds the rows."""
 
     __tablename__ = "vehicle_search_texts"
 
     search_text: str = Field(primary_key=True)
+    # Two makes can share a text, because it does not mark where the model starts.
     make_key: str = Field(primary_key=True)
     type: VehicleType = Field(sa_type=build_enum_type(VehicleType))
     year: int

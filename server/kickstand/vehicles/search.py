@@ -7,17 +7,14 @@ from typing import Any
 from sqlalchemy import (
     ARRAY,
     ColumnElement,
-    Integer,
     String,
     all_,
     bindparam,
     column,
-    false,
     null,
     true,
-    union_all,
 )
-from sqlmodel import and_, func, select
+from sqlmodel import func, select
 from sqlmodel.sql.expression import Select
 
 from kickstand.core.guest_pool import GuestPool
@@ -30,27 +27,27 @@ MAX_TOTAL_COUNT = 1_000
 SUMMARY_FIELDS = list(VehicleSummary.model_fields)
 
 listed = listed_vehicles_view.c
-# These columns name no table, so they also apply to a subquery and to `vehicle_search_texts`.
-_columns = {source.name: column(source.name, source.type) for source in listed}
+# These name no table, so they also apply to a subquery and to `vehicle_search_texts`.
+_unqualified = {source.name: column(source.name, source.type) for source in listed}
 
-SELECT_SUMMARIES: AnySelect = Select(*(listed[name] for name in SUMMARY_FIELDS))
-COUNT_LIMIT = bindparam("count_limit", type_=Integer)
 KEYSETS: dict[VehicleSort, Keyset] = {
-    "newest": Keyset(_columns["listed_at"], _columns["id"], is_descending=True),
-    "price_asc": Keyset(_columns["price_cents"], _columns["id"]),
-    "price_desc": Keyset(_columns["price_cents"], _columns["id"], is_descending=True),
+    "newest": Keyset(_unqualified["listed_at"], _unqualified["id"], is_descending=True),
+    "price_asc": Keyset(_unqualified["price_cents"], _unqualified["id"]),
+    "price_desc": Keyset(_unqualified["price_cents"], _unqualified["id"], is_descending=True),
 }
-TEXT_CONDITIONS: dict[str, ColumnElement[bool]] = {
-    "search_query": _columns["search_text"].like(all_(bindparam("search_query", type_=ARRAY(String)))),
-    "type": _columns["type"].in_(bindparam("type")),
-    "make": _columns["make_key"].in_(bindparam("make")),
-    "year_min": _columns["year"] >= bindparam("year_min"),
-    "year_max": _columns["year"] <= bindparam("year_max"),
+# The conditions on the columns that `vehicle_search_texts` has too.
+MODEL_CONDITIONS: dict[str, ColumnElement[bool]] = {
+    "search_query": _unqualified["search_text"].like(all_(bindparam("search_query", type_=ARRAY(String)))),
+    "type": _unqualified["type"].in_(bindparam("type")),
+    "make": _unqualified["make_key"].in_(bindparam("make")),
+    "year_min": _unqualified["year"] >= bindparam("year_min"),
+    "year_max": _unqualified["year"] <= bindparam("year_max"),
 }
-CONDITIONS = TEXT_CONDITIONS | {
-    "price_min_cents": listed.price_cents >= bindparam("price_min_cents"),
-    "price_max_cents": listed.price_cents <= bindparam("price_max_cents"),
-    "mileage_max": listed.mileage <= bindparam("mileage_max"),
+# The best index depends on the number of rows in a range, which a generic plan cannot see in a parameter.
+CONDITIONS = MODEL_CONDITIONS | {
+    "price_min_cents": listed.price_cents >= bindparam("price_min_cents", literal_execute=True),
+    "price_max_cents": listed.price_cents <= bindparam("price_max_cents", literal_execute=True),
+    "mileage_max": listed.mileage <= bindparam("mileage_max", literal_execute=True),
 }
 
 
@@ -69,14 +66,20 @@ async def search_vehicles(pool: GuestPool, query: VehicleQuery) -> VehiclePage:
 
 async def _fetch_rows(pool: GuestPool, query: VehicleQuery) -> Sequence[Any]:
     values = _build_condition_values(query)
-    build_statement = _build_search_statement if "search_query" in values else _build_list_statement
-    statement = build_statement(tuple(values), query.sort, has_cursor=bool(query.cursor))
-    parameters = values | KEYSETS[query.sort].build_parameters(query) | {"count_limit": MAX_TOTAL_COUNT}
+    build_statement = _build_search_statement if _is_model_search(query) else _build_list_statement
+    keyset = KEYSETS[query.sort]
+    statement = build_statement(tuple(values), keyset, has_cursor=bool(query.cursor))
+    parameters = values | keyset.build_parameters(query) | {"count_limit": MAX_TOTAL_COUNT}
     return await pool.fetch_rows(statement, parameters)
 
 
 def build_term_patterns(search_query: str) -> list[str]:
     return [f"%{build_search_key(term)}%" for term in search_query.split()]
+
+
+def _is_model_search(query: VehicleQuery) -> bool:
+    """Return False if one index lists the candidates in sort order, as it does for all vehicles and for one type."""
+    return bool(query.search_query or query.make or query.year_min or query.year_max or len(query.type) > 1)
 
 
 def _build_condition_values(query: VehicleQuery) -> dict[str, Any]:
@@ -88,47 +91,40 @@ def _build_condition_values(query: VehicleQuery) -> dict[str, Any]:
 
 
 @lru_cache(maxsize=256)
-def _build_list_statement(names: tuple[str, ...], sort: VehicleSort, *, has_cursor: bool) -> AnySelect:
-    conditions = [CONDITIONS[name] for name in names]
-    total_count: ColumnElement[Any] = null()
+def _build_list_statement(condition_names: tuple[str, ...], keyset: Keyset, *, has_cursor: bool) -> AnySelect:
+    conditions = [CONDITIONS[name] for name in condition_names]
+    total_count = null() if has_cursor else _build_capped_count(conditions)
     if not has_cursor:
-        total_count = _build_capped_count(*conditions)
         # When nothing matches, a scan in sort order would read the whole inventory.
         conditions.append(total_count > 0)
-    statement: AnySelect = Select(*SELECT_SUMMARIES.selected_columns, total_count.label("total_count"))
-    return KEYSETS[sort].build_statement(statement.where(*conditions), has_cursor=has_cursor)
+    return keyset.build_statement(_select_summaries(total_count).where(*conditions), has_cursor=has_cursor)
 
 
 @lru_cache(maxsize=256)
-def _build_search_statement(names: tuple[str, ...], sort: VehicleSort, *, has_cursor: bool) -> AnySelect:
-    """Count the matches through their distinct texts, which are far fewer than the vehicles.
-
-    Few matches are all read and sorted. With many, a scan in sort order soon fills the page.
-    """
-    text_conditions = [CONDITIONS[name] for name in names if name in TEXT_CONDITIONS]
-    range_conditions = [CONDITIONS[name] for name in names if name not in TEXT_CONDITIONS]
-    search_texts = select(VehicleSearchText.search_text).where(*text_conditions).cte("search_texts")
-    index_conditions = [listed.search_text.in_(search_texts.select()), *range_conditions]
-    if "make" in names:
-        # Two makes can share a text, because it does not mark where the model starts.
-        index_conditions.append(_hide_from_planner(CONDITIONS["make"]))
-    match_count = _build_capped_count(*index_conditions)
-
-    # The limit keeps the planner from making this a scan in sort order too.
-    few_matches = SELECT_SUMMARIES.where(match_count < COUNT_LIMIT, *index_conditions).limit(COUNT_LIMIT)
-    scan_conditions = [_hide_from_planner(*text_conditions), *range_conditions]
-    many_matches = SELECT_SUMMARIES.where(match_count == COUNT_LIMIT, *scan_conditions)
-    matches = union_all(few_matches, KEYSETS[sort].build_statement(many_matches, has_cursor=has_cursor)).subquery()
-    total_count = null() if has_cursor else match_count
-    return KEYSETS[sort].build_statement(Select(*matches.c, total_count.label("total_count")), has_cursor=has_cursor)
+def _build_search_statement(condition_names: tuple[str, ...], keyset: Keyset, *, has_cursor: bool) -> AnySelect:
+    """Find the matching texts, which are far fewer than the vehicles, and merge a page of index entries from each."""
+    texts = (
+        select(VehicleSearchText.search_text, VehicleSearchText.make_key)
+        .where(*(CONDITIONS[name] for name in condition_names if name in MODEL_CONDITIONS))
+        .cte("texts")
+    )
+    vehicle_conditions = [
+        listed.search_text == texts.c.search_text,
+        listed.make_key == texts.c.make_key,
+        *(CONDITIONS[name] for name in condition_names if name not in MODEL_CONDITIONS),
+    ]
+    sort_keys: AnySelect = Select(*keyset.columns).where(*vehicle_conditions).correlate(texts)
+    text_page = keyset.build_statement(sort_keys, has_cursor=has_cursor).lateral("text_page")
+    page_ids = keyset.build_statement(select(text_page.c.id).join_from(texts, text_page, true()), has_cursor=False)
+    total_count = null() if has_cursor else _build_capped_count(vehicle_conditions)
+    return keyset.build_statement(_select_summaries(total_count).where(listed.id.in_(page_ids)), has_cursor=False)
 
 
-def _build_capped_count(*conditions: ColumnElement[bool]) -> ColumnElement[int]:
-    matches = select(true()).select_from(listed_vehicles_view).where(*conditions).limit(COUNT_LIMIT)
+def _select_summaries(total_count: ColumnElement[Any]) -> AnySelect:
+    return Select(*(listed[name] for name in SUMMARY_FIELDS), total_count.label("total_count"))
+
+
+def _build_capped_count(conditions: Sequence[ColumnElement[bool]]) -> ColumnElement[Any]:
+    matches = select(true()).select_from(listed_vehicles_view).where(*conditions).limit(bindparam("count_limit"))
     totals = select(func.count().label("match_count")).select_from(matches.subquery()).cte("totals")
     return select(totals.c.match_count).scalar_subquery()
-
-
-def _hide_from_planner(*conditions: ColumnElement[bool]) -> ColumnElement[bool]:
-    """The planner takes words, make and type to be independent, and would choose an index for too few rows."""
-    return func.coalesce(and_(*conditions), false())

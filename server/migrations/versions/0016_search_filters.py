@@ -24,8 +24,14 @@ def upgrade() -> None:
 def create_search_text_indexes() -> None:
     is_listed = sa.text("status = 'listed'")
     op.drop_index("ix_vehicles_search_text")
-    for columns in (["search_text", "price_cents", "mileage"], ["search_text", "mileage"]):
-        op.create_index(None, "vehicles", columns, postgresql_include=["make_key"], postgresql_where=is_listed)
+    op.drop_index("ix_vehicles_make_key_type_price_cents_id")
+    op.drop_index("ix_vehicles_year")
+    for key_columns, included_columns in [
+        (["search_text", "listed_at", "id"], ["make_key", "price_cents", "mileage"]),
+        (["search_text", "price_cents", "id"], ["make_key", "mileage"]),
+        (["search_text", "mileage"], ["make_key"]),
+    ]:
+        op.create_index(None, "vehicles", key_columns, postgresql_include=included_columns, postgresql_where=is_listed)
 
 
 def add_filter_columns() -> None:
