@@ -31,6 +31,7 @@ function createProject(platform, testMatch) {
       // These are large, and already plain JavaScript.
       '/node_modules/react-native/Libraries/Renderer/implementations/',
       '/node_modules/expo/virtual/streams',
+      '/node_modules/react-native-svg/lib/commonjs/',
     ],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/$1',
