@@ -5,7 +5,8 @@ import { expect, test } from '@/e2e/support/browserTest';
 const MAX_FIRST_SCREEN_BYTES = 500_000;
 
 test('the first Shop screen downloads one page and the small photos in view', async ({ page, testApi, openApp }) => {
-  await testApi.listDemoVehicles(8);
+  // Drawing a view is slow, so each vehicle's four uploads repeat the view that its card shows.
+  await testApi.listDemoVehicles(8, Array(4).fill('side'));
   const responses: Response[] = [];
   page.on('response', (response) => response.url().startsWith(testApi.url) && responses.push(response));
 

@@ -57,9 +57,9 @@ export function connectToTestApi(url: string) {
     runJob: (jobName: string) => client.post(`/dev/jobs/${jobName}`),
     /** Moves every timestamp of one row into the past. */
     backdateRow: (table: string, id: string, seconds: number) => client.post('/dev/backdate', { table, id, seconds }),
-    /** Lists the first vehicles of the demo catalog, with their drawn photos. */
-    listDemoVehicles: (vehicleCount: number) =>
-      client.post('/dev/demo-vehicles', null, { params: { vehicle_count: vehicleCount } }),
+    /** Lists the first vehicles of the demo catalog, with one drawn photo for each of `views` (default: four). */
+    listDemoVehicles: (vehicleCount: number, views?: string[]) =>
+      client.post('/dev/demo-vehicles', views, { params: { vehicle_count: vehicleCount } }),
     /** Empties the database and returns the fake providers to normal. */
     async reset() {
       await client.delete('/dev/rows');

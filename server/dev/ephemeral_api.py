@@ -17,9 +17,10 @@ from dev.api import create_dev_app
 from dev.database import connect_as_owner, create_temporary_database, delete_all_rows, disable_synchronous_commit
 from dev.demo.client import DemoEnvironment
 from dev.demo.content import seed_content
+from dev.demo.illustrations import View
 from dev.demo.ride_guides import seed_ride_guides
 from dev.demo.vehicle_catalog import DEMO_VEHICLES
-from dev.demo.vehicles import seed_vehicles
+from dev.demo.vehicles import PHOTO_VIEWS, seed_vehicles
 from kickstand.core.dependencies import Context
 
 # These routes empty or fill the database, so only the temporary one has them.
@@ -40,8 +41,10 @@ def delete_rows(request: Request) -> None:
 
 
 @router.post("/demo-vehicles")
-async def list_demo_vehicles(vehicle_count: int, environment: Environment) -> list[dict[str, Any]]:
-    return await seed_vehicles(environment, vehicles=DEMO_VEHICLES[:vehicle_count])
+async def list_demo_vehicles(
+    vehicle_count: int, environment: Environment, views: list[View] = PHOTO_VIEWS
+) -> list[dict[str, Any]]:
+    return await seed_vehicles(environment, vehicles=DEMO_VEHICLES[:vehicle_count], views=views)
 
 
 @router.post("/demo-ride-guides")

@@ -1,6 +1,7 @@
 import asyncio
 from concurrent.futures import ProcessPoolExecutor
 from dataclasses import asdict
+from functools import partial
 from math import ceil
 from multiprocessing import get_context
 from pathlib import Path
@@ -19,16 +20,16 @@ PHOTO_SUFFIXES = {".jpg", ".jpeg", ".heic"}
 PHOTO_VIEWS = [View.SIDE, View.FRONT_DETAIL, View.ENGINE_DETAIL, View.OPPOSITE_SIDE]
 
 
-def render_photos(vehicle: DemoVehicle) -> list[bytes]:
+def render_photos(vehicle: DemoVehicle, views: list[View] = PHOTO_VIEWS) -> list[bytes]:
     return [
         render_vehicle_photo(vehicle.body_style, vehicle.scene, vehicle.paint_color, vehicle.accent_color, view)
-        for view in PHOTO_VIEWS
+        for view in views
     ]
 
 
-def render_photo_sets(vehicles: list[DemoVehicle]) -> list[list[bytes]]:
+def render_photo_sets(vehicles: list[DemoVehicle], views: list[View]) -> list[list[bytes]]:
     with ProcessPoolExecutor(ceil(len(vehicles) / VEHICLES_PER_PROCESS), get_context("spawn")) as executor:
-        return list(executor.map(render_photos, vehicles))
+        return list(executor.map(partial(render_photos, views=views), vehicles))
 
 
 def read_photo_sets(photo_directory: Path, vehicle_count: int) -> list[list[bytes]]:
@@ -48,11 +49,16 @@ async def is_inventory_seeded(environment: DemoEnvironment) -> bool:
 
 
 async def seed_vehicles(
-    environment: DemoEnvironment, photo_directory: Path | None = None, vehicles: list[DemoVehicle] = DEMO_VEHICLES
+    environment: DemoEnvironment,
+    photo_directory: Path | None = None,
+    vehicles: list[DemoVehicle] = DEMO_VEHICLES,
+    views: list[View] = PHOTO_VIEWS,
 ) -> list[dict[str, Any]]:
     """List `vehicles`, and return the listings in the same order."""
     staff = await environment.sign_in(STAFF_EMAIL, Role.STAFF)
-    photo_sets = read_photo_sets(photo_directory, len(vehicles)) if photo_directory else render_photo_sets(vehicles)
+    photo_sets = (
+        read_photo_sets(photo_directory, len(vehicles)) if photo_directory else render_photo_sets(vehicles, views)
+    )
     listings = []
     # The Shop shows the newest listing first, so the first vehicle is listed last.
     for vehicle, photos in reversed(list(zip(vehicles, photo_sets, strict=True))):
