@@ -1,18 +1,23 @@
-/** `npm test`: runs the server's tests, the app's tests and the browser journeys, and stops at the first that fails. */
+/** `npm test`: runs the server's tests, then the app's tests and the browser journeys. */
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { text } from 'node:stream/consumers';
 
-/** Runs `commands` in parallel, then exits if one of them has failed. */
-async function runCommands(...commands: string[]): Promise<void> {
-  const children = commands.map((command) => spawn(command, { shell: true, stdio: 'inherit' }));
-  await Promise.all(children.map((child) => once(child, 'exit')));
-  if (children.some((child) => child.exitCode !== 0)) process.exit(1);
+/** Exits if either command fails. The output of `backgroundCommand` is printed last. */
+async function runCommandsInParallel(foregroundCommand: string, backgroundCommand: string): Promise<void> {
+  const foreground = spawn(foregroundCommand, { shell: true, stdio: 'inherit' });
+  const background = spawn(`${backgroundCommand} 2>&1`, { shell: true, stdio: ['ignore', 'pipe', 'inherit'] });
+  const [output] = await Promise.all([text(background.stdout), once(background, 'exit'), once(foreground, 'exit')]);
+  process.stdout.write(output);
+
+  if (foreground.exitCode === 0 && background.exitCode === 0) return;
+  console.error(`Command failed: ${foreground.exitCode === 0 ? backgroundCommand : foregroundCommand}`);
+  process.exit(1);
 }
 
-// Container images often set this. The tests start a dozen Python processes, and each would compile every module again.
+// Container images often set this, and each of the tests' Python processes would then compile every module again.
 delete process.env.PYTHONDONTWRITEBYTECODE;
 
-// Alone, each leaves a core idle: pytest waits for PostgreSQL, and Metro starts one worker on two cores.
-await runCommands('npm run test:server', 'npm run --silent build:preview');
-await runCommands('npm run test:app');
-await runCommands('REUSE_PREVIEW=1 npm run test:browser');
+// Tests often wait for a server or a timer. The background commands use that idle time.
+await runCommandsInParallel('npm run test:server', 'npm run --silent build:preview');
+await runCommandsInParallel('npm run test:app', 'REUSE_PREVIEW=1 npm run test:browser -- --workers=1');
