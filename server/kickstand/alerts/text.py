@@ -23,7 +23,7 @@ SINGLE_VEHICLE_TITLES = {
     AlertKind.AVAILABLE_AGAIN: "Available again: {vehicle}",
 }
 MULTIPLE_VEHICLE_TITLES = {
-    AlertKind.NEW_MATCH: "{count:,} new matches for your search",
+    AlertKind.NEW_MATCH: "{count:,} new matches",
     AlertKind.PRICE_DROP: "Price drops on {count:,} saved vehicles",
     AlertKind.AVAILABLE_AGAIN: "{count:,} saved vehicles are available again",
 }
@@ -54,7 +54,7 @@ def format_alert_body(
     kind: AlertKind, search: SavedSearch | None, alerts: list[tuple[Alert, Vehicle]], *, public_url: str | None = None
 ) -> str:
     """With `public_url`, the link to its share page follows each vehicle."""
-    lines = [f"New in your search {format_search_title(search)}:" if search else SAVED_VEHICLE_INTRODUCTIONS[kind]]
+    lines = [f"Saved search: {format_search_title(search)}" if search else SAVED_VEHICLE_INTRODUCTIONS[kind]]
     for alert, vehicle in alerts[:MAX_NAMED_VEHICLES]:
         lines.append(_format_vehicle_line(alert, vehicle))
         if public_url:
@@ -65,7 +65,7 @@ def format_alert_body(
 
 
 def _format_vehicle_line(alert: Alert, vehicle: Vehicle) -> str:
-    line = f"{format_vehicle_title(vehicle)}, {format_cents(alert.price_cents)}"
+    line = f"• {format_vehicle_title(vehicle)}, {format_cents(alert.price_cents)}"
     return f"{line} (was {format_cents(alert.previous_price_cents)})" if alert.kind == AlertKind.PRICE_DROP else line
 
 

@@ -19,7 +19,7 @@ async def test_new_listing_is_reported_with_its_price_and_a_link(rider, staff, f
     [alert] = await fetch_alerts(rider)
 
     assert alert["title"] == "New match: 2019 Yamaha MT-09"
-    assert alert["body"] == "New in your search Yamaha:\n2019 Yamaha MT-09, $8,500"
+    assert alert["body"] == "Saved search: Yamaha\n• 2019 Yamaha MT-09, $8,500"
     assert (alert["target_type"], alert["target_id"]) == ("vehicle", vehicle["id"])
 
 
@@ -29,7 +29,7 @@ async def test_email_links_to_the_share_page_of_the_vehicle(rider, staff, guest,
 
     _, vehicle_line, share_url, *_ = (await receive_email()).get_content().splitlines()
 
-    assert vehicle_line == "2019 Yamaha MT-09, $8,500"
+    assert vehicle_line == "• 2019 Yamaha MT-09, $8,500"
     assert "<h1>2019 Yamaha MT-09</h1>" in (await guest.get(share_url)).text
 
 
@@ -136,7 +136,7 @@ async def test_many_matches_share_one_alert_that_opens_the_search(rider, staff, 
 
     [alert] = await fetch_alerts(rider)
 
-    assert alert["title"] == "7 new matches for your search"
+    assert alert["title"] == "7 new matches"
     assert alert["body"].endswith("\nand 2 more")
     assert (alert["target_type"], alert["target_id"]) == ("saved_search", search["id"])
 
@@ -149,8 +149,8 @@ async def test_one_run_drains_every_batch(rider, other_rider, staff, fetch_alert
     await create_listed_vehicle(staff)
     await create_listed_vehicle(staff)
 
-    assert list_titles(await fetch_alerts(rider)) == ["2 new matches for your search"]
-    assert list_titles(read_json(await other_rider.get("/notifications"))["items"]) == ["2 new matches for your search"]
+    assert list_titles(await fetch_alerts(rider)) == ["2 new matches"]
+    assert list_titles(read_json(await other_rider.get("/notifications"))["items"]) == ["2 new matches"]
 
 
 async def test_search_with_its_alert_off_reports_nothing(rider, staff, fetch_alerts):
