@@ -15,6 +15,7 @@ import { InfoRow } from '@/components/InfoRow';
 import { ErrorNotice } from '@/components/Notice';
 import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
+import { RowsSkeleton } from '@/components/Skeleton';
 import { StepHeading } from '@/components/StepHeading';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useAppDispatch } from '@/store/hooks';
@@ -32,7 +33,7 @@ export function DeleteAccountScreen() {
   const { t } = useTranslation();
   const query = useGetAccountDeletionQuery();
   return (
-    <QueryScreen query={query} title={t('account.deletion.title')}>
+    <QueryScreen query={query} title={t('account.deletion.title')} skeleton={<RowsSkeleton rowCount={3} />}>
       {(status) => (
         <Screen
           title={t('account.deletion.title')}

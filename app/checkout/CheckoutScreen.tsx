@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '@/api/errors';
+import { FormSkeleton } from '@/components/form/FormSkeleton';
 import { QueryScreen } from '@/components/QueryScreen';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import type { ScreenProps } from '@/utils/routes';
@@ -36,7 +37,11 @@ export function CheckoutScreen(props: ScreenProps<'Checkout'>) {
 
   // `data` keeps the previous figures on screen while those of another trade-in load.
   return (
-    <QueryScreen query={{ ...previewQuery, currentData: previewQuery.data }} title={t('checkout.title')}>
+    <QueryScreen
+      query={{ ...previewQuery, currentData: previewQuery.data }}
+      title={t('checkout.title')}
+      skeleton={<FormSkeleton />}
+    >
       {(preview) => <CheckoutWizard checkout={checkout} preview={preview} submission={submission} />}
     </QueryScreen>
   );

@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import { useState } from 'react';
 
 import { api, type ApplicationDetail, useGetLatestFinanceApplicationQuery } from '@/api/generated/endpoints';
+import { FormSkeleton } from '@/components/form/FormSkeleton';
 import { QueryScreen } from '@/components/QueryScreen';
 import { useAppDispatch } from '@/store/hooks';
 import { formatCents } from '@/utils/money';
@@ -25,7 +26,7 @@ export function FinancingFlow({ purchase, selection, ...exits }: Props) {
   }
 
   return (
-    <QueryScreen query={query} title={t('financing.title')}>
+    <QueryScreen query={query} title={t('financing.title')} skeleton={<FormSkeleton />}>
       {({ application }) =>
         application && (selection.isSaving || hasUsableQuote(application, amountCents)) ? (
           <QuoteComparison application={application} {...selection} />

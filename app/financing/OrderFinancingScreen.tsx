@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type ComparedQuote, useGetOrderQuery, useSelectFinanceQuoteMutation } from '@/api/generated/endpoints';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
+import { FormSkeleton } from '@/components/form/FormSkeleton';
 import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
 import { useFeedback } from '@/hooks/useFeedback';
@@ -32,7 +33,7 @@ export function OrderFinancingScreen({ route, navigation }: ScreenProps<'Financi
   }
 
   return (
-    <QueryScreen query={query} title={t('financing.title')}>
+    <QueryScreen query={query} title={t('financing.title')} skeleton={<FormSkeleton />}>
       {(order) =>
         order.allowed_actions.includes('select_financing') || isLoading || isSuccess ? (
           <FinancingFlow

@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
+import { RowsSkeleton } from '@/components/Skeleton';
 import { useIsSignedIn } from '@/hooks/useSession';
 import type { RouteAccess, RouteName } from '@/utils/routes';
 
@@ -25,7 +26,7 @@ function StaffGate({ children }: { children: ReactNode }) {
   const navigation = useNavigation();
   const query = useGetProfileQuery();
   return (
-    <QueryScreen query={query} title={t('staff.title')}>
+    <QueryScreen query={query} title={t('staff.title')} skeleton={<RowsSkeleton rowCount={3} />}>
       {({ role }) =>
         role === 'staff' ? (
           children

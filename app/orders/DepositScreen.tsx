@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useGetOrderQuery } from '@/api/generated/endpoints';
+import { FormSkeleton } from '@/components/form/FormSkeleton';
 import { DepositPayment } from '@/components/payment/DepositPayment';
 import { QueryScreen } from '@/components/QueryScreen';
 import type { ScreenProps } from '@/utils/routes';
@@ -13,7 +14,7 @@ export function DepositScreen({ navigation, route }: ScreenProps<'OrderDeposit'>
   const query = useGetOrderQuery({ orderId });
 
   return (
-    <QueryScreen query={query} title={t('orders.deposit.title')}>
+    <QueryScreen query={query} title={t('orders.deposit.title')} skeleton={<FormSkeleton fieldCount={3} />}>
       {(order) =>
         order.status === 'pending_payment' ? (
           <DepositPayment order={order} onDone={() => navigation.popTo('Order', { orderId })} />

@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { countDocuments, DocumentRows } from '@/components/order/DocumentRows';
 import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
+import { RowsSkeleton } from '@/components/Skeleton';
 import type { ScreenProps } from '@/utils/routes';
 
 export function DocumentsScreen({ route }: ScreenProps<'OrderDocuments'>) {
@@ -14,7 +15,7 @@ export function DocumentsScreen({ route }: ScreenProps<'OrderDocuments'>) {
   const title = t('orders.documents.title');
 
   return (
-    <QueryScreen query={query} title={title}>
+    <QueryScreen query={query} title={title} skeleton={<RowsSkeleton rowCount={3} />}>
       {(order) => (
         <Screen title={title} onRefresh={query.refetch}>
           {countDocuments(order) > 0 ? (

@@ -13,6 +13,7 @@ import {
 import { limits } from '@/api/generated/limits';
 import { Card } from '@/components/Card';
 import { FormScreen } from '@/components/form/FormScreen';
+import { FormSkeleton } from '@/components/form/FormSkeleton';
 import { TextField } from '@/components/form/TextField';
 import { Notice } from '@/components/Notice';
 import { OrderRow } from '@/components/order/OrderRow';
@@ -31,7 +32,7 @@ export function RefundScreen({ route }: ScreenProps<'OrderRefund'>) {
   const query = useGetOrderQuery({ orderId: route.params.orderId });
 
   return (
-    <QueryScreen query={query} title={t('orders.refund.title')}>
+    <QueryScreen query={query} title={t('orders.refund.title')} skeleton={<FormSkeleton fieldCount={3} />}>
       {(order) =>
         order.guarantee && order.allowed_actions.includes('request_refund') ? (
           <RefundForm order={order} guarantee={order.guarantee} />

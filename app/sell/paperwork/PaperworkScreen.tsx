@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { type OfferDetail, useGetOfferQuery } from '@/api/generated/endpoints';
+import { FormSkeleton } from '@/components/form/FormSkeleton';
 import { QueryScreen } from '@/components/QueryScreen';
 import type { ScreenProps } from '@/utils/routes';
 
@@ -24,7 +25,7 @@ export function PaperworkScreen({ navigation, route }: ScreenProps<'OfferPaperwo
   }
 
   return (
-    <QueryScreen query={query} title={t(`sell.paperwork.${step}.title`)}>
+    <QueryScreen query={query} title={t(`sell.paperwork.${step}.title`)} skeleton={<FormSkeleton />}>
       {(offer) => <Form offer={offer} progress={getPaperworkProgress(offer, step)} onSaved={openMissingStep} />}
     </QueryScreen>
   );

@@ -7,6 +7,7 @@ import { Card } from '@/components/Card';
 import { InfoRow } from '@/components/InfoRow';
 import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
+import { RowsSkeleton } from '@/components/Skeleton';
 import { Text } from '@/components/Text';
 import type { ScreenProps } from '@/utils/routes';
 
@@ -33,7 +34,7 @@ export function SavedSearchesScreen({ navigation }: ScreenProps<'SavedSearches'>
   };
 
   return (
-    <QueryScreen query={query} title={t('shop.alerts.title')}>
+    <QueryScreen query={query} title={t('shop.alerts.title')} skeleton={<RowsSkeleton rowCount={3} />}>
       {({ searches, settings }) => (
         <Screen title={t('shop.alerts.title')} onRefresh={query.refetch}>
           <Text color="textSecondary">{t('shop.alerts.introduction')}</Text>
