@@ -6,7 +6,7 @@ type RootParamList = { [Name in keyof ReactNavigation.RootParamList]: ReactNavig
 
 export type RouteName = keyof RootParamList;
 
-export type ScreenProps<Name extends keyof RootParamList> = NativeStackScreenProps<RootParamList, Name>;
+export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RootParamList, Name>;
 
 export type RouteAccess = 'user' | 'staff';
 
@@ -14,7 +14,7 @@ export type RouteAccess = 'user' | 'staff';
 export type ScreenSource<Props> = { component: ComponentType<Props> } | { getComponent: () => ComponentType<Props> };
 
 export type RouteDefinitions = {
-  [Name in keyof RootParamList]?: ScreenSource<ScreenProps<Name>> & {
+  [Name in RouteName]?: ScreenSource<ScreenProps<Name>> & {
     /** The deep link pattern, such as `vehicles/:vehicleId`. */
     path?: string;
     /** Who may see the screen. Anyone else gets a sign-in prompt or a refusal. */

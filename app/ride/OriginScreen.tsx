@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/Button';
@@ -9,17 +9,15 @@ import { RowsSkeleton } from '@/components/Skeleton';
 import { TabScreen } from '@/components/TabScreen';
 import { Text } from '@/components/Text';
 import { sizes, spacing } from '@/constants/theme';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 import { OriginFields } from './OriginFields';
 import { useZipOriginForm } from './useZipOriginForm';
 
-// In a shorter window, the icon would push the search button out of view.
-const MIN_HEIGHT_FOR_ICON = 700;
-
 /** The Ride tab until it has an origin. */
 export function OriginScreen({ isLoading }: { isLoading: boolean }) {
   const { t } = useTranslation();
-  const { height, fontScale } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const zipForm = useZipOriginForm();
   return (
     <TabScreen title={t('ride.title')} isScrollable={false}>
@@ -34,7 +32,7 @@ export function OriginScreen({ isLoading }: { isLoading: boolean }) {
         ) : (
           <>
             <View style={styles.introduction}>
-              {height / fontScale >= MIN_HEIGHT_FOR_ICON && <IconCircle icon="map-marker-radius-outline" size={120} />}
+              {!isShortWindow && <IconCircle icon="map-marker-radius-outline" size={120} />}
               <Text variant="sectionTitle" align="center" role="heading">
                 {t('ride.origin.title')}
               </Text>

@@ -5,6 +5,7 @@ import { t } from 'i18next';
 import type { EventSummary } from '@/api/generated/endpoints';
 import { formatDate, formatTime } from '@/utils/dates';
 import { formatNumber } from '@/utils/numbers';
+import { preventLineBreaks } from '@/utils/text';
 
 /** The local times have no UTC offset, so they read the same in every time zone. */
 export type EventSchedule = Pick<EventSummary, 'local_starts_at' | 'local_ends_at' | 'time_zone_abbreviation'>;
@@ -16,8 +17,7 @@ function isSingleDay(event: EventSchedule): boolean {
 /** "Sat, Jan 16" or "Fri, Feb 12 – Sun, Feb 14" */
 export function formatEventDates(event: EventSchedule): string {
   const start = formatDate(event.local_starts_at);
-  // No-break spaces move the whole end date to the next line.
-  const end = formatDate(event.local_ends_at).replaceAll(' ', '\u00a0');
+  const end = preventLineBreaks(formatDate(event.local_ends_at));
   return isSingleDay(event) ? start : t('ride.range', { start, end });
 }
 

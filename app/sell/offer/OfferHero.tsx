@@ -13,7 +13,7 @@ import { colors, radii, spacing } from '@/constants/theme';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { formatDateTime } from '@/utils/dates';
 import { formatCents } from '@/utils/money';
-import { joinDetails } from '@/utils/text';
+import { joinDetails, preventLineBreaks } from '@/utils/text';
 import { formatVehicleTitle, formatVehicleUsage } from '@/utils/vehicles';
 
 type Props = { offer: OfferDetail; onDeadline: () => unknown };
@@ -71,8 +71,7 @@ export function OfferHero({ offer, onDeadline }: Props) {
             deadline={offer.deadline}
             formatLabel={(secondsLeft) =>
               t(`sell.offer.countdown.${stage === 'credit' ? 'credit' : 'offer'}`, {
-                // No-break spaces keep the duration on one line.
-                duration: formatTimeLeft(secondsLeft, 2).replaceAll(' ', '\u00a0'),
+                duration: preventLineBreaks(formatTimeLeft(secondsLeft, 2)),
               })
             }
             onDeadline={onDeadline}

@@ -7,7 +7,7 @@ import { Button } from '@/components/Button';
 import { HighlightPanel } from '@/components/HighlightPanel';
 import { Notice } from '@/components/Notice';
 import { Skeleton, SkeletonBlock } from '@/components/Skeleton';
-import { Row, Stack } from '@/components/Stack';
+import { Stack } from '@/components/Stack';
 import { Text } from '@/components/Text';
 import { radii } from '@/constants/theme';
 import { useHasLargeText } from '@/hooks/useHasLargeText';
@@ -16,36 +16,36 @@ import { formatCents } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 import { formatCondition, formatVehicleTitle, formatVehicleUsage } from '@/utils/vehicles';
 
+import { SplitRow } from '../SplitRow';
+
 function ComparableRow({ comparable }: { comparable: Comparable }) {
   const { t } = useTranslation();
-  const hasLargeText = useHasLargeText();
-  const Container = hasLargeText ? Stack : Row;
-  const amountAlignment = hasLargeText ? undefined : 'right';
+  const amountAlignment = useHasLargeText() ? undefined : 'right';
+  const amount = (
+    <Stack gap="none">
+      <Text variant="bodyStrong" align={amountAlignment}>
+        {formatCents(comparable.amount_cents)}
+      </Text>
+      <Text
+        variant="secondary"
+        color={comparable.kind === 'sale' ? 'success' : 'textSecondary'}
+        align={amountAlignment}
+      >
+        {t(`staff.comparables.kind.${comparable.kind}`)}
+      </Text>
+    </Stack>
+  );
   return (
-    <Container gap="sm" accessible>
-      <Stack gap="none" isFlexible={!hasLargeText}>
-        <Text variant="bodyStrong">{formatVehicleTitle(comparable)}</Text>
-        <Text variant="secondary" color="textSecondary">
-          {joinDetails(
-            formatVehicleUsage(comparable),
-            formatCondition(comparable.condition),
-            formatDate(comparable.created_at),
-          )}
-        </Text>
-      </Stack>
-      <Stack gap="none">
-        <Text variant="bodyStrong" align={amountAlignment}>
-          {formatCents(comparable.amount_cents)}
-        </Text>
-        <Text
-          variant="secondary"
-          color={comparable.kind === 'sale' ? 'success' : 'textSecondary'}
-          align={amountAlignment}
-        >
-          {t(`staff.comparables.kind.${comparable.kind}`)}
-        </Text>
-      </Stack>
-    </Container>
+    <SplitRow trailing={amount}>
+      <Text variant="bodyStrong">{formatVehicleTitle(comparable)}</Text>
+      <Text variant="secondary" color="textSecondary">
+        {joinDetails(
+          formatVehicleUsage(comparable),
+          formatCondition(comparable.condition),
+          formatDate(comparable.created_at),
+        )}
+      </Text>
+    </SplitRow>
   );
 }
 

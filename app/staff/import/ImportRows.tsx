@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ImportOutcome, ImportRowError, ImportRowPreview } from '@/api/generated/endpoints';
-import { Row, Stack } from '@/components/Stack';
+import { Stack } from '@/components/Stack';
 import { StatusChip } from '@/components/StatusChip';
 import { Text } from '@/components/Text';
 import type { Tone } from '@/constants/theme';
-import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { formatCents } from '@/utils/money';
 import { joinDetails } from '@/utils/text';
 import { formatVehicleTitle, formatVehicleUsage } from '@/utils/vehicles';
+
+import { SplitRow } from '../SplitRow';
 
 const OUTCOME_TONES: Record<ImportOutcome, Tone> = {
   create: 'success',
@@ -39,34 +40,29 @@ export function ErrorRow({ error }: { error: ImportRowError }) {
 
 export function VehicleRow({ row }: { row: ImportRowPreview }) {
   const { t } = useTranslation();
-  const hasLargeText = useHasLargeText();
-  const Container = hasLargeText ? Stack : Row;
   const price = formatCents(row.price_cents);
   const storedPrice = formatCents(row.stored_price_cents ?? row.price_cents);
   const changedFieldNames = row.changed_fields.map((field) => t(`staff.import.field.${field}`));
   return (
-    <Container gap="sm" accessible>
-      <Stack gap="none" isFlexible={!hasLargeText}>
-        <Text variant="bodyStrong">{formatVehicleTitle(row)}</Text>
-        <Text variant="secondary">
-          {joinDetails(
-            storedPrice === price ? price : t('staff.import.priceChange', { storedPrice, price }),
-            formatVehicleUsage(row),
-            t(`vehicle.type.${row.type}.singular`),
-          )}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {joinDetails(t('staff.import.row', { number: row.row_number }), row.vin)}
-        </Text>
-        {row.outcome === 'update' && (
-          <Text variant="caption" color="textSecondary">
-            {t('staff.import.changes', { fields: changedFieldNames.join(', ') })}
-          </Text>
+    <SplitRow
+      trailing={<StatusChip label={t(`staff.import.outcome.${row.outcome}`)} tone={OUTCOME_TONES[row.outcome]} />}
+    >
+      <Text variant="bodyStrong">{formatVehicleTitle(row)}</Text>
+      <Text variant="secondary">
+        {joinDetails(
+          storedPrice === price ? price : t('staff.import.priceChange', { storedPrice, price }),
+          formatVehicleUsage(row),
+          t(`vehicle.type.${row.type}.singular`),
         )}
-      </Stack>
-      <Row>
-        <StatusChip label={t(`staff.import.outcome.${row.outcome}`)} tone={OUTCOME_TONES[row.outcome]} />
-      </Row>
-    </Container>
+      </Text>
+      <Text variant="caption" color="textSecondary">
+        {joinDetails(t('staff.import.row', { number: row.row_number }), row.vin)}
+      </Text>
+      {row.outcome === 'update' && (
+        <Text variant="caption" color="textSecondary">
+          {t('staff.import.changes', { fields: changedFieldNames.join(', ') })}
+        </Text>
+      )}
+    </SplitRow>
   );
 }
