@@ -13,9 +13,11 @@ type Props = {
   onRetry: () => void;
   /** Offered in place of a retry when the record does not exist. */
   onBack?: () => void;
+  /** Replaces the error's own message when the record does not exist. */
+  notFoundMessage?: string;
 };
 
-export function ErrorState({ error, onRetry, onBack }: Props) {
+export function ErrorState({ error, onRetry, onBack, notFoundMessage }: Props) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const isNetworkError = isApiError(error) && error.status === null;
@@ -23,7 +25,7 @@ export function ErrorState({ error, onRetry, onBack }: Props) {
   if (isOffline && isNetworkError) return <OfflineState onRetry={onRetry} />;
   if (isNotFound(error)) {
     return (
-      <EmptyState icon="magnify-close" title={t('common.notFound')} message={getErrorMessage(error)}>
+      <EmptyState icon="magnify-close" title={t('common.notFound')} message={notFoundMessage ?? getErrorMessage(error)}>
         {onBack && <Button variant="outline" label={t('common.goBack')} onPress={onBack} />}
       </EmptyState>
     );

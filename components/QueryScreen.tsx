@@ -12,19 +12,31 @@ type Props<Data> = {
   /** The title until the data has loaded. */
   title: string;
   skeleton?: ReactNode;
+  notFoundMessage?: string;
   /** Renders the loaded screen, with its own `Screen`. */
   children: (data: Data) => ReactNode;
 };
 
 /** Shows the loading and error states of a screen about one record. Cached data outlives a failed refresh. */
-export function QueryScreen<Data>({ query, title, skeleton = <RecordSkeleton />, children }: Props<Data>) {
+export function QueryScreen<Data>({
+  query,
+  title,
+  skeleton = <RecordSkeleton />,
+  notFoundMessage,
+  children,
+}: Props<Data>) {
   const navigation = useNavigation();
 
   if (query.currentData !== undefined && !isNotFound(query.error)) return children(query.currentData);
   return (
     <Screen title={title}>
       {query.error && !query.isFetching ? (
-        <ErrorState error={query.error} onRetry={query.refetch} onBack={navigation.goBack} />
+        <ErrorState
+          error={query.error}
+          onRetry={query.refetch}
+          onBack={navigation.goBack}
+          notFoundMessage={notFoundMessage}
+        />
       ) : (
         skeleton
       )}

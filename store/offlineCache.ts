@@ -9,7 +9,7 @@ import { selectIsSignedIn } from './sessionSlice';
 
 const STORAGE_KEY = 'offline-cache';
 // A release that changes the shape of a cached reply increments this, which discards the stored cache.
-const CACHE_VERSION = 1;
+const CACHE_VERSION = 2;
 // Android's async storage cannot read a value above 2 MB.
 export const MAX_CACHE_CHARACTERS = 1_000_000;
 // One long scroll must not use the whole limit.

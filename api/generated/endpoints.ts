@@ -1633,6 +1633,8 @@ export type StorePolicy = {
   offer_validity_days: number;
   trade_credit_validity_days: number;
   payout_cutoff: string;
+  /** The operator's time zone at the next payout cutoff, such as CST. */
+  time_zone_abbreviation: string;
 };
 export type VehicleType = 'motorcycle' | 'atv' | 'utv' | 'snowmobile' | 'watercraft' | 'other';
 export type VehicleStatus = 'draft' | 'listed' | 'reserved' | 'sold' | 'archived';

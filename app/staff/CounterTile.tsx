@@ -23,7 +23,7 @@ export function CounterTile({ count, label, color, onPress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, gap: spacing.none, padding: spacing.md, paddingRight: spacing.xs },
+  tile: { flexGrow: 1, gap: spacing.none, padding: spacing.md },
   row: {
     flexDirection: 'row-reverse',
     alignItems: 'center',

@@ -82,7 +82,7 @@ test('a purchase with a trade-in, a lien and a loan is delivered and refunded', 
     await submitAndConfirm(page, 'Record delivery');
     await expectHeading(page, 'Send the title');
     await press(page, /Trade-in/);
-    await press(page, 'Record transfer');
+    await press(page, 'Record loan payoff');
     await fillFields(page, { 'Wire or check number': 'Check 1042' });
     await press(page, 'Record $4,500 as sent');
     await press(page, 'Record it');

@@ -203,6 +203,6 @@ test('staff price and inspect offers', async ({ page, testApi, openApp, capture 
   await press(page, 'Pass and pay');
   await page.getByText('Payments').scrollIntoViewIfNeeded();
   await capture('staff-offer-payouts');
-  await press(page, 'Record transfer');
+  await press(page, 'Record loan payoff');
   await capture('staff-offer-lien-payoff');
 });

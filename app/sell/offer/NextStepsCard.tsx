@@ -29,6 +29,7 @@ export function NextStepsCard({ offer }: { offer: OfferDetail }) {
           title={t('sell.offer.promise.deposit')}
           description={t(isPickupNear ? 'sell.offer.promise.depositDate' : 'sell.offer.promise.depositDetail', {
             cutoff,
+            zone: policy.time_zone_abbreviation,
             date: formatDate(offer.next_payout_date),
           })}
         />

@@ -43,6 +43,12 @@ test('shows the loan payoff and what the seller gets before they accept', async 
   expect(screen.getByLabelText('You get: $7,250')).toBeOnTheScreen();
 });
 
+test("states the payout cutoff in the operator's time zone", async () => {
+  await renderOffer(await createPricedOffer(rider, staff));
+
+  expect(await screen.findByText(/confirmed by \d+:\d+\sPM\sC[SD]T/)).toBeOnTheScreen();
+});
+
 test('warns that a loan above the offer costs the seller the difference', async () => {
   await renderOffer(await createPricedOffer(rider, staff, { offer_cents: 400_000, lien_payoff_cents: 520_000 }));
 

@@ -12,6 +12,7 @@ import { PriceForm } from './PriceForm';
 import { RevisionForm } from './RevisionForm';
 import { ShortfallForm } from './ShortfallForm';
 import { UnavailableActionScreen } from '../UnavailableActionScreen';
+import { findRecordablePayout } from './offerActions';
 
 export type OfferFormAction = NoteAction | 'price' | 'revise' | 'record_shortfall' | 'record_payout';
 
@@ -21,7 +22,7 @@ type FormProps = { latestOffer: StaffOfferDetail; action: OfferFormAction; fallb
 function OfferSnapshotForm({ latestOffer, action, fallback }: FormProps) {
   const [offer] = useState(latestOffer);
   if (action === 'record_payout') {
-    const payout = offer.payouts.find(({ id }) => offer.recordable_payout_ids.includes(id));
+    const payout = findRecordablePayout(offer);
     return payout ? <PayoutForm offer={offer} payout={payout} /> : fallback;
   }
   if (!offer.allowed_actions.includes(action)) return fallback;
@@ -50,7 +51,12 @@ export function OfferActionScreen({ navigation, route }: ScreenProps<'StaffOffer
     />
   );
   return (
-    <QueryScreen query={query} title={title} skeleton={<FormSkeleton fieldCount={3} />}>
+    <QueryScreen
+      query={query}
+      title={title}
+      skeleton={<FormSkeleton fieldCount={3} />}
+      notFoundMessage={t('staff.recordNotFound')}
+    >
       {(offer) => <OfferSnapshotForm latestOffer={offer} action={action} fallback={fallback} />}
     </QueryScreen>
   );

@@ -11,6 +11,7 @@ import { createTextSchema } from '@/utils/fieldSchemas';
 import { formatCents } from '@/utils/money';
 
 import { OfferActionForm } from './OfferActionForm';
+import { formatActionLabel } from './offerActions';
 import { SellerDocuments } from './SellerDocuments';
 
 const payoutSchema = z.object({ reference: createTextSchema(limits.PayoutRecordInput.reference) });
@@ -27,7 +28,7 @@ export function PayoutForm({ offer, payout }: { offer: StaffOfferDetail; payout:
   return (
     <OfferActionForm
       offer={offer}
-      title={t('sell.staff.action.record_payout')}
+      title={formatActionLabel(offer, 'record_payout')}
       form={form}
       submitLabel={t('sell.staff.payout.submit', { amount })}
       buildQuestion={() => ({

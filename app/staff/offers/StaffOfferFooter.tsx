@@ -13,6 +13,8 @@ import { useFeedback } from '@/hooks/useFeedback';
 import { formatDate } from '@/utils/dates';
 import { formatCents } from '@/utils/money';
 
+import { formatActionLabel } from './offerActions';
+
 // When two apply, the later one is the primary action.
 const FOOTER_ACTIONS = ['price', 'record_shortfall', 'start_pickup', 'revise', 'pass_inspection'] as const;
 
@@ -68,7 +70,7 @@ export function StaffOfferFooter({ offer }: { offer: StaffOfferDetail }) {
           <Button
             key={action}
             variant={isPrimary ? 'primary' : 'outline'}
-            label={t(`sell.staff.action.${action}`)}
+            label={formatActionLabel(offer, action)}
             onPress={() => runAction(action)}
             isLoading={isPrimary && (pickup.isLoading || inspection.isLoading)}
             requiresNetwork

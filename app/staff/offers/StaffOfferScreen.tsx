@@ -28,7 +28,7 @@ export function StaffOfferScreen({ navigation, route }: ScreenProps<'StaffOffer'
   const title = t('sell.staff.title');
 
   return (
-    <QueryScreen query={query} title={title}>
+    <QueryScreen query={query} title={title} notFoundMessage={t('staff.recordNotFound')}>
       {(offer) => {
         const missingItems = offer.missing_requirements.map((requirement) =>
           t(`sell.staff.requirement.${requirement}`),

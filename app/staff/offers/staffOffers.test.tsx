@@ -81,7 +81,7 @@ test('the loan payoff form has the payoff letter', async () => {
   const offer = await createInspectingOffer(rider, staff, { lien_payoff_cents: 215_000 });
   await renderStaffOffer(await runStaffAction(staff, offer, 'pass-inspection'));
 
-  await press('Record transfer');
+  await press('Record loan payoff');
 
   await screen.findByLabelText('Wire or check number');
   expect(screen.getByRole('button', { name: /Payoff letter/ })).toBeOnTheScreen();
@@ -120,11 +120,29 @@ test('after passing inspection, staff record the loan payoff', async () => {
   await press('Pass inspection');
   await press('Pass and pay');
 
-  await press('Record transfer');
+  await press('Record loan payoff');
   await fillField('Wire or check number', 'Wire 1042');
   await press('Record $5,200 as sent');
   await press('Record it');
 
   await screen.findByText('Payments');
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Record transfer' })).toBeNull());
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Record loan payoff' })).toBeNull());
+});
+
+test('a paid shortfall of a withdrawn offer is recorded as a refund', async () => {
+  const offer = await createAcceptedOffer(rider, staff, { offer_cents: 400_000, lien_payoff_cents: 520_000 });
+  await completePaperwork(rider, offer);
+  const headers = { 'Idempotency-Key': offer.id };
+  await staff.client.post(`/staff/offers/${offer.id}/shortfall`, { amount_cents: 120_000 }, { headers });
+  await rider.client.post(`/offers/${offer.id}/withdraw`);
+
+  await renderStaffOffer(offer);
+
+  expect(await screen.findByRole('button', { name: 'Record refund sent' })).toBeOnTheScreen();
+});
+
+test('an unknown offer points staff to the search', async () => {
+  await renderStaffOffer({ id: '00000000-0000-4000-8000-000000000000' });
+
+  expect(await screen.findByText(/Try searching for it from the staff console/)).toBeOnTheScreen();
 });

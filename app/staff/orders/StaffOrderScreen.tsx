@@ -20,7 +20,8 @@ import { formatDateTime } from '@/utils/dates';
 import { formatCents } from '@/utils/money';
 import type { ScreenProps } from '@/utils/routes';
 
-import { DESTRUCTIVE_ACTIONS, OrderActionButton } from './actions/OrderActionButton';
+import { OrderActionButton } from './actions/OrderActionButton';
+import { DESTRUCTIVE_ACTIONS } from './actions/orderActions';
 import { BuyerCard, DocumentsCard, HistoryCard, RefundCard } from './StaffOrderCards';
 
 /** The action that completes each step, if staff have one. */
@@ -42,7 +43,7 @@ export function StaffOrderScreen({ route }: ScreenProps<'StaffOrder'>) {
   const query = useGetStaffOrderQuery({ orderId: route.params.orderId });
 
   return (
-    <QueryScreen query={query} title={t('orders.title')}>
+    <QueryScreen query={query} title={t('orders.title')} notFoundMessage={t('staff.recordNotFound')}>
       {(order) => <LoadedOrder order={order} onRefresh={query.refetch} />}
     </QueryScreen>
   );

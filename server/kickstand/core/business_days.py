@@ -60,6 +60,14 @@ def calculate_payout_date(confirmed_at: datetime, settings: Settings) -> date:
     return add_business_days(local_time.date(), 1)
 
 
+def get_cutoff_time(day: date, settings: Settings) -> datetime:
+    return datetime.combine(day, settings.payout_cutoff, settings.operator_time_zone)
+
+
+def calculate_next_cutoff(timestamp: datetime, settings: Settings) -> datetime:
+    return get_cutoff_time(calculate_payout_date(timestamp, settings), settings)
+
+
 def find_next_opening(timestamp: datetime, settings: Settings) -> datetime | None:
     """Return when staff next start work, or None if `timestamp` is within business hours, which apply every day."""
     local_time = timestamp.astimezone(settings.operator_time_zone)

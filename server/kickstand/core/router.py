@@ -2,9 +2,12 @@ from datetime import time
 from typing import Annotated, Literal
 
 from fastapi import APIRouter
+from pydantic import Field
 from sqlmodel import select
 
+from kickstand.core.business_days import calculate_next_cutoff
 from kickstand.core.dependencies import Context, PublicSession
+from kickstand.core.models import get_current_time
 from kickstand.core.schemas import WITHOUT_UTC_OFFSET, ResponseModel
 
 router = APIRouter(tags=["service"])
@@ -25,6 +28,7 @@ class StorePolicy(ResponseModel):
     offer_validity_days: int
     trade_credit_validity_days: int
     payout_cutoff: Annotated[time, WITHOUT_UTC_OFFSET]
+    time_zone_abbreviation: str = Field(description="The operator's time zone at the next payout cutoff, such as CST.")
 
 
 @router.get("/health")
@@ -42,4 +46,6 @@ async def get_readiness(session: PublicSession) -> Health:
 
 @router.get("/store-policy")
 async def get_store_policy(context: Context) -> StorePolicy:
-    return StorePolicy.model_validate(context.settings)
+    public_settings = context.settings.model_dump(include=set(StorePolicy.model_fields))
+    next_cutoff = calculate_next_cutoff(get_current_time(), context.settings)
+    return StorePolicy(**public_settings, time_zone_abbreviation=next_cutoff.strftime("%Z"))

@@ -1,12 +1,16 @@
 """The work on offer requests, from pricing to the listing of the vehicle."""
 
 from collections.abc import Iterator
-from datetime import date, datetime
+from datetime import datetime
 
 from sqlmodel import col, func, or_, select
 
 from kickstand.acquisitions.listings import IS_AWAITING_LISTING
-from kickstand.core.business_days import calculate_deadline, calculate_payout_date
+from kickstand.core.business_days import (
+    calculate_deadline,
+    calculate_next_cutoff,
+    get_cutoff_time,
+)
 from kickstand.core.database import DatabaseSession
 from kickstand.core.models import get_current_time
 from kickstand.core.settings import Settings
@@ -41,10 +45,6 @@ async def list_offer_items(session: DatabaseSession, settings: Settings) -> list
     return [*await _list_request_items(session, settings), *await _list_payout_items(session, settings)]
 
 
-def calculate_next_cutoff(settings: Settings) -> datetime:
-    return _get_cutoff_time(calculate_payout_date(get_current_time(), settings), settings)
-
-
 async def _list_request_items(session: DatabaseSession, settings: Settings) -> list[WorkItem]:
     status_changed_at = select(func.max(OfferEvent.created_at)).where(OfferEvent.offer_id == OfferRequest.id)
     shortfall_received_cents = select(func.coalesce(func.sum(LedgerEntry.amount_cents), 0)).where(
@@ -77,7 +77,8 @@ def _generate_request_items(state: OfferState, status_changed_at: datetime, sett
         yield build_subject_item(offer, WorkKind.START_PICKUP, due_at)
     elif StaffOfferAction.PASS_INSPECTION in actions:
         payout_cents = calculate_sale_proceeds(get_offer_cents(offer), offer.lien_payoff_cents).seller_payout_cents
-        yield build_subject_item(offer, WorkKind.INSPECT_SALE, calculate_next_cutoff(settings), payout_cents)
+        due_at = calculate_next_cutoff(get_current_time(), settings)
+        yield build_subject_item(offer, WorkKind.INSPECT_SALE, due_at, payout_cents)
     elif StaffOfferAction.REVISE in actions:
         due_at = calculate_deadline(status_changed_at, REVISION_BUSINESS_DAYS, settings)
         yield build_subject_item(offer, WorkKind.REVISE_TRADE, due_at)
@@ -95,7 +96,7 @@ async def _list_payout_items(session: DatabaseSession, settings: Settings) -> li
     )
     return [
         build_subject_item(
-            offer, _get_work_kind(payout), _get_cutoff_time(payout.send_on, settings), payout.amount_cents
+            offer, _get_work_kind(payout), get_cutoff_time(payout.send_on, settings), payout.amount_cents
         )
         for payout, offer in await session.exec(statement)
     ]
@@ -105,7 +106,3 @@ def _get_work_kind(payout: Payout) -> WorkKind:
     if payout.kind in DEPOSIT_KINDS:
         return WorkKind.RESOLVE_FAILED_PAYOUT
     return WorkKind.SEND_LIEN_PAYOFF if payout.kind == PayoutKind.LIEN_PAYOFF else WorkKind.SEND_REFUND
-
-
-def _get_cutoff_time(day: date, settings: Settings) -> datetime:
-    return datetime.combine(day, settings.payout_cutoff, settings.operator_time_zone)

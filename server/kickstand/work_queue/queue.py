@@ -3,10 +3,12 @@
 from collections import Counter
 from datetime import UTC
 
+from kickstand.core.business_days import calculate_next_cutoff
 from kickstand.core.database import DatabaseSession
+from kickstand.core.models import get_current_time
 from kickstand.core.settings import Settings
 from kickstand.work_queue.message_items import list_message_items
-from kickstand.work_queue.offer_items import calculate_next_cutoff, list_offer_items
+from kickstand.work_queue.offer_items import list_offer_items
 from kickstand.work_queue.order_items import list_order_items
 from kickstand.work_queue.schemas import (
     CATEGORY_BY_KIND,
@@ -36,7 +38,7 @@ async def list_work_queue(session: DatabaseSession, settings: Settings, query: W
         items=page_items,
         next_cursor=_build_sort_key(page_items[-1]) if len(remaining_items) > query.limit else None,
         counts=[WorkCategoryCount(category=category, item_count=item_counts[category]) for category in WorkCategory],
-        next_payout_cutoff_at=calculate_next_cutoff(settings),
+        next_payout_cutoff_at=calculate_next_cutoff(get_current_time(), settings),
     )
 
 

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { t as translate } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -14,13 +13,7 @@ import { Button } from '@/components/Button';
 import { ConfirmedButton } from '@/components/ConfirmedButton';
 import { formatCents } from '@/utils/money';
 
-export const DESTRUCTIVE_ACTIONS: StaffOrderAction[] = ['cancel', 'fail_trade_inspection', 'reject_refund'];
-
-export function formatActionLabel(order: StaffOrderDetail, action: StaffOrderAction): string {
-  return action === 'schedule_delivery' && order.delivery_date
-    ? translate('orders.staff.action.schedule_delivery.changeLabel')
-    : translate(`orders.staff.action.${action}.label`);
-}
+import { DESTRUCTIVE_ACTIONS, formatActionLabel } from './orderActions';
 
 type Props = { order: StaffOrderDetail; action: StaffOrderAction; isPrimary?: boolean };
 

@@ -8,7 +8,7 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { OrderRow, OrderStatusChips } from '@/components/order/OrderRow';
 import { StepHeading } from '@/components/StepHeading';
 
-import { DESTRUCTIVE_ACTIONS, formatActionLabel } from './OrderActionButton';
+import { DESTRUCTIVE_ACTIONS, formatActionLabel } from './orderActions';
 import { AddressRow } from '../../AddressRow';
 
 const ACTIONS_WITH_ADDRESS: StaffOrderAction[] = ['schedule_delivery', 'record_delivery', 'record_title_sent'];

@@ -44,7 +44,12 @@ export function OrderActionScreen({ navigation, route }: ScreenProps<'StaffOrder
   );
 
   return (
-    <QueryScreen query={query} title={title} skeleton={<FormSkeleton fieldCount={3} />}>
+    <QueryScreen
+      query={query}
+      title={title}
+      skeleton={<FormSkeleton fieldCount={3} />}
+      notFoundMessage={t('staff.recordNotFound')}
+    >
       {(order) => <OrderSnapshotForm latestOrder={order} action={action} fallback={fallback} />}
     </QueryScreen>
   );
