@@ -14,7 +14,7 @@ import { Row } from './Stack';
 import { Text } from './Text';
 
 // An action that would leave the message less than this moves under it.
-const MIN_MESSAGE_WIDTH = 160;
+const MIN_MESSAGE_WIDTH = 172;
 
 const TONE_ICONS: Record<Tone, IconName> = {
   primary: 'alert-outline',

@@ -32,7 +32,7 @@ export function ListingFields({ orderedVehicle }: Props) {
         <Stack>
           <Notice message={t('errors.vehicle_has_order')} />
           <Text variant="sectionTitle">{formatVehicleTitle(orderedVehicle)}</Text>
-          <ReceiptRow label={t('vehicle.identifier.vin')} value={orderedVehicle.vin} />
+          <ReceiptRow label={t('vehicle.identifier.vin')} value={orderedVehicle.vin} isIdentifier />
           <ReceiptRow label={t('vehicle.fields.price')} value={formatCents(orderedVehicle.price_cents)} />
         </Stack>
       )}

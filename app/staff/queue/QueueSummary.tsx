@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { Button } from '@/components/Button';
@@ -34,7 +34,12 @@ export function QueueSummary({ query }: { query: ReturnType<typeof useWorkQueue>
   const error = query.isFetching ? undefined : query.error;
 
   if (!page) {
-    return error ? <ErrorState error={error} onRetry={query.refetch} /> : <QueueSummarySkeleton />;
+    if (!error) return <QueueSummarySkeleton />;
+    return (
+      <View style={styles.error}>
+        <ErrorState error={error} onRetry={query.refetch} />
+      </View>
+    );
   }
 
   const cutoff = formatCutoff(new Date(page.next_payout_cutoff_at), new Date());
@@ -99,6 +104,7 @@ function QueueSummarySkeleton() {
 }
 
 const styles = StyleSheet.create({
+  error: { paddingBottom: spacing.lg },
   heading: { justifyContent: 'space-between' },
   // The touch target is taller than the heading, and must not stretch its row.
   seeAll: { marginVertical: -spacing.sm },

@@ -12,6 +12,7 @@ import { GuideKindTabs } from '@/components/ride/GuideKindTabs';
 import { formatEventStart, formatRouteLength } from '@/components/ride/guideText';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
+import { Stack } from '@/components/Stack';
 import { StatusChip } from '@/components/StatusChip';
 import { ThumbnailRow } from '@/components/ThumbnailRow';
 import type { ScreenProps } from '@/utils/routes';
@@ -41,8 +42,10 @@ export function GuidesScreen({ navigation }: ScreenProps<'StaffRide'>) {
       isScrollable={false}
       headerContent={
         <>
-          <GuideKindTabs selectedKind={kind} onSelect={setKind} />
-          <SearchField label={t('ride.editor.search')} value={typedQuery} onChange={setTypedQuery} />
+          <Stack gap="sm">
+            <GuideKindTabs selectedKind={kind} onSelect={setKind} />
+            <SearchField label={t('ride.editor.search')} value={typedQuery} onChange={setTypedQuery} />
+          </Stack>
           <PublicationFilter status={status} onChange={setStatus} />
         </>
       }
