@@ -37,7 +37,8 @@ async function importGpxIntoNewRoute(elements: string) {
 }
 
 async function fetchSavedGuide(collectionPath: string) {
-  await screen.findByRole('button', { name: /^Add an? / });
+  // The editor returns to the list after its last request has succeeded.
+  await screen.findByRole('tab', { name: 'Events' });
   const { items } = await staff.client.get(collectionPath);
   return staff.client.get(`${collectionPath}/${items[0].id}`);
 }
