@@ -4,16 +4,7 @@ from collections.abc import Sequence
 from functools import lru_cache
 from typing import Any
 
-from sqlalchemy import (
-    ARRAY,
-    ColumnElement,
-    String,
-    all_,
-    bindparam,
-    column,
-    null,
-    true,
-)
+from sqlalchemy import ARRAY, ColumnElement, String, all_, bindparam, column, null, true
 from sqlmodel import func, select
 from sqlmodel.sql.expression import Select
 
