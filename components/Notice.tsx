@@ -13,8 +13,8 @@ import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
 
-// An action that would leave the message less than this moves under it.
-const MIN_MESSAGE_WIDTH = 172;
+// An action that would leave the icon and the message less than this moves under them.
+const MIN_CONTENT_WIDTH = 188;
 
 const TONE_ICONS: Record<Tone, IconName> = {
   primary: 'alert-outline',
@@ -32,20 +32,20 @@ export function Notice({ message, tone = 'info', icon = TONE_ICONS[tone], action
   const hasLargeText = useHasLargeText();
   useAnnouncement(tone === 'error' ? message : null);
   return (
-    <Row style={[styles.notice, { backgroundColor: colors[background] }]}>
-      {!hasLargeText && <Icon name={icon} size={20} color={foreground} />}
-      <Row isWrapping isFlexible style={styles.content}>
+    <Row isWrapping style={[styles.notice, { backgroundColor: colors[background] }]}>
+      <Row style={[styles.content, { flexBasis: MIN_CONTENT_WIDTH * fontScale }]}>
+        {!hasLargeText && <Icon name={icon} size={20} color={foreground} />}
         <Text
           variant="secondary"
           color={foreground}
           role={tone === 'error' ? 'alert' : undefined}
           aria-live="polite"
-          style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}
+          style={styles.message}
         >
           {message}
         </Text>
-        {action && <View style={styles.action}>{action}</View>}
       </Row>
+      {action && <View style={styles.action}>{action}</View>}
     </Row>
   );
 }
@@ -59,9 +59,9 @@ export function ErrorNotice({ error, onRetry }: { error: unknown; onRetry?: () =
 }
 
 const styles = StyleSheet.create({
-  notice: { padding: spacing.md, borderRadius: radii.tile },
-  content: { justifyContent: 'flex-end' },
-  message: { flexGrow: 1, flexShrink: 1 },
+  notice: { justifyContent: 'flex-end', padding: spacing.md, borderRadius: radii.tile },
+  content: { flexGrow: 1, flexShrink: 1 },
+  message: { flex: 1 },
   // The action's touch target extends over the notice's padding.
   action: { marginVertical: -spacing.sm },
 });

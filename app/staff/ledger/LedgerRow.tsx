@@ -41,7 +41,7 @@ export function LedgerRow({ line }: { line: LedgerReportLine }) {
             <Text variant="bodyStrong" style={styles.title}>
               {t(`orders.payments.kind.${line.kind}`)}
             </Text>
-            <Text variant="bodyStrong" color={isReceived ? 'success' : 'text'}>
+            <Text variant="bodyStrong" color={isReceived ? 'success' : 'text'} style={styles.amount}>
               {`${isReceived ? '+' : ''}${formatExactCents(line.signed_amount_cents)}`}
             </Text>
           </Row>
@@ -59,6 +59,7 @@ export function LedgerRow({ line }: { line: LedgerReportLine }) {
 
 const styles = StyleSheet.create({
   card: { padding: spacing.md },
-  titleRow: { justifyContent: 'space-between', rowGap: spacing.none },
+  titleRow: { rowGap: spacing.none },
   title: { flexShrink: 1 },
+  amount: { marginLeft: 'auto' },
 });
