@@ -94,7 +94,7 @@ describe('the queue', () => {
     await createSubmittedOffer(rider);
     await renderApp({ path: 'staff', user: staff });
 
-    await press(/Offers to price/);
+    await press(/Offer to price/);
 
     expect(await screen.findByRole('radio', { name: 'Pricing · 1' })).toBeChecked();
     expect(screen.getByText('Price an offer')).toBeOnTheScreen();

@@ -47,7 +47,7 @@ test('a working day', async ({ page, testApi, openApp, capture }) => {
   await openApp('staff', { user: staff });
   await expect(page.getByText('Up next')).toBeVisible();
   await capture('console');
-  await press(page, /Messages to answer/);
+  await press(page, /Replies to send/);
   await capture('console-queue-filtered');
   await press(page, 'Back');
   await press(page, /^See all/);

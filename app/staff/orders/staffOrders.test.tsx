@@ -117,7 +117,7 @@ test('the delivery form leads to a failed trade-in inspection', async () => {
   await press('Record delivery');
   await screen.findByLabelText('Odometer (miles)');
 
-  await press('Trade-in failed inspection');
+  await press('Report failed inspection');
 
   expect(await screen.findByLabelText('Reason for the buyer')).toBeOnTheScreen();
 });

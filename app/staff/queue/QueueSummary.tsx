@@ -51,7 +51,7 @@ export function QueueSummary({ query }: { query: ReturnType<typeof useWorkQueue>
           <CounterTile
             key={category}
             count={countItems(page, category)}
-            label={t(`staff.queue.counter.${category}`, { cutoff })}
+            label={t(`staff.queue.counter.${category}`, { count: countItems(page, category), cutoff })}
             onPress={() => navigation.navigate('StaffQueue', { category })}
           />
         ))}

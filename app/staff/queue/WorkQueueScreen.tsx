@@ -58,7 +58,7 @@ export function WorkQueueScreen({ navigation, route }: ScreenProps<'StaffQueue'>
           <EmptyState
             icon="check-all"
             tone="success"
-            title={t('staff.queue.empty.title')}
+            title={t(selectedCategory ? 'staff.queue.empty.categoryTitle' : 'staff.queue.empty.title')}
             message={t('staff.queue.empty.message')}
           >
             {selectedCategory && <Button label={t('staff.queue.showAll')} onPress={() => selectCategory()} />}
