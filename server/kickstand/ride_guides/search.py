@@ -76,24 +76,29 @@ async def _narrow_radius_to_page(session: DatabaseSession, query: NearbyPlaceQue
 
     The first points of any `limit + 1` places after the cursor give one. The index's planar order only makes it small.
     """
+    conditions = _build_conditions_after_cursor(query) if query.cursor else _build_point_conditions(query, radius_miles)
     statement = (
         select(_build_distance_miles(PlaceSearchPoint, query))
-        .where(PlaceSearchPoint.point_index == 0, *_build_point_conditions(query, radius_miles))
+        .where(PlaceSearchPoint.point_index == 0, *conditions)
         .order_by(POINT_POSITION.op("<->")(func.point(query.lng, query.lat)))
         .limit(query.limit + 1)
     )
-    if query.cursor:
-        cursor_distance_feet = NEAREST_FIRST.build_parameters(query)["cursor_distance_feet"]
-        point = aliased(PlaceSearchPoint)
-        is_at_or_before_cursor = _build_distance_feet(point, query) <= cursor_distance_feet
-        statement = statement.where(
-            ~exists().where(col(point.place_id) == PlaceSearchPoint.place_id, is_at_or_before_cursor)
-        )
     distances_miles = (await session.exec(statement)).all()
     if len(distances_miles) <= query.limit:
         return radius_miles
     # The margin keeps the farthest place in range after its distance is rounded to feet.
     return min(radius_miles, max(distances_miles) + RADIUS_MARGIN_MILES)
+
+
+def _build_conditions_after_cursor(query: NearbyPlaceQuery) -> list[ColumnElement[bool]]:
+    cursor_distance_feet = NEAREST_FIRST.build_parameters(query)["cursor_distance_feet"]
+    point = aliased(PlaceSearchPoint)
+    is_at_or_before_cursor = exists().where(
+        col(point.place_id) == PlaceSearchPoint.place_id, _build_distance_feet(point, query) <= cursor_distance_feet
+    )
+    # Twice the distance covers four times the area of the earlier pages, which usually holds another page.
+    radius_miles = min(query.radius_miles, 2 * cursor_distance_feet / FEET_PER_MILE)
+    return [*_build_point_conditions(query, radius_miles), ~is_at_or_before_cursor]
 
 
 def _build_literal_range_condition(value: Mapped[float], minimum: float, maximum: float) -> ColumnElement[bool]:

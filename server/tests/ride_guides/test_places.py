@@ -87,7 +87,8 @@ async def test_full_first_page_has_a_passing_route_that_starts_beyond_the_others
 
 async def test_pages_continue_beyond_the_starts_of_routes_already_listed(staff, guest):
     for _ in range(2):
-        await create_route(staff, PASSING_ROUTE)
+        # This starts 28 miles north of ORIGIN, and ends 21 miles north of it.
+        await create_route(staff, [[[36.0, -82.55], [35.9, -82.55]]])
     await create_route(staff, [[[38.6, -82.55], [38.6, -82.5]]], title="207 miles")
     query = {"category": "route", "radius_miles": 250}
 
