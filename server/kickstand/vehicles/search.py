@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from functools import lru_cache
 from typing import Any
 
-from sqlalchemy import ARRAY, ColumnElement, String, all_, bindparam, column, null, true
+from sqlalchemy import ARRAY, ColumnElement, Integer, String, all_, bindparam, column, null, true
 from sqlmodel import func, select
 from sqlmodel.sql.expression import Select
 
@@ -88,7 +88,9 @@ def _build_list_statement(condition_names: tuple[str, ...], keyset: Keyset, *, h
     if not has_cursor:
         # When nothing matches, a scan in sort order would read the whole inventory.
         conditions.append(total_count > 0)
-    return keyset.build_statement(_select_summaries(total_count).where(*conditions), has_cursor=has_cursor)
+    statement = keyset.build_statement(_select_summaries(total_count).where(*conditions), has_cursor=has_cursor)
+    # A literal limit shows the planner how early a scan in sort order ends.
+    return statement.limit(bindparam("row_limit", type_=Integer, literal_execute=True))
 
 
 @lru_cache(maxsize=256)

@@ -3,7 +3,7 @@
 import re
 from difflib import get_close_matches
 
-from sqlalchemy import true, tuple_
+from sqlalchemy import literal_column, true, tuple_
 from sqlmodel import select
 
 from kickstand.core.guest_pool import GuestPool
@@ -13,7 +13,7 @@ MIN_SIMILARITY = 0.75
 
 # A recursive query that reads one index entry for each distinct pair, where DISTINCT would read every vehicle.
 _listed = listed_vehicles_view.c
-_first_name = select(_listed.make, _listed.model).order_by(_listed.make, _listed.model).limit(1)
+_first_name = select(_listed.make, _listed.model).order_by(_listed.make, _listed.model).limit(literal_column("1"))
 _names = select(*_first_name.subquery().c).cte("names", recursive=True)
 _next_name = _first_name.where(tuple_(_listed.make, _listed.model) > tuple_(*_names.c)).correlate(_names).lateral()
 _all_names = _names.union_all(select(*_next_name.c).select_from(_names.join(_next_name, true())))
