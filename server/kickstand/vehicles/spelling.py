@@ -13,6 +13,7 @@ MIN_SIMILARITY = 0.75
 
 # A recursive query that reads one index entry for each distinct pair, where DISTINCT would read every vehicle.
 _listed = listed_vehicles_view.c
+# The limit is a literal, because a generic plan takes a bound limit to be a tenth of the rows.
 _first_name = select(_listed.make, _listed.model).order_by(_listed.make, _listed.model).limit(literal_column("1"))
 _names = select(*_first_name.subquery().c).cte("names", recursive=True)
 _next_name = _first_name.where(tuple_(_listed.make, _listed.model) > tuple_(*_names.c)).correlate(_names).lateral()
